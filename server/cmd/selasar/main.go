@@ -1,0 +1,68 @@
+// Command selasar runs and administers the Selasar server.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"selasar.id/server/internal/store"
+)
+
+type command struct {
+	name        string
+	arguments   string
+	description string
+	run         func(ctx context.Context, arguments []string) error
+}
+
+var commands = []command{
+	{name: "serve", description: "serve the API", run: runServe},
+	{name: "migrate", description: "apply pending database migrations", run: runMigrate},
+}
+
+func main() {
+	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
+	if err := runCommand(os.Args[1:]); err != nil {
+		fmt.Fprintln(os.Stderr, "selasar:", err)
+		os.Exit(1)
+	}
+}
+
+func runCommand(arguments []string) error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	usage := "expected a command:"
+	for _, command := range commands {
+		if len(arguments) > 0 && arguments[0] == command.name {
+			return command.run(ctx, arguments[1:])
+		}
+		usage += fmt.Sprintf("\n  %-44s %s", command.name+" "+command.arguments, command.description)
+	}
+	return errors.New(usage)
+}
+
+// openDatabase connects to DATABASE_URL, the only setting that the administration commands need.
+func openDatabase(ctx context.Context) (*pgxpool.Pool, error) {
+	databaseURL := os.Getenv("DATABASE_URL")
+	if databaseURL == "" {
+		return nil, errors.New("DATABASE_URL is not set")
+	}
+	return store.OpenPool(ctx, databaseURL)
+}
+
+func runMigrate(ctx context.Context, _ []string) error {
+	pool, err := openDatabase(ctx)
+	if err != nil {
+		return err
+	}
+	defer pool.Close()
+	return store.Migrate(ctx, pool)
+}

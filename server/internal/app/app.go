@@ -1,0 +1,54 @@
+// Package app constructs the server. Production, the dev entry and the tests all use New.
+package app
+
+import (
+	"net/http"
+	"time"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"selasar.id/server/internal/alert"
+	"selasar.id/server/internal/auth"
+	"selasar.id/server/internal/chart"
+	"selasar.id/server/internal/encounter"
+	"selasar.id/server/internal/facility"
+	"selasar.id/server/internal/home"
+	"selasar.id/server/internal/httpapi"
+	"selasar.id/server/internal/mail"
+	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/visit"
+	"selasar.id/server/internal/vitals"
+	"selasar.id/server/internal/worklist"
+)
+
+// App holds the services and the HTTP handler that serves them.
+type App struct {
+	*httpapi.Server
+	Handler http.Handler
+}
+
+// New constructs every service on pool. now is the clock of all business rules.
+func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) {
+	mailSender, err := mail.NewSender(config.SMTP)
+	if err != nil {
+		return nil, err
+	}
+
+	server := &httpapi.Server{Pool: pool}
+	server.Auth = auth.NewService(pool, mailSender, config.SecretKey, now)
+	server.Facilities = facility.NewService(pool, now)
+	server.Patients = patient.NewService(pool, now)
+	server.Worklist = worklist.NewService(pool)
+	server.Visits = visit.NewService(pool, now)
+	server.Charts = chart.NewService(pool, now)
+	server.Vitals = vitals.NewService(pool, now)
+	server.Alerts = alert.NewService(pool, now)
+	server.Encounters = encounter.NewService(pool, now)
+	server.Home = home.NewService(pool, server.Facilities, server.Alerts, now)
+
+	handler, err := httpapi.NewRouter(server, config.TrustedProxies)
+	if err != nil {
+		return nil, err
+	}
+	return &App{Server: server, Handler: handler}, nil
+}

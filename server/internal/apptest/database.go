@@ -1,0 +1,47 @@
+package apptest
+
+import (
+	"context"
+	"database/sql"
+	"testing"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/peterldowns/pgtestdb"
+	"github.com/peterldowns/pgtestdb/migrators/common"
+	"github.com/stretchr/testify/require"
+
+	"selasar.id/server/dev/fixture"
+	"selasar.id/server/internal/store"
+)
+
+// NewPool returns a pool on a new migrated database, on the PostgreSQL server of DATABASE_URL.
+func NewPool(t *testing.T) *pgxpool.Pool {
+	t.Helper()
+	serverURL, err := fixture.GetDatabaseURL()
+	require.NoError(t, err)
+	password, _ := serverURL.User.Password()
+	config := pgtestdb.Custom(t, pgtestdb.Config{
+		DriverName: "pgx", Host: serverURL.Hostname(), Port: serverURL.Port(), Options: serverURL.RawQuery,
+		User: serverURL.User.Username(), Password: password, Database: "postgres", ForceTerminateConnections: true,
+	}, migrator{})
+	pool, err := store.OpenPool(t.Context(), config.URL())
+	require.NoError(t, err)
+	t.Cleanup(pool.Close)
+	return pool
+}
+
+// migrator builds the template database that each test's database is copied from.
+type migrator struct{}
+
+func (migrator) Hash() (string, error) {
+	return common.HashDirs(store.Migrations, "*.sql", "migrations")
+}
+
+func (migrator) Migrate(ctx context.Context, _ *sql.DB, config pgtestdb.Config) error {
+	pool, err := store.OpenPool(ctx, config.URL())
+	if err != nil {
+		return err
+	}
+	defer pool.Close()
+	return store.Migrate(ctx, pool)
+}

@@ -1,0 +1,53 @@
+package chart
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"selasar.id/server/api"
+	"selasar.id/server/internal/access"
+	"selasar.id/server/internal/alert"
+	"selasar.id/server/internal/encounter"
+	"selasar.id/server/internal/store"
+	"selasar.id/server/internal/visit"
+	"selasar.id/server/internal/vitals"
+)
+
+// loadVisitRecords adds the clinical entries to visitRows, with a query count that does not depend on their number.
+func loadVisitRecords(ctx context.Context, queries *store.Queries, actor access.Actor, visitRows []store.VisitDetail) ([]api.VisitRecord, error) {
+	visitIDs := store.ConvertRows(visitRows, func(row store.VisitDetail) uuid.UUID { return row.ID })
+
+	readingRows, err := queries.ListLatestVitalSigns(ctx, store.ListLatestVitalSignsParams{
+		FacilityID: actor.FacilityID, VisitIds: visitIDs, IncludeVoided: true, RowLimit: vitals.PageSize + 1,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("list readings of visits: %w", err)
+	}
+	readings := store.GroupRows(readingRows, func(row store.VitalSignDetail) uuid.UUID { return row.VisitID })
+
+	alerts, err := alert.ListForVisits(ctx, queries, actor, visitIDs)
+	if err != nil {
+		return nil, err
+	}
+
+	encounters, err := encounter.ListForVisits(ctx, queries, actor, visitIDs)
+	if err != nil {
+		return nil, err
+	}
+
+	return store.ConvertRows(visitRows, func(row store.VisitDetail) api.VisitRecord {
+		readingPage := vitals.BuildPage(readings[row.ID])
+		return api.VisitRecord{
+			Visit:        visit.Convert(row),
+			Outcome:      (*api.VisitOutcome)(row.Outcome),
+			Pregnant:     row.Pregnant,
+			Spo2Scale:    row.Spo2Scale,
+			Vitals:       readingPage.Items,
+			VitalsCursor: readingPage.NextCursor,
+			Alerts:       alerts.Get(row.ID),
+			Encounters:   encounters.Get(row.ID),
+		}
+	}), nil
+}

@@ -1,0 +1,133 @@
+package httpapi
+
+import (
+	"github.com/google/uuid"
+
+	"selasar.id/server/api"
+	"selasar.id/server/internal/access"
+	"selasar.id/server/internal/apperr"
+)
+
+type accessLevel int
+
+const (
+	// levelMember requires an active membership with one of the policy's roles. It is the zero value,
+	// so an operation that is missing from the table, and thus has no roles, is denied to everyone.
+	levelMember accessLevel = iota
+	// levelSignedIn requires a session. The service checks that the resource belongs to the user.
+	levelSignedIn
+	levelPublic
+)
+
+type policy struct {
+	level accessLevel
+	roles []api.Role
+	// modules lists the modules of which at least one must be enabled. It is empty for an operation that is always on.
+	modules []api.Module
+}
+
+var (
+	public   = policy{level: levelPublic}
+	signedIn = policy{level: levelSignedIn}
+
+	allMembers          = allowRoles(api.RoleDoctor, api.RoleNurse, api.RoleClerk, api.RolePharmacist, api.RoleLabStaff, api.RoleCashier, api.RoleAdmin)
+	clinicians          = allowRoles(api.RoleDoctor, api.RoleNurse)
+	cliniciansAndClerks = allowRoles(api.RoleDoctor, api.RoleNurse, api.RoleClerk)
+	doctors             = allowRoles(api.RoleDoctor)
+	clerks              = allowRoles(api.RoleClerk)
+)
+
+// policies maps every operationId of openapi.yaml to who may call it.
+var policies = map[string]policy{
+	// Session
+	"getHealth":         public,
+	"requestSignInCode": public,
+	"verifySignInCode":  public,
+	"getSession":        signedIn,
+	"selectFacility":    signedIn,
+	"signOut":           signedIn,
+
+	// Facility
+	"createFacility": signedIn,
+	"getHome":        allMembers,
+	"listUnits":      allMembers,
+	"listBeds":       allowRoles(api.RoleDoctor, api.RoleNurse, api.RoleClerk, api.RoleAdmin),
+	"listDoctors":    cliniciansAndClerks,
+
+	// Patients and visits
+	"listPatients":  cliniciansAndClerks,
+	"getPatient":    cliniciansAndClerks,
+	"createPatient": clerks,
+	"createVisit":   clerks,
+	"finishVisit":   doctors,
+
+	// Chart
+	"getPatientHistory":       clinicians,
+	"getVisitRecord":          clinicians,
+	"recordChartOpen":         cliniciansAndClerks,
+	"addAllergy":              clinicians,
+	"removeAllergy":           clinicians,
+	"confirmNoKnownAllergies": clinicians,
+
+	// Vitals and alerts
+	"recordVitals":   clinicians,
+	"voidVitals":     clinicians,
+	"listVitals":     clinicians,
+	"setSpo2Scale":   doctors,
+	"listAlerts":     clinicians,
+	"respondToAlert": clinicians,
+
+	// Encounters
+	"saveEncounter":       clinicians,
+	"discardEncounter":    clinicians,
+	"signEncounter":       clinicians,
+	"listEncounterDrafts": clinicians,
+
+	// Code lists
+
+	// Price list, orders and results
+
+	// Attachments
+
+	// Administration
+
+	// Registration desk
+
+	// Pharmacy
+
+	// Billing
+
+	// Insurance
+
+	// National platform and sync jobs
+
+	// Teleconsultation
+
+	// AI assistance
+}
+
+var errNoMembership = apperr.New(apperr.KindForbidden, "noMembership", "the token is not scoped to an active membership")
+
+func allowRoles(roles ...api.Role) policy {
+	return policy{roles: roles}
+}
+
+func (p policy) requireModule(modules ...api.Module) policy {
+	p.modules = modules
+	return p
+}
+
+func (p policy) authorize(actor access.Actor) error {
+	switch {
+	case p.level != levelMember:
+		return nil
+	case actor.FacilityID == uuid.Nil:
+		return errNoMembership
+	case !actor.HasRole(p.roles...):
+		return apperr.ErrForbidden
+	case len(p.modules) > 0 && !actor.HasModule(p.modules...):
+		return apperr.ErrModuleDisabled
+	default:
+		return nil
+	}
+}

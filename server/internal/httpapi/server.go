@@ -1,0 +1,41 @@
+// Package httpapi serves the operations of openapi.yaml. A handler converts its request and calls one service method.
+package httpapi
+
+import (
+	"context"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"selasar.id/server/api"
+	"selasar.id/server/internal/alert"
+	"selasar.id/server/internal/auth"
+	"selasar.id/server/internal/chart"
+	"selasar.id/server/internal/encounter"
+	"selasar.id/server/internal/facility"
+	"selasar.id/server/internal/home"
+	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/visit"
+	"selasar.id/server/internal/vitals"
+	"selasar.id/server/internal/worklist"
+)
+
+// Server implements the generated interface. The generated code ignores a handler's response if its error is not nil.
+type Server struct {
+	Pool       *pgxpool.Pool
+	Auth       *auth.Service
+	Facilities *facility.Service
+	Home       *home.Service
+	Patients   *patient.Service
+	Worklist   *worklist.Service
+	Visits     *visit.Service
+	Charts     *chart.Service
+	Vitals     *vitals.Service
+	Alerts     *alert.Service
+	Encounters *encounter.Service
+}
+
+var _ api.StrictServerInterface = (*Server)(nil)
+
+func (s *Server) GetHealth(ctx context.Context, _ api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
+	return api.GetHealth204Response{}, s.Pool.Ping(ctx)
+}

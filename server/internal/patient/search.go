@@ -1,0 +1,170 @@
+package patient
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"selasar.id/server/internal/normalize"
+	"selasar.id/server/internal/store"
+)
+
+const (
+	maxQueryWordCount = 6
+	minTypoWordLength = 4
+	maxTypoWordLength = 20
+	minFragmentLength = 3
+	canonicalMuhammad = "muhammad"
+)
+
+var muhammadVariants = []string{
+	"m", "moh", "moch", "muh", "mhd", "muhamad", "muhammed", "mohamad", "mohammad", "mohammed", "mochamad", "mochammad", "muchamad",
+}
+
+// GetNameWords returns the distinct words under which name is indexed.
+func GetNameWords(name string) []string {
+	var words []string
+	for _, word := range normalize.Words(name) {
+		words = append(words, word)
+		if slices.Contains(muhammadVariants, word) {
+			words = append(words, canonicalMuhammad)
+		}
+	}
+	return removeDuplicates(words)
+}
+
+func indexName(ctx context.Context, queries *store.Queries, facilityID, patientID uuid.UUID, name string) error {
+	words := GetNameWords(name)
+	err := queries.InsertPatientNameWords(ctx, store.InsertPatientNameWordsParams{
+		FacilityID: facilityID, PatientID: patientID, Words: words, NameWords: " " + strings.Join(words, " "),
+	})
+	if err != nil {
+		return fmt.Errorf("index name of patient %s: %w", patientID, err)
+	}
+	return nil
+}
+
+// Search returns the best matches of text, which is a name, record number, national ID or insurance number.
+// A merged record is replaced by the record that it was merged into.
+func Search(ctx context.Context, queries *store.Queries, facilityID uuid.UUID, text string) ([]store.Patient, error) {
+	ids, err := findIDs(ctx, queries, facilityID, text)
+	if err != nil {
+		return nil, fmt.Errorf("search patients: %w", err)
+	}
+	rows, err := queries.ListPatientsByID(ctx, store.ListPatientsByIDParams{FacilityID: facilityID, Ids: ids})
+	if err != nil {
+		return nil, fmt.Errorf("list matching patients: %w", err)
+	}
+	slices.SortFunc(rows, func(a, b store.Patient) int { return slices.Index(ids, a.ID) - slices.Index(ids, b.ID) })
+
+	matches := make([]store.Patient, 0, len(rows))
+	for _, row := range rows {
+		if row.MergedIntoID != nil {
+			if row, err = queries.GetPatient(ctx, store.GetPatientParams{FacilityID: facilityID, ID: row.ID}); err != nil {
+				return nil, fmt.Errorf("get surviving record: %w", err)
+			}
+		}
+		if !slices.ContainsFunc(matches, func(match store.Patient) bool { return match.ID == row.ID }) {
+			matches = append(matches, row)
+		}
+	}
+	return matches, nil
+}
+
+// findIDs tries word prefixes in any order, then adjacent words joined, then one typo, then a mid-word fragment.
+func findIDs(ctx context.Context, queries *store.Queries, facilityID uuid.UUID, text string) ([]uuid.UUID, error) {
+	if digits, isNumber := normalize.Digits(text); isNumber {
+		return queries.SearchPatientsByNumber(ctx, store.SearchPatientsByNumberParams{
+			FacilityID: facilityID, Digits: digits, Mrn: fmt.Sprintf("%06s", digits),
+		})
+	}
+	words := normalize.Words(text)
+	words = words[:min(len(words), maxQueryWordCount)]
+	if len(words) == 0 {
+		return nil, nil
+	}
+
+	for _, prefixes := range listPrefixQueries(words) {
+		ids, err := queries.SearchPatientsByPrefixes(ctx, store.SearchPatientsByPrefixesParams{
+			FacilityID: facilityID, Prefixes: prefixes, Patterns: buildPrefixPatterns(prefixes),
+		})
+		if err != nil || len(ids) > 0 {
+			return ids, err
+		}
+	}
+	for index, word := range words {
+		if len(word) < minTypoWordLength || len(word) > maxTypoWordLength {
+			continue
+		}
+		ids, err := queries.SearchPatientsByWordVariants(ctx, store.SearchPatientsByWordVariantsParams{
+			FacilityID: facilityID,
+			Variants:   listSingleEdits(word),
+			Patterns:   buildPrefixPatterns(slices.Concat(words[:index], words[index+1:])),
+		})
+		if err != nil || len(ids) > 0 {
+			return ids, err
+		}
+	}
+	fragment := strings.Join(words, "")
+	if len(fragment) < minFragmentLength {
+		return nil, nil
+	}
+	return queries.SearchPatientsByFragment(ctx, store.SearchPatientsByFragmentParams{FacilityID: facilityID, Pattern: "%" + fragment + "%"})
+}
+
+// listPrefixQueries returns the word lists to try, in order: with the variants of Muhammad unified, as typed,
+// and with each pair of adjacent words joined. A final short variant such as "moh" may be the start of another name.
+func listPrefixQueries(words []string) [][]string {
+	unified := slices.Clone(words)
+	for index, word := range words {
+		if slices.Contains(muhammadVariants, word) && (index < len(words)-1 || len(word) > len("moch")) {
+			unified[index] = canonicalMuhammad
+		}
+	}
+	prefixQueries := slices.CompactFunc([][]string{unified, words}, slices.Equal)
+	for index := range len(words) - 1 {
+		prefixQueries = append(prefixQueries, slices.Concat(words[:index], []string{words[index] + words[index+1]}, words[index+2:]))
+	}
+	return prefixQueries
+}
+
+// buildPrefixPatterns returns LIKE patterns for name_words. Words hold only letters and digits, so none needs escaping.
+func buildPrefixPatterns(words []string) []string {
+	return store.ConvertRows(words, func(word string) string { return "% " + word + "%" })
+}
+
+// listSingleEdits returns the strings that are one deletion, transposition, substitution or insertion from word.
+func listSingleEdits(word string) []string {
+	var edits []string
+	characters := []rune(word)
+	for index := range len(characters) + 1 {
+		head, tail := string(characters[:index]), characters[index:]
+		if len(tail) > 0 {
+			edits = append(edits, head+string(tail[1:]))
+		}
+		if len(tail) > 1 {
+			edits = append(edits, head+string(tail[1])+string(tail[0])+string(tail[2:]))
+		}
+		for letter := 'a'; letter <= 'z'; letter++ {
+			edits = append(edits, head+string(letter)+string(tail))
+			if len(tail) > 0 {
+				edits = append(edits, head+string(letter)+string(tail[1:]))
+			}
+		}
+	}
+	slices.Sort(edits)
+	return slices.Compact(edits)
+}
+
+func removeDuplicates(words []string) []string {
+	var distinct []string
+	for _, word := range words {
+		if !slices.Contains(distinct, word) {
+			distinct = append(distinct, word)
+		}
+	}
+	return distinct
+}

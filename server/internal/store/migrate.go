@@ -1,0 +1,43 @@
+// Package store holds the migrations, the SQL queries and the code that sqlc generates from them.
+package store
+
+import (
+	"context"
+	"embed"
+	"errors"
+	"fmt"
+
+	"github.com/golang-migrate/migrate/v4"
+	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
+	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5/stdlib"
+)
+
+//go:generate go tool -modfile=../../tools/generate/go.mod sqlc generate
+
+// Migrations holds the forward migrations. There are no down migrations: clinical records are never dropped.
+//
+//go:embed migrations/*.sql
+var Migrations embed.FS
+
+// Migrate applies every pending migration. An advisory lock makes concurrent calls safe.
+func Migrate(_ context.Context, pool *pgxpool.Pool) error {
+	source, err := iofs.New(Migrations, "migrations")
+	if err != nil {
+		return fmt.Errorf("read migrations: %w", err)
+	}
+	driver, err := migratepgx.WithInstance(stdlib.OpenDBFromPool(pool), &migratepgx.Config{})
+	if err != nil {
+		return fmt.Errorf("connect for migration: %w", err)
+	}
+	defer driver.Close()
+	migrator, err := migrate.NewWithInstance("iofs", source, "pgx", driver)
+	if err != nil {
+		return fmt.Errorf("create migrator: %w", err)
+	}
+	if err := migrator.Up(); err != nil && !errors.Is(err, migrate.ErrNoChange) {
+		return fmt.Errorf("apply migrations: %w", err)
+	}
+	return nil
+}

@@ -1,0 +1,25 @@
+-- name: ListVisitsInCare :many
+SELECT * FROM visit_details
+WHERE facility_id = $1 AND patient_id = $2 AND status NOT IN ('awaitingPayment', 'closed', 'cancelled')
+ORDER BY unit_kind NOT IN ('inpatient', 'emergency'), opened_at DESC;
+
+-- name: ListEndedVisits :many
+SELECT * FROM visit_details
+WHERE facility_id = @facility_id AND patient_id = @patient_id AND status NOT IN ('registered', 'inCare')
+  AND (opened_at, id) < (@before_time::timestamptz, @before_id::uuid)
+ORDER BY opened_at DESC, id DESC
+LIMIT @row_limit::int;
+
+-- name: CountPatientVisits :one
+SELECT count(*)::int FROM visits WHERE facility_id = $1 AND patient_id = $2;
+
+-- name: ListPastDiagnoses :many
+SELECT latest.* FROM (
+  SELECT DISTINCT ON (d.icd10) d.icd10, d.text, e.updated_at AS last_recorded_at, e.visit_id
+  FROM visits v
+  JOIN encounters e ON e.facility_id = v.facility_id AND e.visit_id = v.id AND e.status = 'signed'
+  JOIN diagnoses d ON d.facility_id = e.facility_id AND d.encounter_id = e.id
+  WHERE v.facility_id = $1 AND v.patient_id = $2
+  ORDER BY d.icd10, e.updated_at DESC
+) latest
+ORDER BY latest.last_recorded_at DESC, latest.icd10;

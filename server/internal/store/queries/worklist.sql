@@ -1,0 +1,65 @@
+-- name: ListOpenVisits :many
+-- sort_rank ascends: sickest first in inpatient and emergency units, then the rest by arrival, then finished visits.
+SELECT sqlc.embed(v), ranked.sort_rank
+FROM visit_details v, LATERAL (
+  SELECT CASE
+    WHEN v.status = 'awaitingPayment' THEN 1
+    WHEN @by_urgency::boolean AND v.unit_kind IN ('inpatient', 'emergency') THEN -coalesce((
+      SELECT s.urgency FROM vital_signs s
+      WHERE s.facility_id = v.facility_id AND s.visit_id = v.id AND s.voided_at IS NULL
+      ORDER BY s.taken_at DESC, s.id DESC LIMIT 1
+    ), @unassessed_urgency::int)
+    ELSE 0
+  END::int AS sort_rank
+  OFFSET 0
+) ranked
+WHERE v.facility_id = @facility_id AND v.status IN ('registered', 'inCare', 'awaitingPayment')
+  AND v.unit_id = ANY (@unit_ids::uuid[])
+  AND (@status::text = 'open' OR v.status = @status::text)
+  AND (sqlc.narg(doctor_id)::uuid IS NULL OR v.doctor_id = sqlc.narg(doctor_id)::uuid)
+  AND (ranked.sort_rank, v.opened_at, v.id) > (@after_rank::int, @after_time::timestamptz, @after_id::uuid)
+ORDER BY ranked.sort_rank, v.opened_at, v.id
+LIMIT @row_limit::int;
+
+-- name: ListClosedVisits :many
+SELECT * FROM visit_details v
+WHERE v.facility_id = @facility_id AND v.status = 'closed' AND v.unit_id = ANY (@unit_ids::uuid[])
+  AND (sqlc.narg(doctor_id)::uuid IS NULL OR v.doctor_id = sqlc.narg(doctor_id)::uuid)
+  AND (v.opened_at, v.id) < (@before_time::timestamptz, @before_id::uuid)
+ORDER BY v.opened_at DESC, v.id DESC
+LIMIT @row_limit::int;
+
+-- name: ListOpenVisitsOfPatients :many
+SELECT DISTINCT ON (v.patient_id) v.* FROM visit_details v
+WHERE v.facility_id = @facility_id AND v.patient_id = ANY (@patient_ids::uuid[])
+  AND v.status NOT IN ('closed', 'cancelled')
+ORDER BY v.patient_id, v.status = 'awaitingPayment', v.unit_kind = 'outpatient', v.opened_at DESC;
+
+-- name: ListVisitClinicalFlags :many
+SELECT visit.id::uuid AS visit_id,
+  coalesce((
+    SELECT d.text FROM encounters e JOIN diagnoses d ON d.facility_id = e.facility_id AND d.encounter_id = e.id
+    WHERE e.facility_id = @facility_id AND e.visit_id = visit.id AND e.status = 'signed'
+    ORDER BY d.is_primary DESC, e.signed_at DESC, d.position LIMIT 1
+  ), '')::text AS diagnosis,
+  EXISTS (
+    SELECT FROM alerts a WHERE a.facility_id = @facility_id AND a.visit_id = visit.id AND a.status = 'open'
+  ) AS has_open_alert
+FROM (SELECT unnest(@visit_ids::uuid[]) AS id) visit;
+
+-- name: CountVisitsInCare :one
+SELECT
+  count(*) FILTER (WHERE v.doctor_id = @user_id::uuid)::int AS attended,
+  count(*) FILTER (WHERE scope.in_units)::int AS in_units,
+  count(*) FILTER (WHERE scope.in_units AND u.kind = 'inpatient')::int AS inpatients,
+  count(*) FILTER (WHERE scope.in_units AND u.kind = 'emergency')::int AS emergency_patients,
+  count(*) FILTER (WHERE scope.in_units AND u.kind = 'outpatient')::int AS outpatients,
+  count(*) FILTER (WHERE scope.in_units AND u.kind IN ('inpatient', 'emergency') AND coalesce((
+    SELECT s.due_at FROM vital_signs s
+    WHERE s.facility_id = v.facility_id AND s.visit_id = v.id AND s.voided_at IS NULL
+    ORDER BY s.taken_at DESC, s.id DESC LIMIT 1
+  ), v.opened_at) <= @now::timestamptz)::int AS vitals_overdue
+FROM visits v
+JOIN units u ON u.facility_id = v.facility_id AND u.id = v.unit_id,
+LATERAL (SELECT cardinality(@unit_ids::uuid[]) = 0 OR v.unit_id = ANY (@unit_ids::uuid[]) AS in_units) scope
+WHERE v.facility_id = @facility_id AND v.status IN ('registered', 'inCare');
