@@ -969,8 +969,47 @@ components:
     # --- Code lists ---
 
     # --- Price list, orders and results ---
+    Analyte:
+      type: object
+      required: [name]
+      properties:
+        name: { type: string, pattern: '\S', maxLength: 80 }
+        unit: { type: string, maxLength: 30 }
+        range: { type: string, maxLength: 60, description: 'Such as `12,0-16,0`, `<14` or `negative`' }
+        maleRange: { type: string, maxLength: 60, description: Replaces `range` for a male patient }
+    ResultFlag: { type: string, enum: [low, high, abnormal] }
+    ResultValue:
+      type: object
+      required: [name, value, critical]
+      properties:
+        name: { type: string }
+        value: { type: string, description: As typed }
+        unit: { type: string }
+        range: { type: string, description: As typed }
+        critical: { type: boolean }
+        flag: { $ref: '#/components/schemas/ResultFlag' }
+        number: { type: number, format: double, description: Present only if `value` is a plain number }
+        rangeLow: { type: number, format: double }
+        rangeHigh: { type: number, format: double }
 
     # --- Attachments ---
+    AttachmentInput:
+      type: object
+      description: A multipart body, with `id` before `file`. The file's type is judged by its content. At most 15 MB.
+      required: [id, file]
+      properties:
+        id: { type: string, format: uuid }
+        file: { type: string, format: binary }
+    Attachment:
+      type: object
+      required: [id, fileName, contentType, byteCount]
+      properties:
+        id: { type: string, format: uuid }
+        fileName: { type: string }
+        contentType: { type: string }
+        byteCount: { type: integer }
+        width: { type: integer, description: Images only }
+        height: { type: integer, description: Images only }
 
     # --- Administration ---
 

@@ -9,6 +9,7 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
+	"path/filepath"
 	"strings"
 	"syscall"
 	"time"
@@ -54,6 +55,12 @@ func runServer(databaseName string, reset bool) error {
 	}
 	defer services.Close()
 	config := services.BuildConfig()
+	// Like the database, the attachments are outside the checkout, so that every checkout finds them.
+	cacheDirectory, err := os.UserCacheDir()
+	if err != nil {
+		return err
+	}
+	config.AttachmentDirectory = filepath.Join(cacheDirectory, "selasar", "attachments", databaseURL.Path)
 
 	if err := demo.LoadOnce(ctx, config, pool, services); err != nil {
 		return fmt.Errorf("load demo data: %w", err)

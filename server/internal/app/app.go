@@ -8,6 +8,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"selasar.id/server/internal/alert"
+	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
 	"selasar.id/server/internal/encounter"
@@ -35,6 +36,9 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	}
 
 	server := &httpapi.Server{Pool: pool}
+	if server.Attachments, err = attachment.NewStore(config.AttachmentDirectory, now); err != nil {
+		return nil, err
+	}
 	server.Auth = auth.NewService(pool, mailSender, config.SecretKey, now)
 	server.Facilities = facility.NewService(pool, now)
 	server.Patients = patient.NewService(pool, now)

@@ -18,6 +18,8 @@ type Config struct {
 	SecretKey      string      `env:"SECRET_KEY,notEmpty"`
 	TrustedProxies []string    `env:"TRUSTED_PROXIES"`
 	SMTP           mail.Config `envPrefix:"SMTP_"`
+
+	AttachmentDirectory string `env:"ATTACHMENT_DIRECTORY,notEmpty"`
 }
 
 // LoadConfig reads and checks the configuration in the environment.

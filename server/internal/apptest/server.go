@@ -34,6 +34,7 @@ func NewServer(t *testing.T, configure ...func(*app.Config)) *Server {
 	t.Cleanup(services.Close)
 
 	server := &Server{Config: services.BuildConfig(), Clock: &fixture.Clock{}, Fakes: services}
+	server.Config.AttachmentDirectory = t.TempDir()
 	for _, apply := range configure {
 		apply(&server.Config)
 	}

@@ -8,6 +8,7 @@ import (
 
 	"selasar.id/server/api"
 	"selasar.id/server/internal/alert"
+	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
 	"selasar.id/server/internal/encounter"
@@ -21,6 +22,8 @@ import (
 
 // Server implements the generated interface. The generated code ignores a handler's response if its error is not nil.
 type Server struct {
+	Attachments *attachment.Store
+
 	Pool       *pgxpool.Pool
 	Auth       *auth.Service
 	Facilities *facility.Service

@@ -24,5 +24,7 @@ sql:
           - { db_type: pg_catalog.int4, go_type: int }
           - { db_type: pg_catalog.int4, nullable: true, go_type: { type: int, pointer: true } }
           - { db_type: integer, go_type: int }
+          - { column: price_list_entries.analytes, go_type: { import: selasar.id/server/api, type: Analyte, slice: true } }
+          - { column: '*.result_values', go_type: { import: selasar.id/server/api, type: ResultValue, slice: true } }
           - { column: members.roles, go_type: { import: selasar.id/server/api, type: Role, slice: true } }
           - { column: facilities.*_modules, go_type: { import: selasar.id/server/api, type: Module, slice: true } }
