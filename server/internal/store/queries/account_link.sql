@@ -4,10 +4,10 @@ SELECT sqlc.embed(l), u.email, m.display_name AS linked_by_name
 FROM account_links l
 JOIN users u ON u.id = l.user_id
 JOIN members m ON m.facility_id = l.facility_id AND m.user_id = l.linked_by
-WHERE l.facility_id = @facility_id AND l.removed_at IS NULL AND l.patient_id = ANY (@patient_id::uuid || ARRAY(
-  SELECT merged.id FROM patients merged WHERE merged.facility_id = @facility_id AND merged.merged_into_id = @patient_id::uuid
+WHERE l.facility_id = @facility_id AND l.removed_at IS NULL AND l.patient_id = ANY (sqlc.arg(patient_id)::uuid || ARRAY(
+  SELECT merged.id FROM patients merged WHERE merged.facility_id = @facility_id AND merged.merged_into_id = sqlc.arg(patient_id)::uuid
 ))
-ORDER BY l.patient_id = @patient_id::uuid DESC, l.linked_at DESC;
+ORDER BY l.patient_id = sqlc.arg(patient_id)::uuid DESC, l.linked_at DESC;
 
 -- name: InsertAccountLink :exec
 INSERT INTO account_links (facility_id, id, patient_id, user_id, language, linked_by, linked_at)

@@ -34,7 +34,7 @@ UPDATE consults SET status = 'live', visit_id = @visit_id::uuid, started_at = @n
 WHERE facility_id = @facility_id AND id = @id;
 
 -- name: CloseConsult :exec
-UPDATE consults SET status = @status, ended_at = @now::timestamptz, email_sent = email_sent AND @status <> 'cancelled'
+UPDATE consults SET status = sqlc.arg(status), ended_at = @now::timestamptz, email_sent = email_sent AND sqlc.arg(status) <> 'cancelled'
 WHERE facility_id = @facility_id AND id = @id;
 
 -- name: CancelConsultsOfLink :many
@@ -81,7 +81,7 @@ LIMIT @row_limit::int;
 -- name: CountOpenConsults :one
 SELECT count(*)::int FROM consults
 WHERE facility_id = @facility_id AND doctor_id = @doctor_id AND status IN ('booked', 'live')
-  AND (status = 'live' OR slot_at >= @day_start::timestamptz AND slot_at < @day_start::timestamptz + interval '24 hours');
+  AND (status = 'live' OR slot_at >= sqlc.arg(day_start)::timestamptz AND slot_at < sqlc.arg(day_start)::timestamptz + interval '24 hours');
 
 -- name: NextConsultMessageSequence :one
 UPDATE consults SET last_message_sequence = last_message_sequence + 1
@@ -104,7 +104,7 @@ LIMIT @row_limit::int;
 -- name: ListBookedSlots :many
 SELECT id, slot_at, slot_ends_at FROM consults
 WHERE facility_id = @facility_id AND doctor_id = @doctor_id AND status IN ('booked', 'live')
-  AND slot_at < @day_start::timestamptz + interval '24 hours' AND slot_ends_at > @day_start::timestamptz
+  AND slot_at < sqlc.arg(day_start)::timestamptz + interval '24 hours' AND slot_ends_at > sqlc.arg(day_start)::timestamptz
 ORDER BY slot_at;
 
 -- name: InsertConsultAttachment :exec
