@@ -389,6 +389,61 @@ paths:
   # --- Registration desk ---
 
   # --- Pharmacy ---
+  /prescriptions:
+    post:
+      operationId: submitPrescription
+      summary: Submit a prescription, in place of the caller's draft if `id` names one
+      description: Gets 409 `allergyUnacknowledged`, with `details.warnings`, unless every allergy warning is acknowledged.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PrescriptionInput' } } }
+      responses:
+        '201':
+          description: The prescription
+          content: { application/json: { schema: { $ref: '#/components/schemas/Prescription' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /prescriptions/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getPrescription
+      summary: Get a prescription with its patient (audited)
+      parameters:
+        - { name: export, in: query, description: Audit as an export, schema: { type: boolean } }
+      responses:
+        '200':
+          description: The prescription
+          content: { application/json: { schema: { $ref: '#/components/schemas/PrescriptionDetail' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: savePrescriptionDraft
+      summary: Create or replace the caller's draft
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PrescriptionDraftInput' } } }
+      responses:
+        '200':
+          description: The draft, with its allergy warnings
+          content: { application/json: { schema: { $ref: '#/components/schemas/Prescription' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: discardPrescriptionDraft
+      summary: Discard the caller's draft
+      responses:
+        '204': { description: Discarded }
+        default: { $ref: '#/components/responses/Error' }
+  /prescriptions/{id}/cancel:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: cancelPrescription
+      summary: Cancel a submitted or returned prescription
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReasonInput' } } }
+      responses:
+        '200':
+          description: The prescription
+          content: { application/json: { schema: { $ref: '#/components/schemas/Prescription' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Billing ---
 
@@ -704,10 +759,11 @@ components:
         nextCursor: { type: string, nullable: true }
     VisitRecord:
       type: object
-      required: [visit, pregnant, spo2Scale, vitals, alerts, encounters]
+      required: [visit, pregnant, spo2Scale, vitals, alerts, encounters, prescriptions]
       properties:
         visit: { $ref: '#/components/schemas/Visit' }
         outcome: { $ref: '#/components/schemas/VisitOutcome' }
+        prescriptions: { type: array, items: { $ref: '#/components/schemas/Prescription' }, description: Newest first }
         pregnant: { type: boolean }
         spo2Scale: { type: integer }
         vitals: { type: array, items: { $ref: '#/components/schemas/VitalSign' }, description: The latest 50 }
@@ -977,6 +1033,88 @@ components:
     # --- Registration desk ---
 
     # --- Pharmacy ---
+    PrescriptionStatus: { type: string, enum: [draft, submitted, returned, dispensed, cancelled] }
+    AllergyMatch: { type: string, enum: [ingredient, sameClass, crossReactivity] }
+    AllergyWarning:
+      type: object
+      required: [allergyId, substance, match]
+      properties:
+        allergyId: { type: string, format: uuid }
+        substance: { type: string }
+        match: { $ref: '#/components/schemas/AllergyMatch' }
+        acknowledgedById: { type: string, format: uuid }
+        acknowledgedByName: { type: string }
+        acknowledgedAt: { type: string, format: date-time }
+    PrescriptionLineInput:
+      type: object
+      required: [qty, dose, frequency, days]
+      properties:
+        itemId: { type: string, format: uuid }
+        name: { type: string, maxLength: 120, description: A free-text medicine; required without `itemId` }
+        qty: { type: integer, minimum: 1, maximum: 10000 }
+        dose: { type: string, pattern: '\S', maxLength: 60 }
+        frequency: { type: string, pattern: '\S', maxLength: 60 }
+        days: { type: integer, minimum: 1, maximum: 365 }
+        instructions: { type: string, maxLength: 200 }
+        acknowledgedAllergyIds:
+          { type: array, maxItems: 100, items: { type: string, format: uuid }, x-go-type-skip-optional-pointer: true }
+    PrescriptionDraftInput:
+      type: object
+      required: [visitId, items]
+      properties:
+        visitId: { type: string, format: uuid }
+        replacesId: { type: string, format: uuid, description: A returned prescription that submitting cancels }
+        items: { type: array, minItems: 1, maxItems: 30, items: { $ref: '#/components/schemas/PrescriptionLineInput' } }
+    PrescriptionInput:
+      type: object
+      required: [id, visitId, items]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        replacesId: { type: string, format: uuid, description: A returned prescription that submitting cancels }
+        items: { type: array, minItems: 1, maxItems: 30, items: { $ref: '#/components/schemas/PrescriptionLineInput' } }
+    PrescriptionLine:
+      type: object
+      required: [id, name, qty, dose, frequency, days, allergyWarnings]
+      properties:
+        id: { type: string, format: uuid }
+        itemId: { type: string, format: uuid }
+        name: { type: string }
+        unit: { type: string }
+        qty: { type: integer }
+        dose: { type: string }
+        frequency: { type: string }
+        days: { type: integer }
+        instructions: { type: string }
+        allergyWarnings: { type: array, items: { $ref: '#/components/schemas/AllergyWarning' } }
+    Prescription:
+      type: object
+      required: [id, visitId, prescriberId, prescriberName, outside, status, forPharmacy, items, writtenAt]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        prescriberId: { type: string, format: uuid, description: The recording pharmacist if `outside` }
+        prescriberName: { type: string }
+        outside: { type: boolean }
+        reportedAllergy: { type: string, description: Stated by the patient with an outside prescription }
+        replacesId: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/PrescriptionStatus' }
+        forPharmacy: { type: boolean, description: False if the patient fills it elsewhere }
+        items: { type: array, items: { $ref: '#/components/schemas/PrescriptionLine' } }
+        writtenAt: { type: string, format: date-time }
+        resolvedAt: { type: string, format: date-time, description: 'When it was returned, dispensed or cancelled' }
+        resolvedByName: { type: string }
+        reason: { type: string }
+    PrescriptionDetail:
+      type: object
+      required: [prescription, patient, allergies, unitName]
+      properties:
+        prescription: { $ref: '#/components/schemas/Prescription' }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        allergies: { $ref: '#/components/schemas/Allergies' }
+        unitName: { type: string }
+        weightKg: { type: number, format: double }
+        weighedAt: { type: string, format: date-time }
 
     # --- Billing ---
 

@@ -16,6 +16,7 @@ import (
 	"selasar.id/server/internal/httpapi"
 	"selasar.id/server/internal/mail"
 	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
 	"selasar.id/server/internal/worklist"
@@ -41,6 +42,7 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	server.Worklist = worklist.NewService(pool)
 	server.Visits = visit.NewService(pool, now)
 	server.Charts = chart.NewService(pool, now)
+	server.Prescriptions = prescription.NewService(pool, now)
 	server.Vitals = vitals.NewService(pool, now)
 	server.Alerts = alert.NewService(pool, now)
 	server.Encounters = encounter.NewService(pool, now)

@@ -10,6 +10,7 @@ import (
 	"selasar.id/server/internal/access"
 	"selasar.id/server/internal/alert"
 	"selasar.id/server/internal/encounter"
+	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/store"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
@@ -32,6 +33,11 @@ func loadVisitRecords(ctx context.Context, queries *store.Queries, actor access.
 		return nil, err
 	}
 
+	prescriptions, err := prescription.ListForVisits(ctx, queries, actor, visitIDs)
+	if err != nil {
+		return nil, err
+	}
+
 	encounters, err := encounter.ListForVisits(ctx, queries, actor, visitIDs)
 	if err != nil {
 		return nil, err
@@ -40,6 +46,8 @@ func loadVisitRecords(ctx context.Context, queries *store.Queries, actor access.
 	return store.ConvertRows(visitRows, func(row store.VisitDetail) api.VisitRecord {
 		readingPage := vitals.BuildPage(readings[row.ID])
 		return api.VisitRecord{
+			Prescriptions: prescriptions.Get(row.ID),
+
 			Visit:        visit.Convert(row),
 			Outcome:      (*api.VisitOutcome)(row.Outcome),
 			Pregnant:     row.Pregnant,

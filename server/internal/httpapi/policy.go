@@ -94,6 +94,11 @@ var policies = map[string]policy{
 	// Registration desk
 
 	// Pharmacy
+	"submitPrescription":       doctors,
+	"savePrescriptionDraft":    doctors,
+	"discardPrescriptionDraft": doctors,
+	"cancelPrescription":       doctors,
+	"getPrescription":          allowRoles(api.RoleDoctor, api.RoleNurse, api.RolePharmacist),
 
 	// Billing
 

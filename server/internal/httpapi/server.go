@@ -14,6 +14,7 @@ import (
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
 	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
 	"selasar.id/server/internal/worklist"
@@ -26,6 +27,9 @@ type Server struct {
 	Facilities *facility.Service
 	Home       *home.Service
 	Patients   *patient.Service
+
+	Prescriptions *prescription.Service
+
 	Worklist   *worklist.Service
 	Visits     *visit.Service
 	Charts     *chart.Service

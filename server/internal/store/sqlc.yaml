@@ -24,5 +24,7 @@ sql:
           - { db_type: pg_catalog.int4, go_type: int }
           - { db_type: pg_catalog.int4, nullable: true, go_type: { type: int, pointer: true } }
           - { db_type: integer, go_type: int }
+          - column: prescription_lines.acknowledged_warnings
+            go_type: { import: selasar.id/server/api, type: AllergyWarning, slice: true }
           - { column: members.roles, go_type: { import: selasar.id/server/api, type: Role, slice: true } }
           - { column: facilities.*_modules, go_type: { import: selasar.id/server/api, type: Module, slice: true } }
