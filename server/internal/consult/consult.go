@@ -21,7 +21,6 @@ import (
 	"selasar.id/server/internal/audit"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/mail"
-	"selasar.id/server/internal/pharmacy"
 	"selasar.id/server/internal/store"
 	"selasar.id/server/internal/visit"
 )
@@ -44,7 +43,6 @@ type Dependencies struct {
 	Attachments *attachment.Store
 	Encounters  *encounter.Service
 	Mail        *mail.Sender
-	Pharmacy    *pharmacy.Service
 	Visits      *visit.Service
 }
 

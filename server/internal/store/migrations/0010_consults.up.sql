@@ -46,7 +46,8 @@ CREATE INDEX ON consults (facility_id, link_id, slot_at);
 CREATE VIEW consult_details AS
 SELECT c.*, l.user_id AS patient_user_id, l.language, l.removed_at AS link_removed_at, account.email AS patient_email,
   p.id AS patient_id, p.mrn AS patient_mrn, p.name AS patient_name, p.birth_date AS patient_birth_date,
-  p.sex AS patient_sex, d.display_name AS doctor_name, f.name AS facility_name, f.time_zone
+  p.sex AS patient_sex, d.display_name AS doctor_name, f.name AS facility_name, f.address AS facility_address,
+  f.time_zone
 FROM consults c
 JOIN account_links l ON l.facility_id = c.facility_id AND l.id = c.link_id
 JOIN users account ON account.id = l.user_id
