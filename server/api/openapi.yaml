@@ -452,6 +452,197 @@ paths:
   # --- National platform and sync jobs ---
 
   # --- Teleconsultation ---
+  /patients/{id}/account-link:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getPatientAccount
+      summary: Get the account that may join a patient's consults
+      responses:
+        '200':
+          description: The patient and their link
+          content: { application/json: { schema: { $ref: '#/components/schemas/PatientAccount' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createAccountLink
+      summary: Link an email to a patient who has no link
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AccountLinkInput' } } }
+      responses:
+        '201':
+          description: The patient and their link
+          content: { application/json: { schema: { $ref: '#/components/schemas/PatientAccount' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removeAccountLink
+      summary: End the linked account's access and cancel its booked consults
+      responses:
+        '204': { description: Removed }
+        default: { $ref: '#/components/responses/Error' }
+  /my-consults:
+    get:
+      operationId: listMyConsults
+      summary: List the caller's consults as a patient, in every facility
+      parameters:
+        - { name: period, in: query, required: true, schema: { $ref: '#/components/schemas/ConsultPeriod' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /booked-slots:
+    get:
+      operationId: listBookedSlots
+      summary: List the caller's booked and live slots on one of the facility's days
+      parameters:
+        - { name: date, in: query, required: true, schema: { type: string, format: date } }
+      responses:
+        '200':
+          description: All slots, earliest first
+          content: { application/json: { schema: { $ref: '#/components/schemas/BookedSlotList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults:
+    get:
+      operationId: listConsults
+      summary: List the caller's consults as a doctor
+      parameters:
+        - { name: period, in: query, required: true, schema: { $ref: '#/components/schemas/ConsultPeriod' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: bookConsult
+      summary: Book a slot of the caller and email the patient
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ConsultInput' } } }
+      responses:
+        '201':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getConsultRoom
+      summary: Get a consult as its doctor (audited) or its patient
+      responses:
+        '200':
+          description: The room
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultRoom' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/move:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: moveConsult
+      summary: Give a booked consult another slot and email the patient
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ConsultSlotInput' } } }
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/cancel:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: cancelConsult
+      summary: Cancel a consult that has no clinical entry and email the patient
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/no-show:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: markConsultNoShow
+      summary: Record that the patient did not attend a slot that has begun
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/start:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: startConsult
+      summary: Make a consult live and open its visit
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/end:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: endConsult
+      summary: Sign the note, submit the prescription and finish the visit in one transaction
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/EndConsultInput' } } }
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/messages:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: listConsultMessages
+      summary: Poll for the messages after a sequence number
+      description: The patient's first poll from 15 minutes before the slot sets `patientJoinedAt`.
+      parameters:
+        - name: after
+          in: query
+          schema: { type: integer, minimum: 0, maximum: 1000000 }
+          x-go-type-skip-optional-pointer: true
+      responses:
+        '200':
+          description: Up to 200 messages, oldest first
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultMessagePage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: sendConsultMessage
+      summary: Send a message in a booked or live consult
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ConsultMessageInput' } } }
+      responses:
+        '201':
+          description: The message
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultMessage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/attachments:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: uploadConsultAttachment
+      summary: Upload a JPEG, PNG or PDF for a message to refer to
+      requestBody:
+        required: true
+        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/AttachmentInput' } } }
+      responses:
+        '201':
+          description: The attachment
+          content: { application/json: { schema: { $ref: '#/components/schemas/Attachment' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/attachments/{attachmentId}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+      - { name: attachmentId, in: path, required: true, schema: { type: string, format: uuid } }
+    get:
+      operationId: getConsultAttachment
+      summary: Download an attachment of a consult
+      responses:
+        '200':
+          description: The file
+          content: { '*/*': { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- AI assistance ---
 
@@ -513,12 +704,13 @@ components:
         facilityId: { type: string, format: uuid }
     Session:
       type: object
-      required: [token, user, memberships]
+      required: [token, user, memberships, isPatient]
       properties:
         token: { type: string }
         user: { $ref: '#/components/schemas/User' }
         facilityId: { type: string, format: uuid, description: The facility that `token` is scoped to }
         memberships: { type: array, items: { $ref: '#/components/schemas/Membership' } }
+        isPatient: { type: boolean, description: The user's email is linked to a patient record }
     User:
       type: object
       required: [id, email]
@@ -1162,5 +1354,138 @@ components:
     # --- National platform and sync jobs ---
 
     # --- Teleconsultation ---
+    AccountLinkInput:
+      type: object
+      required: [id, email, emailConfirmation, language]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string, maxLength: 254 }
+        emailConfirmation: { type: string, maxLength: 254 }
+        language: { $ref: '#/components/schemas/Language' }
+    AccountLink:
+      type: object
+      required: [email, language, linkedByName, linkedAt]
+      properties:
+        email: { type: string }
+        language: { $ref: '#/components/schemas/Language' }
+        linkedByName: { type: string }
+        linkedAt: { type: string, format: date-time }
+    PatientAccount:
+      type: object
+      required: [patient]
+      properties:
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        link: { $ref: '#/components/schemas/AccountLink' }
+    ConsultStatus: { type: string, enum: [booked, live, ended, noShow, cancelled] }
+    ConsultPeriod:
+      type: string
+      enum: [upcoming, past]
+      description: '`upcoming` is booked and live, earliest first; `past` is the rest, latest first'
+    ConsultInput:
+      type: object
+      required: [id, patientId, unitId, slotAt, durationMinutes]
+      properties:
+        id: { type: string, format: uuid }
+        patientId: { type: string, format: uuid }
+        unitId: { type: string, format: uuid, description: The outpatient unit of the consult's visit }
+        slotAt: { type: string, format: date-time }
+        durationMinutes: { type: integer, minimum: 5, maximum: 120 }
+    ConsultSlotInput:
+      type: object
+      required: [slotAt, durationMinutes]
+      properties:
+        slotAt: { type: string, format: date-time }
+        durationMinutes: { type: integer, minimum: 5, maximum: 120 }
+    BookedSlot:
+      type: object
+      required: [consultId, slotAt, endsAt]
+      properties:
+        consultId: { type: string, format: uuid }
+        slotAt: { type: string, format: date-time }
+        endsAt: { type: string, format: date-time }
+    BookedSlotList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/BookedSlot' } }
+    Consult:
+      type: object
+      required:
+        - id
+        - facilityName
+        - timeZone
+        - patient
+        - doctorId
+        - doctorName
+        - slotAt
+        - durationMinutes
+        - status
+        - emailSent
+        - linkRemoved
+      properties:
+        id: { type: string, format: uuid }
+        facilityName: { type: string }
+        timeZone: { $ref: '#/components/schemas/TimeZone' }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        doctorId: { type: string, format: uuid }
+        doctorName: { type: string }
+        visitId: { type: string, format: uuid }
+        slotAt: { type: string, format: date-time }
+        durationMinutes: { type: integer }
+        status: { $ref: '#/components/schemas/ConsultStatus' }
+        emailSent: { type: boolean, description: 'Whether the latest booking, move or cancellation was emailed' }
+        linkRemoved: { type: boolean, description: The patient's account has lost access }
+        patientJoinedAt: { type: string, format: date-time }
+        startedAt: { type: string, format: date-time }
+        endedAt: { type: string, format: date-time }
+    ConsultList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Consult' } }
+        nextCursor: { type: string, nullable: true }
+    ConsultRoom:
+      type: object
+      description: '`allergies` is sent to the doctor only. No note is ever part of it.'
+      required: [consult, prescriptions]
+      properties:
+        consult: { $ref: '#/components/schemas/Consult' }
+        allergies: { $ref: '#/components/schemas/Allergies' }
+        prescriptions: { type: array, items: { $ref: '#/components/schemas/Prescription' } }
+        facilityAddress: { type: string }
+    EndConsultInput:
+      type: object
+      required: [encounterId, version, outcome]
+      properties:
+        encounterId: { type: string, format: uuid }
+        version: { type: integer, minimum: 1, maximum: 1000000, description: The version that the doctor reviewed }
+        outcome: { $ref: '#/components/schemas/VisitOutcome' }
+    ConsultMessageInput:
+      type: object
+      description: Needs `text`, `attachmentId` or both.
+      required: [id]
+      properties:
+        id: { type: string, format: uuid }
+        text: { type: string, maxLength: 4000, x-go-type-skip-optional-pointer: true }
+        attachmentId: { type: string, format: uuid }
+    ConsultMessage:
+      type: object
+      required: [id, sequence, senderId, text, at]
+      properties:
+        id: { type: string, format: uuid }
+        sequence: { type: integer, description: 'Counts from 1 within the consult, without gaps' }
+        senderId: { type: string, format: uuid }
+        text: { type: string }
+        attachment: { $ref: '#/components/schemas/Attachment' }
+        at: { type: string, format: date-time }
+    ConsultMessagePage:
+      type: object
+      required: [items, hasMore, status, slotAt]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ConsultMessage' } }
+        hasMore: { type: boolean }
+        status: { $ref: '#/components/schemas/ConsultStatus' }
+        slotAt: { type: string, format: date-time }
+        patientJoinedAt: { type: string, format: date-time }
 
     # --- AI assistance ---

@@ -11,6 +11,7 @@ import (
 	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
+	"selasar.id/server/internal/consult"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
@@ -50,6 +51,9 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	server.Vitals = vitals.NewService(pool, now)
 	server.Alerts = alert.NewService(pool, now)
 	server.Encounters = encounter.NewService(pool, now)
+	server.Consults = consult.NewService(pool, consult.Dependencies{
+		Attachments: server.Attachments, Encounters: server.Encounters, Mail: mailSender, Visits: server.Visits,
+	}, now)
 	server.Home = home.NewService(pool, server.Facilities, server.Alerts, now)
 
 	handler, err := httpapi.NewRouter(server, config.TrustedProxies)

@@ -80,6 +80,9 @@ func (s *Service) GetSession(ctx context.Context, actor access.Actor) (api.Sessi
 		return api.Session{}, fmt.Errorf("sign token of session %s: %w", actor.SessionID, err)
 	}
 	session := api.Session{Token: token, User: api.User{ID: row.User.ID, Email: row.User.Email}, Memberships: memberships}
+	if session.IsPatient, err = queries.HasAccountLink(ctx, actor.UserID); err != nil {
+		return api.Session{}, fmt.Errorf("check account links of user %s: %w", actor.UserID, err)
+	}
 	if actor.FacilityID != uuid.Nil {
 		session.FacilityID = &actor.FacilityID
 	}

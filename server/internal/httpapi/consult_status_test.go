@@ -142,7 +142,7 @@ func TestConsultWithSignedNoteCannotBeCancelled(t *testing.T) {
 
 	response := room.Doctor.Send(t, http.MethodPost, room.buildPath("/cancel"), nil)
 
-	require.Equal(t, http.StatusConflict, response.Status)
+	response.RequireError(t, http.StatusConflict, "careStarted")
 	require.Equal(t, api.ConsultStatusLive, room.pollMessages(t, room.Doctor, 0).Status)
 }
 

@@ -107,6 +107,23 @@ var policies = map[string]policy{
 	// National platform and sync jobs
 
 	// Teleconsultation
+	"getPatientAccount":       allowRoles(api.RoleDoctor, api.RoleClerk).requireModule(api.ModuleTelemedicine),
+	"createAccountLink":       allowRoles(api.RoleDoctor, api.RoleClerk).requireModule(api.ModuleTelemedicine),
+	"removeAccountLink":       allowRoles(api.RoleDoctor, api.RoleClerk).requireModule(api.ModuleTelemedicine),
+	"listConsults":            doctors.requireModule(api.ModuleTelemedicine),
+	"listBookedSlots":         doctors.requireModule(api.ModuleTelemedicine),
+	"bookConsult":             doctors.requireModule(api.ModuleTelemedicine),
+	"moveConsult":             doctors.requireModule(api.ModuleTelemedicine),
+	"cancelConsult":           doctors.requireModule(api.ModuleTelemedicine),
+	"markConsultNoShow":       doctors.requireModule(api.ModuleTelemedicine),
+	"startConsult":            doctors.requireModule(api.ModuleTelemedicine),
+	"endConsult":              doctors.requireModule(api.ModuleTelemedicine),
+	"listMyConsults":          signedIn,
+	"getConsultRoom":          signedIn,
+	"listConsultMessages":     signedIn,
+	"sendConsultMessage":      signedIn,
+	"uploadConsultAttachment": signedIn,
+	"getConsultAttachment":    signedIn,
 
 	// AI assistance
 }

@@ -11,6 +11,7 @@ import (
 	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
+	"selasar.id/server/internal/consult"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
@@ -39,6 +40,8 @@ type Server struct {
 	Vitals     *vitals.Service
 	Alerts     *alert.Service
 	Encounters *encounter.Service
+
+	Consults *consult.Service
 }
 
 var _ api.StrictServerInterface = (*Server)(nil)
