@@ -1,0 +1,35 @@
+-- name: GetOpenBillID :one
+SELECT id FROM bills WHERE facility_id = $1 AND visit_id = $2 AND status = 'open';
+
+-- name: InsertBill :one
+INSERT INTO bills (facility_id, visit_id, supplementary, created_at)
+VALUES (@facility_id, @visit_id, EXISTS (SELECT FROM bills WHERE facility_id = @facility_id AND visit_id = @visit_id), @created_at)
+RETURNING id;
+
+-- name: GetChargeBySource :one
+SELECT l.id, l.bill_id, l.void_reason, b.visit_id, b.status AS bill_status
+FROM bill_lines l
+JOIN bills b ON b.facility_id = l.facility_id AND b.id = l.bill_id
+WHERE l.facility_id = $1 AND l.kind = $2 AND l.source_id = $3;
+
+-- name: InsertBillLine :one
+INSERT INTO bill_lines (facility_id, bill_id, kind, source_id, description, quantity, unit_price, created_at)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+RETURNING id;
+
+-- name: VoidBillLine :exec
+UPDATE bill_lines SET voided_at = $3, void_reason = @void_reason::text WHERE facility_id = $1 AND id = $2;
+
+-- name: CancelEmptySupplementaryBill :exec
+UPDATE bills b SET status = 'cancelled'
+WHERE b.facility_id = $1 AND b.id = $2 AND b.supplementary AND b.status IN ('open', 'pending')
+  AND NOT EXISTS (SELECT FROM bill_lines l WHERE l.facility_id = b.facility_id AND l.bill_id = b.id AND l.voided_at IS NULL);
+
+-- name: ListVisitChargeSources :many
+SELECT l.kind, l.source_id
+FROM bills b
+JOIN bill_lines l ON l.facility_id = b.facility_id AND l.bill_id = b.id
+WHERE b.facility_id = $1 AND b.visit_id = $2;
+
+-- name: CancelVisitBills :exec
+UPDATE bills SET status = 'cancelled' WHERE facility_id = $1 AND visit_id = $2 AND status IN ('open', 'pending');
