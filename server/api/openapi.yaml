@@ -379,6 +379,19 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   # --- Code lists ---
+  /codes:
+    get:
+      operationId: searchCodes
+      summary: Search ICD-10 or ICD-9-CM by code, words or synonym; without `search`, list the caller's recent codes
+      parameters:
+        - { name: system, in: query, required: true, schema: { $ref: '#/components/schemas/CodeSystem' } }
+        - { name: search, in: query, schema: { type: string, maxLength: 100 }, x-go-type-skip-optional-pointer: true }
+        - { name: language, in: query, schema: { $ref: '#/components/schemas/Language' } }
+      responses:
+        '200':
+          description: The best 30 matches
+          content: { application/json: { schema: { $ref: '#/components/schemas/CodeMatchList' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Price list, orders and results ---
 
@@ -967,6 +980,21 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/EncounterDraft' } }
 
     # --- Code lists ---
+    CodeSystem: { type: string, enum: [icd10, icd9cm] }
+    CodeMatch:
+      type: object
+      required: [code, text, recent]
+      properties:
+        code: { type: string }
+        text: { type: string, description: 'The imported title, or the everyday name if no list is imported' }
+        everydayName: { type: string, description: 'From the synonym table, if it differs from `text`' }
+        recent: { type: boolean, description: The caller used it in a recent note }
+    CodeMatchList:
+      type: object
+      required: [items, listImported]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/CodeMatch' } }
+        listImported: { type: boolean, description: False if only the synonym table and recent codes were searched }
 
     # --- Price list, orders and results ---
 

@@ -24,6 +24,7 @@ type command struct {
 
 var commands = []command{
 	{name: "serve", description: "serve the API", run: runServe},
+	{name: "import-codes", arguments: "FILE", description: "load an ICD-10 or ICD-9-CM list from XLSX or CSV", run: runImportCodes},
 	{name: "migrate", description: "apply pending database migrations", run: runMigrate},
 }
 

@@ -10,6 +10,7 @@ import (
 	"selasar.id/server/internal/alert"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
+	"selasar.id/server/internal/codelist"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
@@ -41,6 +42,7 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	server.Worklist = worklist.NewService(pool)
 	server.Visits = visit.NewService(pool, now)
 	server.Charts = chart.NewService(pool, now)
+	server.CodeLists = codelist.NewService(pool)
 	server.Vitals = vitals.NewService(pool, now)
 	server.Alerts = alert.NewService(pool, now)
 	server.Encounters = encounter.NewService(pool, now)

@@ -84,6 +84,7 @@ var policies = map[string]policy{
 	"listEncounterDrafts": clinicians,
 
 	// Code lists
+	"searchCodes": allowRoles(api.RoleDoctor, api.RoleAdmin),
 
 	// Price list, orders and results
 

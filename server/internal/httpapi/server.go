@@ -10,6 +10,7 @@ import (
 	"selasar.id/server/internal/alert"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
+	"selasar.id/server/internal/codelist"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
@@ -29,6 +30,7 @@ type Server struct {
 	Worklist   *worklist.Service
 	Visits     *visit.Service
 	Charts     *chart.Service
+	CodeLists  *codelist.Service
 	Vitals     *vitals.Service
 	Alerts     *alert.Service
 	Encounters *encounter.Service
