@@ -103,6 +103,17 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/DoctorList' } } }
         default: { $ref: '#/components/responses/Error' }
   /beds:
+    post:
+      operationId: createBeds
+      summary: Add beds to an inpatient or emergency unit
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BedBatchInput' } } }
+      responses:
+        '201':
+          description: All beds of the unit
+          content: { application/json: { schema: { $ref: '#/components/schemas/BedList' } } }
+        default: { $ref: '#/components/responses/Error' }
     get:
       operationId: listBeds
       summary: List beds with their occupancy
@@ -114,6 +125,17 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/BedList' } } }
         default: { $ref: '#/components/responses/Error' }
   /units:
+    post:
+      operationId: createUnit
+      summary: Add a unit
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/UnitInput' } } }
+      responses:
+        '201':
+          description: The unit
+          content: { application/json: { schema: { $ref: '#/components/schemas/Unit' } } }
+        default: { $ref: '#/components/responses/Error' }
     get:
       operationId: listUnits
       summary: List the facility's units
@@ -155,6 +177,17 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /patients/{id}:
     parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: updatePatient
+      summary: Replace a patient's demographics
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PatientInput' } } }
+      responses:
+        '200':
+          description: The patient
+          content: { application/json: { schema: { $ref: '#/components/schemas/Patient' } } }
+        default: { $ref: '#/components/responses/Error' }
     get:
       operationId: getPatient
       summary: Get a patient's demographics (audited)
@@ -164,6 +197,18 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Patient' } } }
         default: { $ref: '#/components/responses/Error' }
   /visits:
+    get:
+      operationId: listVisits
+      summary: List the visits opened on one day, latest first
+      parameters:
+        - { name: date, in: query, description: Defaults to the facility's today, schema: { type: string, format: date } }
+        - { name: status, in: query, schema: { $ref: '#/components/schemas/VisitStatus' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/VisitList' } } }
+        default: { $ref: '#/components/responses/Error' }
     post:
       operationId: createVisit
       summary: Open a visit with status `registered`
@@ -385,8 +430,197 @@ paths:
   # --- Attachments ---
 
   # --- Administration ---
+  /facility:
+    get:
+      operationId: getFacilitySetup
+      summary: Get the facility's settings, subscription and set-up checklist
+      responses:
+        '200':
+          description: The set-up
+          content: { application/json: { schema: { $ref: '#/components/schemas/FacilitySetup' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateFacility
+      summary: Replace the facility's details
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/FacilityDetailsInput' } } }
+      responses:
+        '200':
+          description: The facility
+          content: { application/json: { schema: { $ref: '#/components/schemas/Facility' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /facility/modules/{module}:
+    parameters:
+      - { name: module, in: path, required: true, schema: { $ref: '#/components/schemas/Module' } }
+    put:
+      operationId: setModuleEnabled
+      summary: Enable or disable a subscribed module
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ModuleInput' } } }
+      responses:
+        '200':
+          description: The facility
+          content: { application/json: { schema: { $ref: '#/components/schemas/Facility' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /units/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: updateUnit
+      summary: Rename, deactivate or reactivate a unit
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NameAndActiveInput' } } }
+      responses:
+        '200':
+          description: The unit
+          content: { application/json: { schema: { $ref: '#/components/schemas/Unit' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteUnit
+      summary: Delete a unit that was never used, with its beds
+      responses:
+        '204': { description: Deleted }
+        default: { $ref: '#/components/responses/Error' }
+  /beds/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: updateBed
+      summary: Rename, deactivate or reactivate a bed
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NameAndActiveInput' } } }
+      responses:
+        '204': { description: Updated }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteBed
+      summary: Delete a bed that was never used
+      responses:
+        '204': { description: Deleted }
+        default: { $ref: '#/components/responses/Error' }
+  /members:
+    get:
+      operationId: listMembers
+      summary: List the facility's members
+      responses:
+        '200':
+          description: All members, active ones first, by name
+          content: { application/json: { schema: { $ref: '#/components/schemas/MemberList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: inviteMember
+      summary: Add a member and email an invitation
+      description: Nothing is stored if the email cannot be sent.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/InvitationInput' } } }
+      responses:
+        '201':
+          description: The member
+          content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /members/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: updateMember
+      summary: Replace a member's name, roles, units and active flag
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/MemberInput' } } }
+      responses:
+        '200':
+          description: The member
+          content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /audit-entries:
+    get:
+      operationId: listAuditEntries
+      summary: List the audit log, latest first
+      parameters:
+        - { name: mrn, in: query, description: Includes the records merged with it, schema: { type: string, maxLength: 20 } }
+        - { name: user, in: query, schema: { type: string, format: uuid } }
+        - { name: from, in: query, description: The first local date, schema: { type: string, format: date } }
+        - { name: to, in: query, description: The last local date, schema: { type: string, format: date } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/AuditEntryList' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Registration desk ---
+  /unidentified-patients:
+    post:
+      operationId: createUnidentifiedPatient
+      summary: Register a patient under a generated name and an estimated age
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/UnidentifiedPatientInput' } } }
+      responses:
+        '201':
+          description: The patient
+          content: { application/json: { schema: { $ref: '#/components/schemas/Patient' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /patients/{id}/registration:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getRegistration
+      summary: Get a patient's demographics, visits and merges (audited)
+      responses:
+        '200':
+          description: The registration
+          content: { application/json: { schema: { $ref: '#/components/schemas/Registration' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /patient-merges:
+    post:
+      operationId: mergePatients
+      summary: Move the visits and allergies of `sourceId` to `targetId`
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PatientMergeInput' } } }
+      responses:
+        '201':
+          description: The surviving record
+          content: { application/json: { schema: { $ref: '#/components/schemas/Registration' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /patient-merges/{id}/undo:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: undoPatientMerge
+      summary: Return the moved visits and allergies to their record
+      responses:
+        '200':
+          description: The record that had survived
+          content: { application/json: { schema: { $ref: '#/components/schemas/Registration' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /visits/{id}/moves:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: moveVisit
+      summary: Change the unit, bed or doctor of an active visit
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/VisitMoveInput' } } }
+      responses:
+        '201':
+          description: The visit
+          content: { application/json: { schema: { $ref: '#/components/schemas/Visit' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /visits/{id}/cancel:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: cancelVisit
+      summary: Cancel a visit that has no clinical entry
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReasonInput' } } }
+      responses:
+        '200':
+          description: The visit
+          content: { application/json: { schema: { $ref: '#/components/schemas/Visit' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Pharmacy ---
 
@@ -602,6 +836,16 @@ components:
         insuranceNo: { type: string, maxLength: 40, description: '13 digits; spaces, dots and dashes are ignored' }
         phone: { type: string, maxLength: 30 }
         address: { type: string, maxLength: 300 }
+        religion: { $ref: '#/components/schemas/Religion' }
+        education: { $ref: '#/components/schemas/Education' }
+        maritalStatus: { $ref: '#/components/schemas/MaritalStatus' }
+        occupation: { type: string, maxLength: 120 }
+        birthDateEstimated: { type: boolean, x-go-type-skip-optional-pointer: true }
+        motherId: { type: string, format: uuid, description: The record of a newborn's mother }
+        allowDuplicate:
+          type: boolean
+          description: Without it, a create that resembles other records gets 409 `possibleDuplicate` with `patientIds`
+          x-go-type-skip-optional-pointer: true
     Patient:
       type: object
       required: [id, mrn, name, birthDate, sex]
@@ -615,6 +859,13 @@ components:
         insuranceNo: { type: string }
         phone: { type: string }
         address: { type: string }
+        religion: { $ref: '#/components/schemas/Religion' }
+        education: { $ref: '#/components/schemas/Education' }
+        maritalStatus: { $ref: '#/components/schemas/MaritalStatus' }
+        occupation: { type: string }
+        birthDateEstimated: { type: boolean, x-go-type-skip-optional-pointer: true }
+        unidentified: { type: boolean, x-go-type-skip-optional-pointer: true }
+        motherId: { type: string, format: uuid }
     PatientIdentity:
       type: object
       required: [id, mrn, name, birthDate, sex]
@@ -624,6 +875,7 @@ components:
         name: { type: string }
         birthDate: { type: string, format: date }
         sex: { $ref: '#/components/schemas/Sex' }
+        birthDateEstimated: { type: boolean, x-go-type-skip-optional-pointer: true }
     PatientListFilter: { type: string, enum: [open, registered, inCare, awaitingPayment, closed, all] }
     PatientListItem:
       type: object
@@ -690,6 +942,8 @@ components:
         openedAt: { type: string, format: date-time }
         finishedAt: { type: string, format: date-time }
         closedAt: { type: string, format: date-time }
+        cancelledAt: { type: string, format: date-time }
+        cancelReason: { type: string }
 
     # --- Chart ---
     Chart:
@@ -708,6 +962,7 @@ components:
       properties:
         visit: { $ref: '#/components/schemas/Visit' }
         outcome: { $ref: '#/components/schemas/VisitOutcome' }
+        moves: { type: array, items: { $ref: '#/components/schemas/VisitMove' }, x-go-type-skip-optional-pointer: true }
         pregnant: { type: boolean }
         spo2Scale: { type: integer }
         vitals: { type: array, items: { $ref: '#/components/schemas/VitalSign' }, description: The latest 50 }
@@ -973,8 +1228,184 @@ components:
     # --- Attachments ---
 
     # --- Administration ---
+    FacilityDetailsInput:
+      type: object
+      required: [name, type, timeZone]
+      properties:
+        name: { type: string, pattern: '\S', maxLength: 120 }
+        type: { $ref: '#/components/schemas/FacilityType' }
+        timeZone: { $ref: '#/components/schemas/TimeZone' }
+        address: { type: string, maxLength: 300 }
+        nationalOrgId: { type: string, maxLength: 64 }
+        insuranceProviderCode: { type: string, maxLength: 64 }
+    FacilitySetup:
+      type: object
+      required: [facility, subscribedModules, unitCount, bedCount, memberCount, checklist]
+      properties:
+        facility: { $ref: '#/components/schemas/Facility' }
+        subscribedModules: { type: array, items: { $ref: '#/components/schemas/Module' } }
+        unitCount: { type: integer, description: Active units }
+        bedCount: { type: integer, description: Active beds of active units }
+        memberCount: { type: integer, description: Active members }
+        checklist: { type: array, items: { $ref: '#/components/schemas/SetupTask' } }
+    SetupStep: { type: string, enum: [units, beds, members, prices, tests] }
+    SetupTask:
+      type: object
+      required: [step, done]
+      properties:
+        step: { $ref: '#/components/schemas/SetupStep' }
+        done: { type: boolean }
+    ModuleInput:
+      type: object
+      required: [enabled]
+      properties:
+        enabled: { type: boolean }
+    UnitInput:
+      type: object
+      required: [id, name, kind]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string, pattern: '\S', maxLength: 60 }
+        kind: { $ref: '#/components/schemas/UnitKind' }
+    BedBatchInput:
+      type: object
+      required: [id, unitId, names]
+      properties:
+        id: { type: string, format: uuid, description: Identifies the request }
+        unitId: { type: string, format: uuid }
+        names: { type: array, minItems: 1, maxItems: 100, items: { type: string, pattern: '\S', maxLength: 60 } }
+    NameAndActiveInput:
+      type: object
+      required: [name, active]
+      properties:
+        name: { type: string, pattern: '\S', maxLength: 60 }
+        active: { type: boolean }
+    InvitationInput:
+      type: object
+      required: [id, email, displayName, roles, unitIds]
+      properties:
+        id: { type: string, format: uuid, description: Identifies the request; the member's ID is their user ID }
+        email: { type: string, maxLength: 254 }
+        displayName: { type: string, pattern: '\S', maxLength: 120 }
+        roles: { type: array, minItems: 1, maxItems: 7, items: { $ref: '#/components/schemas/Role' } }
+        unitIds: { type: array, maxItems: 100, items: { type: string, format: uuid } }
+        language: { $ref: '#/components/schemas/Language' }
+    MemberInput:
+      type: object
+      required: [displayName, roles, unitIds, active]
+      properties:
+        displayName: { type: string, pattern: '\S', maxLength: 120 }
+        roles: { type: array, minItems: 1, maxItems: 7, items: { $ref: '#/components/schemas/Role' } }
+        unitIds: { type: array, maxItems: 100, items: { type: string, format: uuid } }
+        active: { type: boolean }
+    Member:
+      type: object
+      required: [id, email, displayName, roles, unitIds, active, hasSignedIn]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string }
+        displayName: { type: string }
+        roles: { type: array, items: { $ref: '#/components/schemas/Role' } }
+        unitIds: { type: array, items: { type: string, format: uuid }, description: Empty means every unit }
+        active: { type: boolean }
+        hasSignedIn: { type: boolean }
+    MemberList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Member' } }
+    AuditEntry:
+      type: object
+      required: [id, userId, action, resourceId, at]
+      properties:
+        id: { type: integer, format: int64 }
+        userId: { type: string, format: uuid }
+        userName: { type: string, description: Absent for the server and its operator }
+        action: { type: string }
+        resourceId: { type: string, format: uuid }
+        memberName: { type: string, description: The member that `resourceId` names }
+        detail: { type: string, description: 'The new value of a setting, such as a list of roles' }
+        patientName: { type: string }
+        patientMrn: { type: string }
+        at: { type: string, format: date-time }
+    AuditEntryList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/AuditEntry' } }
+        nextCursor: { type: string, nullable: true }
 
     # --- Registration desk ---
+    Religion: { type: string, enum: [islam, protestant, catholic, hindu, buddhist, confucian, belief, other] }
+    Education: { type: string, enum: [none, primary, juniorSecondary, seniorSecondary, diploma, bachelor, postgraduate] }
+    MaritalStatus: { type: string, enum: [single, married, divorced, widowed] }
+    UnidentifiedPatientInput:
+      type: object
+      required: [id, sex, estimatedAge]
+      properties:
+        id: { type: string, format: uuid }
+        sex: { $ref: '#/components/schemas/Sex' }
+        estimatedAge: { type: integer, minimum: 0, maximum: 120, description: In years }
+    Registration:
+      type: object
+      required: [patient, visitCount, visits, merges]
+      properties:
+        patient: { $ref: '#/components/schemas/Patient' }
+        mother: { $ref: '#/components/schemas/PatientIdentity' }
+        visitCount: { type: integer }
+        visits:
+          type: array
+          items: { $ref: '#/components/schemas/Visit' }
+          description: Every active visit, then the latest 10 ended ones
+        merges: { type: array, items: { $ref: '#/components/schemas/PatientMerge' } }
+    PatientMergeInput:
+      type: object
+      required: [id, sourceId, targetId]
+      properties:
+        id: { type: string, format: uuid }
+        sourceId: { type: string, format: uuid }
+        targetId: { type: string, format: uuid, description: The surviving record }
+    PatientMerge:
+      type: object
+      required: [id, source, visitCount, mergedByName, mergedAt]
+      properties:
+        id: { type: string, format: uuid }
+        source: { $ref: '#/components/schemas/PatientIdentity' }
+        visitCount: { type: integer }
+        mergedByName: { type: string }
+        mergedAt: { type: string, format: date-time }
+    VisitList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PatientListItem' } }
+        nextCursor: { type: string, nullable: true }
+    VisitMoveInput:
+      type: object
+      description: The complete new assignment, under the rules of VisitInput.
+      required: [id, unitId]
+      properties:
+        id: { type: string, format: uuid }
+        unitId: { type: string, format: uuid }
+        bedId: { type: string, format: uuid }
+        doctorId: { type: string, format: uuid }
+    VisitAssignment:
+      type: object
+      required: [unitName]
+      properties:
+        unitName: { type: string }
+        bed: { type: string }
+        doctorName: { type: string }
+    VisitMove:
+      type: object
+      required: [id, visitId, from, to, movedByName, movedAt]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        from: { $ref: '#/components/schemas/VisitAssignment' }
+        to: { $ref: '#/components/schemas/VisitAssignment' }
+        movedByName: { type: string }
+        movedAt: { type: string, format: date-time }
 
     # --- Pharmacy ---
 

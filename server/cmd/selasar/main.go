@@ -25,6 +25,8 @@ type command struct {
 var commands = []command{
 	{name: "serve", description: "serve the API", run: runServe},
 	{name: "migrate", description: "apply pending database migrations", run: runMigrate},
+	{name: "list-facilities", description: "print each facility's ID, name and subscription", run: runListFacilities},
+	{name: "set-subscription", arguments: "FACILITY_ID all|none|MODULE,...", description: "set the modules that a facility may enable", run: runSetSubscription},
 }
 
 func main() {

@@ -8,6 +8,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"selasar.id/server/internal/alert"
+	"selasar.id/server/internal/audit"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
 	"selasar.id/server/internal/encounter"
@@ -16,6 +17,7 @@ import (
 	"selasar.id/server/internal/httpapi"
 	"selasar.id/server/internal/mail"
 	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/registration"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
 	"selasar.id/server/internal/worklist"
@@ -36,8 +38,10 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 
 	server := &httpapi.Server{Pool: pool}
 	server.Auth = auth.NewService(pool, mailSender, config.SecretKey, now)
-	server.Facilities = facility.NewService(pool, now)
+	server.Facilities = facility.NewService(pool, mailSender, now)
+	server.AuditLog = audit.NewService(pool)
 	server.Patients = patient.NewService(pool, now)
+	server.Registration = registration.NewService(pool, now)
 	server.Worklist = worklist.NewService(pool)
 	server.Visits = visit.NewService(pool, now)
 	server.Charts = chart.NewService(pool, now)

@@ -19,7 +19,9 @@ type Entry struct {
 	ResourceID uuid.UUID
 	// PatientID is nil if the act concerns no patient.
 	PatientID *uuid.UUID
-	At        time.Time
+	// Detail is the new value of a changed setting. It never holds a patient field.
+	Detail *string
+	At     time.Time
 }
 
 // Record stores entry. For a write, pass the transaction's queries, so that both commit together.
@@ -30,6 +32,7 @@ func Record(ctx context.Context, queries *store.Queries, actor access.Actor, ent
 		Action:     entry.Action,
 		ResourceID: entry.ResourceID,
 		PatientID:  entry.PatientID,
+		Detail:     entry.Detail,
 		At:         entry.At,
 	})
 	if err != nil {

@@ -27,6 +27,11 @@ func loadVisitRecords(ctx context.Context, queries *store.Queries, actor access.
 	}
 	readings := store.GroupRows(readingRows, func(row store.VitalSignDetail) uuid.UUID { return row.VisitID })
 
+	moves, err := visit.ListMoves(ctx, queries, actor, visitIDs)
+	if err != nil {
+		return nil, err
+	}
+
 	alerts, err := alert.ListForVisits(ctx, queries, actor, visitIDs)
 	if err != nil {
 		return nil, err
@@ -42,6 +47,7 @@ func loadVisitRecords(ctx context.Context, queries *store.Queries, actor access.
 		return api.VisitRecord{
 			Visit:        visit.Convert(row),
 			Outcome:      (*api.VisitOutcome)(row.Outcome),
+			Moves:        moves[row.ID],
 			Pregnant:     row.Pregnant,
 			Spo2Scale:    row.Spo2Scale,
 			Vitals:       readingPage.Items,

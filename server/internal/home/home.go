@@ -22,6 +22,7 @@ type countAdder func(ctx context.Context, queries *store.Queries, actor access.A
 
 var countAdders = []countAdder{
 	addCareCounts,
+	addRegistrationCounts,
 }
 
 // Service reads the Home screen's data.

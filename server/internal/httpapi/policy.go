@@ -35,6 +35,7 @@ var (
 	cliniciansAndClerks = allowRoles(api.RoleDoctor, api.RoleNurse, api.RoleClerk)
 	doctors             = allowRoles(api.RoleDoctor)
 	clerks              = allowRoles(api.RoleClerk)
+	admins              = allowRoles(api.RoleAdmin)
 )
 
 // policies maps every operationId of openapi.yaml to who may call it.
@@ -90,8 +91,29 @@ var policies = map[string]policy{
 	// Attachments
 
 	// Administration
+	"getFacilitySetup": admins,
+	"updateFacility":   admins,
+	"setModuleEnabled": admins,
+	"createUnit":       admins,
+	"updateUnit":       admins,
+	"deleteUnit":       admins,
+	"createBeds":       admins,
+	"updateBed":        admins,
+	"deleteBed":        admins,
+	"listMembers":      admins,
+	"inviteMember":     admins,
+	"updateMember":     admins,
+	"listAuditEntries": admins,
 
 	// Registration desk
+	"createUnidentifiedPatient": clerks,
+	"updatePatient":             clerks,
+	"mergePatients":             clerks,
+	"undoPatientMerge":          clerks,
+	"cancelVisit":               clerks,
+	"listVisits":                clerks,
+	"getRegistration":           cliniciansAndClerks,
+	"moveVisit":                 cliniciansAndClerks,
 
 	// Pharmacy
 

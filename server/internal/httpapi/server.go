@@ -8,12 +8,14 @@ import (
 
 	"selasar.id/server/api"
 	"selasar.id/server/internal/alert"
+	"selasar.id/server/internal/audit"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
 	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/registration"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
 	"selasar.id/server/internal/worklist"
@@ -21,7 +23,11 @@ import (
 
 // Server implements the generated interface. The generated code ignores a handler's response if its error is not nil.
 type Server struct {
-	Pool       *pgxpool.Pool
+	Pool *pgxpool.Pool
+
+	AuditLog     *audit.Service
+	Registration *registration.Service
+
 	Auth       *auth.Service
 	Facilities *facility.Service
 	Home       *home.Service

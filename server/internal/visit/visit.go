@@ -154,5 +154,8 @@ func Convert(row store.VisitDetail) api.Visit {
 		OpenedAt:    row.OpenedAt,
 		FinishedAt:  row.FinishedAt,
 		ClosedAt:    row.ClosedAt,
+
+		CancelledAt:  row.CancelledAt,
+		CancelReason: row.CancelReason,
 	}
 }

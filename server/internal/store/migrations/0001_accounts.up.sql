@@ -88,6 +88,7 @@ CREATE TABLE audit_entries (
   action text NOT NULL,
   resource_id uuid NOT NULL,
   patient_id uuid,
+  detail text,
   at timestamptz NOT NULL
 );
 CREATE INDEX ON audit_entries (facility_id, at, id);

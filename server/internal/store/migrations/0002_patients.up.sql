@@ -17,11 +17,19 @@ CREATE TABLE patients (
   insurance_no text,
   phone text,
   address text,
+  religion text,
+  education text,
+  marital_status text,
+  occupation text,
+  birth_date_estimated boolean NOT NULL DEFAULT false,
+  unidentified boolean NOT NULL DEFAULT false,
+  mother_id uuid,
   no_known_allergies boolean NOT NULL DEFAULT false,
   merged_into_id uuid,
   created_at timestamptz NOT NULL,
   PRIMARY KEY (facility_id, id),
   UNIQUE (facility_id, mrn),
+  FOREIGN KEY (facility_id, mother_id) REFERENCES patients,
   FOREIGN KEY (facility_id, merged_into_id) REFERENCES patients
 );
 CREATE UNIQUE INDEX patients_national_id ON patients (facility_id, national_id) WHERE national_id IS NOT NULL;
@@ -77,6 +85,8 @@ CREATE TABLE visits (
   care_started_at timestamptz,
   finished_at timestamptz,
   closed_at timestamptz,
+  cancelled_at timestamptz,
+  cancel_reason text,
   PRIMARY KEY (facility_id, id),
   FOREIGN KEY (facility_id, patient_id) REFERENCES patients,
   FOREIGN KEY (facility_id, unit_id) REFERENCES units,
