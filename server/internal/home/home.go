@@ -24,6 +24,8 @@ type countAdder func(ctx context.Context, queries *store.Queries, actor access.A
 var countAdders = []countAdder{
 	addCareCounts,
 	consult.AddHomeCounts,
+||||||| 2d7758f
+	addRegistrationCounts,
 }
 
 // Service reads the Home screen's data.

@@ -9,6 +9,8 @@ import (
 	"selasar.id/server/api"
 	"selasar.id/server/internal/alert"
 	"selasar.id/server/internal/attachment"
+||||||| 2d7758f
+	"selasar.id/server/internal/audit"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
 	"selasar.id/server/internal/codelist"
@@ -18,6 +20,8 @@ import (
 	"selasar.id/server/internal/home"
 	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/prescription"
+||||||| 2d7758f
+	"selasar.id/server/internal/registration"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
 	"selasar.id/server/internal/worklist"
@@ -28,6 +32,13 @@ type Server struct {
 	Attachments *attachment.Store
 
 	Pool       *pgxpool.Pool
+||||||| 2d7758f
+	Pool       *pgxpool.Pool
+	Pool *pgxpool.Pool
+
+	AuditLog     *audit.Service
+	Registration *registration.Service
+
 	Auth       *auth.Service
 	Facilities *facility.Service
 	Home       *home.Service
