@@ -983,6 +983,42 @@ components:
     # --- Insurance ---
 
     # --- National platform and sync jobs ---
+    SyncTarget: { type: string, enum: [national, insurance] }
+    SyncResourceType:
+      type: string
+      enum:
+        - eligibilityCheck
+        - sepVerification
+        - dischargeUpdate
+        - encounter
+        - condition
+        - procedure
+        - observation
+        - clinicalImpression
+        - carePlan
+        - encounterFinish
+    SyncFailureReason:
+      type: string
+      enum:
+        - notConnected
+        - credentialsRejected
+        - unreachable
+        - rateLimited
+        - rejected
+        - internalError
+        - insuranceNoMissing
+        - participantNotFound
+        - sepNotFound
+        - sepMismatch
+        - patientNationalIdMissing
+        - patientNotFound
+        - patientAmbiguous
+        - practitionerNationalIdMissing
+        - practitionerNotFound
+        - diagnosisMissing
+        - codeRejected
+        - consentRequired
+        - confirmationPending
 
     # --- Teleconsultation ---
 

@@ -62,6 +62,11 @@ func runServer(databaseName string, reset bool) error {
 	if err != nil {
 		return err
 	}
+	stopWorkers, err := application.SyncJobs.StartWorkers(ctx)
+	if err != nil {
+		return err
+	}
+	defer stopWorkers()
 	port := cmp.Or(os.Getenv("PORT"), "8080")
 	fmt.Printf("Selasar dev server on port %s. Sign in as nurse@%s; codes appear here.\n", port, demo.Domain)
 	return app.Serve(ctx, ":"+port, newRouter(application, services))

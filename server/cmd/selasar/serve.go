@@ -24,6 +24,11 @@ func runServe(ctx context.Context, _ []string) error {
 	if err != nil {
 		return err
 	}
+	stopWorkers, err := application.SyncJobs.StartWorkers(ctx)
+	if err != nil {
+		return err
+	}
+	defer stopWorkers()
 	slog.Info("serving", "port", config.Port)
 	return app.Serve(ctx, fmt.Sprintf(":%d", config.Port), application.Handler)
 }

@@ -31,5 +31,7 @@ func (s *Services) BuildConfig() app.Config {
 	return app.Config{
 		SecretKey: "development-only-secret-key-0123456789",
 		SMTP:      mail.Config{Host: "127.0.0.1", Port: s.Mailbox.Port, From: "Selasar <no-reply@selasar.example>", AllowPlaintext: true},
+
+		EncryptionKey: "development-only-encryption-key-0123456789",
 	}
 }

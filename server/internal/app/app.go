@@ -10,12 +10,14 @@ import (
 	"selasar.id/server/internal/alert"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
+	"selasar.id/server/internal/credential"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
 	"selasar.id/server/internal/httpapi"
 	"selasar.id/server/internal/mail"
 	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
 	"selasar.id/server/internal/worklist"
@@ -24,7 +26,8 @@ import (
 // App holds the services and the HTTP handler that serves them.
 type App struct {
 	*httpapi.Server
-	Handler http.Handler
+	Handler     http.Handler
+	Credentials *credential.Store
 }
 
 // New constructs every service on pool. now is the clock of all business rules.
@@ -33,8 +36,13 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	if err != nil {
 		return nil, err
 	}
+	credentials, err := credential.NewStore(config.EncryptionKey)
+	if err != nil {
+		return nil, err
+	}
 
 	server := &httpapi.Server{Pool: pool}
+	server.SyncJobs = syncjob.NewService(pool, config.SyncJobs, now)
 	server.Auth = auth.NewService(pool, mailSender, config.SecretKey, now)
 	server.Facilities = facility.NewService(pool, now)
 	server.Patients = patient.NewService(pool, now)
@@ -50,5 +58,5 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	if err != nil {
 		return nil, err
 	}
-	return &App{Server: server, Handler: handler}, nil
+	return &App{Server: server, Handler: handler, Credentials: credentials}, nil
 }

@@ -7,6 +7,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"selasar.id/server/internal/mail"
+	"selasar.id/server/internal/syncjob"
 )
 
 const minSecretKeyLength = 32
@@ -18,6 +19,9 @@ type Config struct {
 	SecretKey      string      `env:"SECRET_KEY,notEmpty"`
 	TrustedProxies []string    `env:"TRUSTED_PROXIES"`
 	SMTP           mail.Config `envPrefix:"SMTP_"`
+
+	EncryptionKey string `env:"ENCRYPTION_KEY,notEmpty"`
+	SyncJobs      syncjob.Config
 }
 
 // LoadConfig reads and checks the configuration in the environment.
@@ -28,6 +32,9 @@ func LoadConfig() (Config, error) {
 	}
 	if len(config.SecretKey) < minSecretKeyLength {
 		return Config{}, errors.New("SECRET_KEY must have at least 32 characters")
+	}
+	if len(config.EncryptionKey) < minSecretKeyLength {
+		return Config{}, errors.New("ENCRYPTION_KEY must have at least 32 characters")
 	}
 	return config, nil
 }

@@ -14,6 +14,7 @@ import (
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
 	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
 	"selasar.id/server/internal/worklist"
@@ -21,6 +22,8 @@ import (
 
 // Server implements the generated interface. The generated code ignores a handler's response if its error is not nil.
 type Server struct {
+	SyncJobs *syncjob.Service
+
 	Pool       *pgxpool.Pool
 	Auth       *auth.Service
 	Facilities *facility.Service

@@ -6,12 +6,15 @@ import (
 	"embed"
 	"errors"
 	"fmt"
+	"log/slog"
 
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jackc/pgx/v5/stdlib"
+	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+	"github.com/riverqueue/river/rivermigrate"
 )
 
 //go:generate go tool -modfile=../../tools/generate/go.mod sqlc generate
@@ -22,7 +25,7 @@ import (
 var Migrations embed.FS
 
 // Migrate applies every pending migration. An advisory lock makes concurrent calls safe.
-func Migrate(_ context.Context, pool *pgxpool.Pool) error {
+func Migrate(ctx context.Context, pool *pgxpool.Pool) error {
 	source, err := iofs.New(Migrations, "migrations")
 	if err != nil {
 		return fmt.Errorf("read migrations: %w", err)
@@ -38,6 +41,20 @@ func Migrate(_ context.Context, pool *pgxpool.Pool) error {
 	}
 	if err := migrator.Up(); err != nil && !errors.Is(err, migrate.ErrNoChange) {
 		return fmt.Errorf("apply migrations: %w", err)
+	}
+	if err := driver.Lock(); err != nil {
+		return fmt.Errorf("lock for River migrations: %w", err)
+	}
+	return errors.Join(migrateRiver(ctx, pool), driver.Unlock())
+}
+
+func migrateRiver(ctx context.Context, pool *pgxpool.Pool) error {
+	migrator, err := rivermigrate.New(riverpgxv5.New(pool), &rivermigrate.Config{Logger: slog.Default()})
+	if err != nil {
+		return fmt.Errorf("create River migrator: %w", err)
+	}
+	if _, err := migrator.Migrate(ctx, rivermigrate.DirectionUp, nil); err != nil {
+		return fmt.Errorf("apply River migrations: %w", err)
 	}
 	return nil
 }
