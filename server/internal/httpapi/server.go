@@ -17,6 +17,7 @@ import (
 	"selasar.id/server/internal/home"
 	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/syncjob"
+	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
 	"selasar.id/server/internal/worklist"
@@ -33,6 +34,9 @@ type Server struct {
 	Facilities *facility.Service
 	Home       *home.Service
 	Patients   *patient.Service
+
+	Prescriptions *prescription.Service
+
 	Worklist   *worklist.Service
 	Visits     *visit.Service
 	Charts     *chart.Service
