@@ -1223,7 +1223,6 @@ components:
         visit: { $ref: '#/components/schemas/Visit' }
         outcome: { $ref: '#/components/schemas/VisitOutcome' }
         prescriptions: { type: array, items: { $ref: '#/components/schemas/Prescription' }, description: Newest first }
-||||||| 2d7758f
         moves: { type: array, items: { $ref: '#/components/schemas/VisitMove' }, x-go-type-skip-optional-pointer: true }
         pregnant: { type: boolean }
         spo2Scale: { type: integer }
@@ -1812,6 +1811,42 @@ components:
     # --- Insurance ---
 
     # --- National platform and sync jobs ---
+    SyncTarget: { type: string, enum: [national, insurance] }
+    SyncResourceType:
+      type: string
+      enum:
+        - eligibilityCheck
+        - sepVerification
+        - dischargeUpdate
+        - encounter
+        - condition
+        - procedure
+        - observation
+        - clinicalImpression
+        - carePlan
+        - encounterFinish
+    SyncFailureReason:
+      type: string
+      enum:
+        - notConnected
+        - credentialsRejected
+        - unreachable
+        - rateLimited
+        - rejected
+        - internalError
+        - insuranceNoMissing
+        - participantNotFound
+        - sepNotFound
+        - sepMismatch
+        - patientNationalIdMissing
+        - patientNotFound
+        - patientAmbiguous
+        - practitionerNationalIdMissing
+        - practitionerNotFound
+        - diagnosisMissing
+        - codeRejected
+        - consentRequired
+        - confirmationPending
 
     # --- Teleconsultation ---
     AccountLinkInput:

@@ -65,7 +65,7 @@ func listPage(period api.ConsultPeriod, encodedCursor *string, listRows func(cur
 // ListBookedSlots returns the actor's booked and live slots that overlap date, a calendar date of the facility.
 func (s *Service) ListBookedSlots(ctx context.Context, actor access.Actor, date time.Time) ([]api.BookedSlot, error) {
 	rows, err := store.New(s.pool).ListBookedSlots(ctx, store.ListBookedSlotsParams{
-		FacilityID: actor.FacilityID, DoctorID: actor.UserID, DayStart: getDayStart(actor, date),
+		FacilityID: actor.FacilityID, DoctorID: actor.UserID, DayStart: actor.StartOfDay(date),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list booked slots of doctor %s: %w", actor.UserID, err)
@@ -81,15 +81,11 @@ func AddHomeCounts(ctx context.Context, queries *store.Queries, actor access.Act
 		return nil
 	}
 	consultCount, err := queries.CountOpenConsults(ctx, store.CountOpenConsultsParams{
-		FacilityID: actor.FacilityID, DoctorID: actor.UserID, DayStart: getDayStart(actor, actor.LocalDate(now)),
+		FacilityID: actor.FacilityID, DoctorID: actor.UserID, DayStart: actor.StartOfDay(actor.LocalDate(now)),
 	})
 	if err != nil {
 		return fmt.Errorf("count today's consults: %w", err)
 	}
 	counts.ConsultsToday = &consultCount
 	return nil
-}
-
-func getDayStart(actor access.Actor, date time.Time) time.Time {
-	return time.Date(date.Year(), date.Month(), date.Day(), 0, 0, 0, 0, access.GetLocation(actor.TimeZone))
 }

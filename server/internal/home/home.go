@@ -24,7 +24,6 @@ type countAdder func(ctx context.Context, queries *store.Queries, actor access.A
 var countAdders = []countAdder{
 	addCareCounts,
 	consult.AddHomeCounts,
-||||||| 2d7758f
 	addRegistrationCounts,
 }
 

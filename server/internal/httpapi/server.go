@@ -9,7 +9,6 @@ import (
 	"selasar.id/server/api"
 	"selasar.id/server/internal/alert"
 	"selasar.id/server/internal/attachment"
-||||||| 2d7758f
 	"selasar.id/server/internal/audit"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
@@ -20,8 +19,8 @@ import (
 	"selasar.id/server/internal/home"
 	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/prescription"
-||||||| 2d7758f
 	"selasar.id/server/internal/registration"
+	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
 	"selasar.id/server/internal/worklist"
@@ -31,9 +30,8 @@ import (
 type Server struct {
 	Attachments *attachment.Store
 
-	Pool       *pgxpool.Pool
-||||||| 2d7758f
-	Pool       *pgxpool.Pool
+	SyncJobs *syncjob.Service
+
 	Pool *pgxpool.Pool
 
 	AuditLog     *audit.Service
