@@ -23,9 +23,13 @@ func (s *Service) ListUnits(ctx context.Context, actor access.Actor) ([]api.Unit
 // ListBeds returns every bed of unitID with its occupancy.
 func (s *Service) ListBeds(ctx context.Context, actor access.Actor, unitID uuid.UUID) ([]api.Bed, error) {
 	queries := store.New(s.pool)
-	if _, err := queries.GetUnit(ctx, store.GetUnitParams{FacilityID: actor.FacilityID, ID: unitID}); err != nil {
-		return nil, fmt.Errorf("get unit %s: %w", unitID, err)
+	if _, err := getUnit(ctx, queries, actor, unitID); err != nil {
+		return nil, err
 	}
+	return listBeds(ctx, queries, actor, unitID)
+}
+
+func listBeds(ctx context.Context, queries *store.Queries, actor access.Actor, unitID uuid.UUID) ([]api.Bed, error) {
 	rows, err := queries.ListBeds(ctx, store.ListBedsParams{FacilityID: actor.FacilityID, UnitID: unitID})
 	if err != nil {
 		return nil, fmt.Errorf("list beds of unit %s: %w", unitID, err)

@@ -13,6 +13,7 @@ import (
 )
 
 const (
+	maxMatchCount     = 20
 	maxQueryWordCount = 6
 	minTypoWordLength = 4
 	maxTypoWordLength = 20
@@ -24,16 +25,29 @@ var muhammadVariants = []string{
 	"m", "moh", "moch", "muh", "mhd", "muhamad", "muhammed", "mohamad", "mohammad", "mohammed", "mochamad", "mochammad", "muchamad",
 }
 
+// spellingReplacer maps the pre-1972 Indonesian spelling to the current one: Soekarno, Djoko, Tjahjo, Achmad, Sjarif.
+var spellingReplacer = strings.NewReplacer("oe", "u", "dj", "j", "tj", "c", "sj", "sy", "ch", "h", "kh", "h")
+
+// getCanonicalWord returns the spelling that all variants of word share.
+func getCanonicalWord(word string) string {
+	if slices.Contains(muhammadVariants, word) {
+		return canonicalMuhammad
+	}
+	return spellingReplacer.Replace(word)
+}
+
 // GetNameWords returns the distinct words under which name is indexed.
 func GetNameWords(name string) []string {
 	var words []string
 	for _, word := range normalize.Words(name) {
-		words = append(words, word)
-		if slices.Contains(muhammadVariants, word) {
-			words = append(words, canonicalMuhammad)
-		}
+		words = append(words, word, getCanonicalWord(word))
 	}
 	return removeDuplicates(words)
+}
+
+// getSearchName returns the letters and digits of name, which a fragment search matches.
+func getSearchName(name string) string {
+	return strings.Join(normalize.Words(name), "")
 }
 
 func indexName(ctx context.Context, queries *store.Queries, facilityID, patientID uuid.UUID, name string) error {
@@ -87,10 +101,8 @@ func findIDs(ctx context.Context, queries *store.Queries, facilityID uuid.UUID, 
 		return nil, nil
 	}
 
-	for _, prefixes := range listPrefixQueries(words) {
-		ids, err := queries.SearchPatientsByPrefixes(ctx, store.SearchPatientsByPrefixesParams{
-			FacilityID: facilityID, Prefixes: prefixes, Patterns: buildPrefixPatterns(prefixes),
-		})
+	for _, alternatives := range listPrefixQueries(words) {
+		ids, err := findByPrefixes(ctx, queries, facilityID, alternatives)
 		if err != nil || len(ids) > 0 {
 			return ids, err
 		}
@@ -102,7 +114,7 @@ func findIDs(ctx context.Context, queries *store.Queries, facilityID uuid.UUID, 
 		ids, err := queries.SearchPatientsByWordVariants(ctx, store.SearchPatientsByWordVariantsParams{
 			FacilityID: facilityID,
 			Variants:   listSingleEdits(word),
-			Patterns:   buildPrefixPatterns(slices.Concat(words[:index], words[index+1:])),
+			Patterns:   buildPrefixPatterns(store.ConvertRows(slices.Concat(words[:index], words[index+1:]), getCanonicalWord)),
 		})
 		if err != nil || len(ids) > 0 {
 			return ids, err
@@ -115,20 +127,36 @@ func findIDs(ctx context.Context, queries *store.Queries, facilityID uuid.UUID, 
 	return queries.SearchPatientsByFragment(ctx, store.SearchPatientsByFragmentParams{FacilityID: facilityID, Pattern: "%" + fragment + "%"})
 }
 
-// listPrefixQueries returns the word lists to try, in order: with the variants of Muhammad unified, as typed,
-// and with each pair of adjacent words joined. A final short variant such as "moh" may be the start of another name.
-func listPrefixQueries(words []string) [][]string {
-	unified := slices.Clone(words)
-	for index, word := range words {
-		if slices.Contains(muhammadVariants, word) && (index < len(words)-1 || len(word) > len("moch")) {
-			unified[index] = canonicalMuhammad
+// findByPrefixes returns the matches of each word list in alternatives, in that order.
+func findByPrefixes(ctx context.Context, queries *store.Queries, facilityID uuid.UUID, alternatives [][]string) ([]uuid.UUID, error) {
+	var ids []uuid.UUID
+	for _, prefixes := range alternatives {
+		matchIDs, err := queries.SearchPatientsByPrefixes(ctx, store.SearchPatientsByPrefixesParams{
+			FacilityID: facilityID, Prefixes: prefixes, Patterns: buildPrefixPatterns(prefixes),
+		})
+		if err != nil {
+			return nil, err
+		}
+		if ids = removeDuplicates(append(ids, matchIDs...)); len(ids) >= maxMatchCount {
+			return ids[:maxMatchCount], nil
 		}
 	}
-	prefixQueries := slices.CompactFunc([][]string{unified, words}, slices.Equal)
-	for index := range len(words) - 1 {
-		prefixQueries = append(prefixQueries, slices.Concat(words[:index], []string{words[index] + words[index+1]}, words[index+2:]))
+	return ids, nil
+}
+
+// listPrefixQueries returns the stages of a prefix search, each a set of alternative word lists: the words as typed
+// and in canonical spelling, then each pair of adjacent words joined.
+func listPrefixQueries(words []string) [][][]string {
+	canonical := store.ConvertRows(words, getCanonicalWord)
+	// A final word of one letter is the start of any name, so "m" is not expanded there.
+	if last := len(words) - 1; len(words[last]) == 1 {
+		canonical[last] = words[last]
 	}
-	return prefixQueries
+	var joined [][]string
+	for index := range len(words) - 1 {
+		joined = append(joined, slices.Concat(words[:index], []string{words[index] + words[index+1]}, words[index+2:]))
+	}
+	return [][][]string{slices.CompactFunc([][]string{words, canonical}, slices.Equal), joined}
 }
 
 // buildPrefixPatterns returns LIKE patterns for name_words. Words hold only letters and digits, so none needs escaping.
@@ -159,11 +187,11 @@ func listSingleEdits(word string) []string {
 	return slices.Compact(edits)
 }
 
-func removeDuplicates(words []string) []string {
-	var distinct []string
-	for _, word := range words {
-		if !slices.Contains(distinct, word) {
-			distinct = append(distinct, word)
+func removeDuplicates[Element comparable](elements []Element) []Element {
+	var distinct []Element
+	for _, element := range elements {
+		if !slices.Contains(distinct, element) {
+			distinct = append(distinct, element)
 		}
 	}
 	return distinct

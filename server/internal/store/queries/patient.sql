@@ -5,8 +5,9 @@ RETURNING last_mrn;
 
 -- name: InsertPatient :exec
 INSERT INTO patients (
-  facility_id, id, mrn, name, search_name, birth_date, sex, national_id, insurance_no, phone, address, created_at
-) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12);
+  facility_id, id, mrn, name, search_name, birth_date, sex, national_id, insurance_no, phone, address, religion,
+  education, marital_status, occupation, birth_date_estimated, unidentified, mother_id, created_at
+) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19);
 
 -- name: InsertPatientNameWords :exec
 INSERT INTO patient_name_words (facility_id, word, name_words, patient_id)

@@ -1,0 +1,32 @@
+package patient
+
+import (
+	"context"
+
+	"github.com/oapi-codegen/runtime/types"
+
+	"selasar.id/server/api"
+	"selasar.id/server/internal/access"
+	"selasar.id/server/internal/store"
+)
+
+// aliasWords make the names of patients who arrive together sound different, which consecutive numbers do not.
+var aliasWords = []string{
+	"Alfa", "Bravo", "Charlie", "Delta", "Echo", "Foxtrot", "Golf", "Hotel", "India", "Juliett", "Kilo", "Lima", "Mike",
+	"November", "Oscar", "Papa", "Quebec", "Romeo", "Sierra", "Tango", "Uniform", "Victor", "Whiskey", "Xray", "Yankee", "Zulu",
+}
+
+// CreateUnidentifiedPatient registers a patient under a generated name, such as "Pasien X Bravo", and an estimated age.
+func (s *Service) CreateUnidentifiedPatient(ctx context.Context, actor access.Actor, input api.UnidentifiedPatientInput) (api.Patient, error) {
+	return s.createOnce(ctx, actor, input.ID, input, func(queries *store.Queries, recordNumber int) error {
+		params := buildInsertParams(actor, api.PatientInput{
+			ID:                 input.ID,
+			Name:               "Pasien X " + aliasWords[(recordNumber-1)%len(aliasWords)],
+			Sex:                input.Sex,
+			BirthDate:          types.Date{Time: actor.LocalDate(s.now()).AddDate(-input.EstimatedAge, 0, 0)},
+			BirthDateEstimated: true,
+		}, recordNumber, s.now())
+		params.Unidentified = true
+		return s.insertPatient(ctx, queries, actor, params)
+	})
+}
