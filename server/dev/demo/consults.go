@@ -76,7 +76,7 @@ func (l *loader) loadConsults(ctx context.Context) error {
 func (l *loader) linkAccount(ctx context.Context, patientName, login string) (uuid.UUID, access.Actor, error) {
 	patientID := l.visits[slices.IndexFunc(l.visits, func(visit demoVisit) bool { return visit.patient.Name == patientName })].PatientID
 	email := login + "@" + Domain
-	input := api.AccountLinkInput{ID: uuid.New(), Email: email, EmailConfirmation: email, Language: api.LanguageEN}
+	input := api.AccountLinkInput{ID: uuid.New(), Email: email, EmailConfirmation: email, Language: api.LanguageEn}
 	if _, err := l.app.Consults.CreateAccountLink(ctx, l.getActor(api.RoleClerk), patientID, input); err != nil {
 		return uuid.Nil, access.Actor{}, fmt.Errorf("link account %s: %w", login, err)
 	}

@@ -17,7 +17,7 @@ type LinkedPatient struct {
 
 // BuildAccountLinkInput returns a valid link to email.
 func BuildAccountLinkInput(email string) api.AccountLinkInput {
-	return api.AccountLinkInput{ID: uuid.New(), Email: email, EmailConfirmation: email, Language: api.LanguageEN}
+	return api.AccountLinkInput{ID: uuid.New(), Email: email, EmailConfirmation: email, Language: api.LanguageEn}
 }
 
 // LinkAccount links email to patientID as the clerk, and signs that account in.

@@ -28,21 +28,21 @@ const (
 
 var (
 	bookedEmail = emailTemplate{
-		api.LanguageEN: {"Your consult is booked", "%s has booked an online consult for you.", joinInstructionEN},
+		api.LanguageEn: {"Your consult is booked", "%s has booked an online consult for you.", joinInstructionEN},
 		api.LanguageID: {"Konsultasi Anda telah dijadwalkan", "%s telah menjadwalkan konsultasi daring untuk Anda.", joinInstructionID},
 	}
 	movedEmail = emailTemplate{
-		api.LanguageEN: {"Your consult has a new time", "%s has moved your online consult to this time.", joinInstructionEN},
+		api.LanguageEn: {"Your consult has a new time", "%s has moved your online consult to this time.", joinInstructionEN},
 		api.LanguageID: {"Jadwal konsultasi Anda berubah", "%s telah memindahkan konsultasi daring Anda ke waktu ini.", joinInstructionID},
 	}
 	cancelledEmail = emailTemplate{
-		api.LanguageEN: {"Your consult is cancelled", "%s has cancelled your online consult at this time.", "Contact them to book another."},
+		api.LanguageEn: {"Your consult is cancelled", "%s has cancelled your online consult at this time.", "Contact them to book another."},
 		api.LanguageID: {"Konsultasi Anda dibatalkan", "%s telah membatalkan konsultasi daring Anda pada waktu ini.", "Hubungi mereka untuk membuat jadwal baru."},
 	}
 )
 
 var monthAbbreviations = map[api.Language][12]string{
-	api.LanguageEN: {"Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"},
+	api.LanguageEn: {"Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"},
 	api.LanguageID: {"Jan", "Feb", "Mar", "Apr", "Mei", "Jun", "Jul", "Agu", "Sep", "Okt", "Nov", "Des"},
 }
 

@@ -42,19 +42,22 @@ CREATE INDEX ON consults (facility_id, doctor_id, slot_at, id);
 CREATE INDEX ON consults (facility_id, doctor_id, slot_at, id) WHERE status IN ('booked', 'live');
 CREATE INDEX ON consults (facility_id, link_id, slot_at);
 
--- patient_id follows a merge, and its reversal, without an update of the consult.
+-- patient_id follows a merge, and its reversal, without an update of the consult. Subqueries take the place of three
+-- joins, because planning the join order would take longer than running the query.
 CREATE VIEW consult_details AS
-SELECT c.*, l.user_id AS patient_user_id, l.language, l.removed_at AS link_removed_at, account.email AS patient_email,
+SELECT c.*, l.user_id AS patient_user_id, l.language, l.removed_at AS link_removed_at,
   p.id AS patient_id, p.mrn AS patient_mrn, p.name AS patient_name, p.birth_date AS patient_birth_date,
-  p.sex AS patient_sex, d.display_name AS doctor_name, f.name AS facility_name, f.address AS facility_address,
-  f.time_zone
+  p.sex AS patient_sex, f.name AS facility_name, f.address AS facility_address, f.time_zone,
+  ('telemedicine' = ANY (f.enabled_modules))::boolean AS module_enabled,
+  (SELECT u.email FROM users u WHERE u.id = l.user_id)::text AS patient_email,
+  (SELECT d.display_name FROM members d WHERE d.facility_id = c.facility_id AND d.user_id = c.doctor_id)::text AS doctor_name
 FROM consults c
 JOIN account_links l ON l.facility_id = c.facility_id AND l.id = c.link_id
-JOIN users account ON account.id = l.user_id
-JOIN patients linked ON linked.facility_id = l.facility_id AND linked.id = l.patient_id
-JOIN patients p ON p.facility_id = linked.facility_id AND p.id = coalesce(linked.merged_into_id, linked.id)
-JOIN members d ON d.facility_id = c.facility_id AND d.user_id = c.doctor_id
-JOIN facilities f ON f.id = c.facility_id;
+JOIN facilities f ON f.id = c.facility_id
+JOIN patients p ON p.facility_id = l.facility_id AND p.id = (
+  SELECT coalesce(linked.merged_into_id, linked.id) FROM patients linked
+  WHERE linked.facility_id = l.facility_id AND linked.id = l.patient_id
+);
 
 CREATE TABLE consult_attachments (
   facility_id uuid NOT NULL,

@@ -65,15 +65,15 @@ ORDER BY c.slot_at DESC, c.id DESC
 LIMIT @row_limit::int;
 
 -- name: ListUpcomingPatientConsults :many
-SELECT c.* FROM consult_details c JOIN facilities f ON f.id = c.facility_id
-WHERE c.patient_user_id = @user_id AND c.link_removed_at IS NULL AND 'telemedicine' = ANY (f.enabled_modules)
+SELECT * FROM consult_details c
+WHERE c.patient_user_id = @user_id AND c.link_removed_at IS NULL AND c.module_enabled
   AND c.status IN ('booked', 'live') AND (c.slot_at, c.id) > (@after_time::timestamptz, @after_id::uuid)
 ORDER BY c.slot_at, c.id
 LIMIT @row_limit::int;
 
 -- name: ListPastPatientConsults :many
-SELECT c.* FROM consult_details c JOIN facilities f ON f.id = c.facility_id
-WHERE c.patient_user_id = @user_id AND c.link_removed_at IS NULL AND 'telemedicine' = ANY (f.enabled_modules)
+SELECT * FROM consult_details c
+WHERE c.patient_user_id = @user_id AND c.link_removed_at IS NULL AND c.module_enabled
   AND c.status NOT IN ('booked', 'live') AND (c.slot_at, c.id) < (@before_time::timestamptz, @before_id::uuid)
 ORDER BY c.slot_at DESC, c.id DESC
 LIMIT @row_limit::int;
