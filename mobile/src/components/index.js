@@ -1,0 +1,38 @@
+export { requestConfirmation, showError, showToast } from '../store/overlays';
+export { Button, IconButton, TextButton } from './Button';
+export { Chip } from './Chip';
+export { ErrorBoundary } from './ErrorBoundary';
+export {
+  ChoiceField,
+  DateField,
+  Field,
+  FieldMessage,
+  SelectField,
+  SwitchField,
+  SwitchRow,
+  TextField,
+} from './form/fields';
+export { FormScreen, FormSheet, ReasonSheet, SubmitButton } from './form/FormScreen';
+export { Input, SearchField } from './form/Input';
+export { Sparkline } from './graphs/Sparkline';
+export { BrandMark, Icon } from './Icon';
+export { Card, cardStyle, Divider, Row, Section, View } from './layout';
+export { DetailRow, ListRow } from './ListRow';
+export { ErrorNotice, Notice } from './Notice';
+export { OptionSheet } from './OptionSheet';
+export { OverlayHost } from './OverlayHost';
+export { AllergyChip, InsuranceChip, PatientHeader, VisitStatusChip } from './patient/PatientHeader';
+export { ChoicePills, Pill, PillRow, SelectPill } from './Pill';
+export { List, QueryList, QueryView, StaleDataNotice } from './QueryView';
+export { Footer, Header, Screen, ScrollContent, TitleHeader, useBottomInset } from './Screen';
+export { FullScreenModal, Sheet } from './Sheet';
+export { EmptyState, ErrorState, ModuleDisabledState, NotAllowedState, SkeletonBlock, SkeletonRows } from './states';
+export { renderTabBar } from './TabBar';
+export { Greeting, Text } from './Text';
+export { Touchable } from './Touchable';
+export { ChartHeader } from './patient/ChartHeader';
+export { NoMatchesState, PatientResults } from './patient/PatientResults';
+export { PatientRow, useItemsWithQueuedReadings } from './patient/PatientRow';
+export { QueryScreen } from './QueryScreen';
+export { AlertCard, getAlertTitle, RespondSheet } from './vitals/AlertCard';
+export { ScoreBadge } from './vitals/ScoreBadge';

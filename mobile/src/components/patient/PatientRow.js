@@ -1,0 +1,107 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOwnEntries } from '../../offline/uploads';
+import { addReadingToListItem, getDueTime } from '../../utils/chart';
+import { formatAge, formatDate, formatElapsed, formatLocation, joinDetails } from '../../utils/format';
+import { describeDueTime, describeScore, describeTrend } from '../../utils/vitalsText';
+import { Row, View } from '../layout';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { ScoreBadge } from '../vitals/ScoreBadge';
+import { VisitStatusChip } from './PatientHeader';
+
+/** Returns patient list items with the user's queued readings applied. */
+export function useItemsWithQueuedReadings(items = []) {
+  const entries = useOwnEntries((entry) => entry.kind === 'vitals' && !entry.rejection);
+  return items.map((item) =>
+    entries.reduce((merged, { preview }) => addReadingToListItem(merged, { ...preview, isQueued: true }), item),
+  );
+}
+
+function VitalsLine({ visit, clinical, now }) {
+  const { t } = useTranslation();
+  const reading = clinical.latestVitals;
+  const dueTime = getDueTime(visit, reading);
+  const isUrgent = clinical.hasOpenAlert || reading?.alertReason || (dueTime !== null && dueTime <= now);
+  const text = joinDetails(
+    reading?.isQueued && t('uploads.notSent'),
+    clinical.hasOpenAlert && t('alerts.open'),
+    (!reading || reading.incomplete || reading.unscoredReason) && describeScore(reading),
+    describeTrend(reading, clinical.previousEws),
+    reading && formatElapsed(reading.takenAt, now),
+    dueTime !== null && describeDueTime(dueTime, now),
+  );
+  return (
+    <Text variant={isUrgent ? 'secondaryStrong' : 'secondary'} color={isUrgent ? '$danger' : '$textSecondary'}>
+      {text}
+    </Text>
+  );
+}
+
+function Initials({ name }) {
+  const initials = name
+    .split(' ')
+    .slice(0, 2)
+    .map((word) => [...word][0].toUpperCase());
+  return (
+    <View
+      aria-hidden
+      width={54}
+      height={54}
+      alignItems="center"
+      justifyContent="center"
+      borderRadius={27}
+      borderWidth={1}
+      borderColor="$border"
+      backgroundColor="$surface"
+    >
+      <Text variant="heading" fontSize={18} color="$textSecondary">
+        {initials.join('')}
+      </Text>
+    </View>
+  );
+}
+
+/** A PatientListItem. `showsRecordDetails` adds the record number and birth date, which tell namesakes apart. */
+export function PatientRow({ item: { patient, visit, clinical }, now, showsRecordDetails, onPress }) {
+  const { t } = useTranslation();
+  const dueTime = clinical ? getDueTime(visit, clinical.latestVitals) : null;
+  const sexAndAge = `${t(`sexShort.${patient.sex}`)} ${formatAge(patient.birthDate)}`;
+  return (
+    <Touchable
+      onPress={onPress}
+      flexDirection="row"
+      alignItems="center"
+      gap={12}
+      paddingVertical={12}
+      borderBottomWidth={1}
+      borderColor="$border"
+    >
+      {clinical ? (
+        <ScoreBadge reading={clinical.latestVitals} isOverdue={dueTime !== null && dueTime <= now} />
+      ) : (
+        <Initials name={patient.name} />
+      )}
+      <View flex={1} gap={1}>
+        <Row alignItems="flex-start">
+          <Text variant="rowTitle" flex={1} numberOfLines={2} paddingTop={1}>
+            {patient.name}
+          </Text>
+          {visit && <VisitStatusChip status={visit.status} />}
+        </Row>
+        <Text variant="secondary" numberOfLines={2}>
+          {joinDetails(visit && formatLocation(visit), sexAndAge, clinical ? clinical.diagnosis : visit?.doctorName)}
+        </Text>
+        {(showsRecordDetails || !clinical) && (
+          <Text variant="secondary">
+            {joinDetails(
+              t('patient.mrn', { mrn: patient.mrn }),
+              t('patient.born', { date: formatDate(patient.birthDate) }),
+            )}
+          </Text>
+        )}
+        {clinical && <VitalsLine visit={visit} clinical={clinical} now={now} />}
+      </View>
+    </Touchable>
+  );
+}

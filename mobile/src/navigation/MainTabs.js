@@ -1,0 +1,64 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import CircleUserIcon from 'lucide-react-native/icons/circle-user';
+import HouseIcon from 'lucide-react-native/icons/house';
+import SearchIcon from 'lucide-react-native/icons/search';
+import UserPlusIcon from 'lucide-react-native/icons/user-plus';
+import UsersIcon from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+
+import { renderTabBar } from '../components';
+import { CLINICIANS, CLINICIANS_AND_CLERKS } from '../constants/roles';
+import { useAccess } from '../hooks/useAccess';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { PatientListScreen } from '../screens/patients/PatientListScreen';
+import { PatientSearchScreen } from '../screens/patients/PatientSearchScreen';
+import { RegistrationScreen } from '../screens/registration/RegistrationScreen';
+
+const Tabs = createBottomTabNavigator();
+
+const MAX_ROLE_TAB_COUNT = 3;
+
+const homeTab = { name: 'Home', labelKey: 'tabs.home', icon: HouseIcon, component: HomeScreen };
+const accountTab = { name: 'AccountTab', labelKey: 'tabs.account', icon: CircleUserIcon, component: AccountScreen };
+
+/** A member gets the first three that are allowed, so each of these screens is also a stack route with a Home tile. */
+const roleTabs = [
+  {
+    name: 'PatientsTab',
+    labelKey: 'tabs.patients',
+    icon: UsersIcon,
+    component: PatientListScreen,
+    roles: CLINICIANS_AND_CLERKS,
+  },
+  {
+    name: 'RegistrationTab',
+    labelKey: 'tabs.registration',
+    icon: UserPlusIcon,
+    component: RegistrationScreen,
+    roles: ['clerk'],
+  },
+
+  // Orders
+
+  // Pharmacy
+
+  // Billing
+
+  // Administration
+
+  { name: 'SearchTab', labelKey: 'tabs.search', icon: SearchIcon, component: PatientSearchScreen, roles: CLINICIANS },
+];
+
+export function MainTabs() {
+  const { t } = useTranslation();
+  const { isAllowed } = useAccess();
+  const tabs = [homeTab, ...roleTabs.filter(isAllowed).slice(0, MAX_ROLE_TAB_COUNT), accountTab];
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      {tabs.map(({ name, labelKey, icon, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} options={{ title: t(labelKey), icon }} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,30 @@
+import ContactIcon from 'lucide-react-native/icons/contact';
+import DoorOpenIcon from 'lucide-react-native/icons/door-open';
+import FileTextIcon from 'lucide-react-native/icons/file-text';
+import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
+
+/**
+ * The chart's "More" menu. Each entry opens `route` with `{ patientId, visitId }`.
+ * @type {{ labelKey: string, icon: import('react').ComponentType, route: string, roles?: string[], modules?: string[], needsActiveVisit?: boolean }[]}
+ */
+export const chartActions = [
+  // Orders
+
+  // Prescriptions
+
+  { labelKey: 'allergies.title', icon: TriangleAlertIcon, route: 'Allergies' },
+
+  // Moves
+
+  // Teleconsultation
+
+  { labelKey: 'chart.visitRecord', icon: FileTextIcon, route: 'VisitRecord', needsActiveVisit: true },
+  { labelKey: 'patient.details', icon: ContactIcon, route: 'PatientDetails' },
+  {
+    labelKey: 'finishVisit.title',
+    icon: DoorOpenIcon,
+    route: 'FinishVisit',
+    roles: ['doctor'],
+    needsActiveVisit: true,
+  },
+];

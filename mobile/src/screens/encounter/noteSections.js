@@ -1,0 +1,12 @@
+export const SOAP_FIELDS = ['subjective', 'objective', 'assessment', 'plan'];
+
+/** The text fields of a note, in reading order. */
+export const NOTE_FIELDS = ['complaint', ...SOAP_FIELDS, 'carePlan'];
+
+export function listFilledSections(note) {
+  return NOTE_FIELDS.filter((field) => note[field].trim() !== '');
+}
+
+export function isNoteEmpty(note) {
+  return listFilledSections(note).length + note.diagnoses.length + note.procedures.length === 0;
+}

@@ -1,0 +1,85 @@
+import ActivityIcon from 'lucide-react-native/icons/activity';
+import AmbulanceIcon from 'lucide-react-native/icons/ambulance';
+import BedDoubleIcon from 'lucide-react-native/icons/bed-double';
+import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
+import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
+import UserPlusIcon from 'lucide-react-native/icons/user-plus';
+
+import { CLINICIANS, CLINICIANS_AND_CLERKS, MONITORED_UNIT_KINDS } from '../../constants/roles';
+
+/**
+ * @typedef {object} Tile
+ * @property {string} key The locale has `tiles.<key>.title` and `tiles.<key>.subtitle`, which may use `{{count}}`.
+ * @property {import('react').ComponentType} icon
+ * @property {string} route
+ * @property {object} [params]
+ * @property {string[]} [roles]
+ * @property {string[]} [modules]
+ * @property {string} [countKey] The property of HomeCounts that the subtitle shows.
+ * @property {boolean} [isUrgent] Shows the subtitle in red while the count is above zero.
+ * @property {boolean} [isHiddenAtZero]
+ * @property {string} [unitKind] Shows the tile only to members who work in a unit of this kind.
+ */
+
+function buildUnitTile(unitKind, icon, countKey) {
+  return {
+    key: unitKind,
+    icon,
+    route: 'Patients',
+    params: { unitKind },
+    roles: CLINICIANS_AND_CLERKS,
+    modules: [unitKind],
+    countKey,
+    unitKind,
+  };
+}
+
+/** @type {Tile[]} */
+export const tiles = [
+  { key: 'registration', icon: UserPlusIcon, route: 'Registration', roles: ['clerk'] },
+  buildUnitTile('inpatient', BedDoubleIcon, 'inpatients'),
+  {
+    key: 'vitalsDue',
+    icon: ActivityIcon,
+    route: 'VitalsRound',
+    roles: CLINICIANS,
+    modules: MONITORED_UNIT_KINDS,
+    countKey: 'vitalsOverdue',
+    isUrgent: true,
+  },
+  buildUnitTile('emergency', AmbulanceIcon, 'emergencyPatients'),
+  buildUnitTile('outpatient', StethoscopeIcon, 'outpatients'),
+  {
+    key: 'drafts',
+    icon: PencilLineIcon,
+    route: 'Drafts',
+    roles: CLINICIANS,
+    countKey: 'unsignedDrafts',
+    isHiddenAtZero: true,
+  },
+
+  // Orders and results
+
+  // Pharmacy
+
+  // Billing
+
+  // Teleconsultation
+
+  // Administration
+
+  // Sync status
+];
+
+/** The HomeCounts that the row of figures shows, in order, where the server sends them. */
+export const headlineCountKeys = [
+  'myPatients',
+  'pendingPrescriptions',
+  'openOrders',
+  'highAlerts',
+  'visitsToday',
+  'openBills',
+  'lowStockItems',
+  'incomingTransfers',
+  'failedSyncJobs',
+];
