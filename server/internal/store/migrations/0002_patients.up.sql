@@ -87,6 +87,9 @@ CREATE UNIQUE INDEX visits_occupied_bed ON visits (facility_id, bed_id) WHERE st
 CREATE INDEX ON visits (facility_id, patient_id, opened_at DESC, id DESC);
 CREATE INDEX ON visits (facility_id, opened_at DESC, id DESC);
 CREATE INDEX ON visits (facility_id, unit_id, opened_at) WHERE status IN ('registered', 'inCare', 'awaitingPayment');
+CREATE INDEX ON visits (facility_id, patient_id) WHERE status NOT IN ('closed', 'cancelled');
+CREATE INDEX ON visits (facility_id, unit_id, opened_at DESC, id DESC) WHERE status = 'closed';
+CREATE INDEX ON visits (facility_id, doctor_id, unit_id, opened_at DESC, id DESC) WHERE status = 'closed';
 
 CREATE VIEW visit_details AS
 SELECT v.*, u.name AS unit_name, u.kind AS unit_kind, b.name AS bed_name, d.display_name AS doctor_name

@@ -23,7 +23,7 @@ CREATE TABLE encounters (
   FOREIGN KEY (facility_id, author_id) REFERENCES members,
   CHECK ((status = 'signed') = (signed_at IS NOT NULL))
 );
-CREATE INDEX ON encounters (facility_id, visit_id);
+CREATE INDEX ON encounters (facility_id, visit_id) INCLUDE (id, status, updated_at, signed_at);
 CREATE INDEX ON encounters (facility_id, author_id) WHERE status = 'draft';
 CREATE TRIGGER signed_immutable BEFORE UPDATE OR DELETE ON encounters
   FOR EACH ROW WHEN (OLD.status = 'signed') EXECUTE FUNCTION reject_change();
@@ -40,7 +40,7 @@ CREATE TABLE diagnoses (
   PRIMARY KEY (facility_id, id),
   FOREIGN KEY (facility_id, encounter_id) REFERENCES encounters
 );
-CREATE INDEX ON diagnoses (facility_id, encounter_id);
+CREATE INDEX ON diagnoses (facility_id, encounter_id) INCLUDE (icd10, text, is_primary, position);
 
 CREATE TABLE procedures (
   facility_id uuid NOT NULL,

@@ -32,12 +32,9 @@ LIMIT @row_limit::int;
 
 -- name: ListLatestVitalSigns :many
 -- Returns up to row_limit readings for each visit.
-SELECT d.* FROM vital_sign_details d
-WHERE d.facility_id = @facility_id AND d.id = ANY (ARRAY(
-  SELECT latest.id FROM (SELECT unnest(@visit_ids::uuid[]) AS id) visit, LATERAL (
-    SELECT s.id FROM vital_signs s
-    WHERE s.facility_id = @facility_id AND s.visit_id = visit.id AND (@include_voided::boolean OR s.voided_at IS NULL)
-    ORDER BY s.taken_at DESC, s.id DESC LIMIT @row_limit::int
-  ) latest
-))
+SELECT d.* FROM (SELECT DISTINCT unnest(@visit_ids::uuid[]) AS id) visit, LATERAL (
+  SELECT * FROM vital_sign_details s
+  WHERE s.facility_id = @facility_id AND s.visit_id = visit.id AND (@include_voided::boolean OR s.voided_at IS NULL)
+  ORDER BY s.taken_at DESC, s.id DESC LIMIT @row_limit::int
+) d
 ORDER BY d.taken_at DESC, d.id DESC;

@@ -22,12 +22,25 @@ ORDER BY ranked.sort_rank, v.opened_at, v.id
 LIMIT @row_limit::int;
 
 -- name: ListClosedVisits :many
+-- Takes one page from each unit's index range and merges them, so that a quiet unit or a new doctor causes no scan.
 SELECT * FROM visit_details v
-WHERE v.facility_id = @facility_id AND v.status = 'closed' AND v.unit_id = ANY (@unit_ids::uuid[])
-  AND (sqlc.narg(doctor_id)::uuid IS NULL OR v.doctor_id = sqlc.narg(doctor_id)::uuid)
-  AND (v.opened_at, v.id) < (@before_time::timestamptz, @before_id::uuid)
-ORDER BY v.opened_at DESC, v.id DESC
-LIMIT @row_limit::int;
+WHERE v.facility_id = @facility_id AND v.id = ANY (ARRAY(
+  SELECT page.id FROM (SELECT DISTINCT unnest(@unit_ids::uuid[]) AS id) unit, LATERAL (
+    (
+      SELECT a.id, a.opened_at FROM visits a
+      WHERE sqlc.narg(doctor_id)::uuid IS NULL AND a.facility_id = @facility_id AND a.unit_id = unit.id
+        AND a.status = 'closed' AND (a.opened_at, a.id) < (@before_time::timestamptz, @before_id::uuid)
+      ORDER BY a.opened_at DESC, a.id DESC LIMIT @row_limit::int
+    ) UNION ALL (
+      SELECT b.id, b.opened_at FROM visits b
+      WHERE b.doctor_id = sqlc.narg(doctor_id)::uuid AND b.facility_id = @facility_id AND b.unit_id = unit.id
+        AND b.status = 'closed' AND (b.opened_at, b.id) < (@before_time::timestamptz, @before_id::uuid)
+      ORDER BY b.opened_at DESC, b.id DESC LIMIT @row_limit::int
+    )
+  ) page
+  ORDER BY page.opened_at DESC, page.id DESC LIMIT @row_limit::int
+))
+ORDER BY v.opened_at DESC, v.id DESC;
 
 -- name: ListOpenVisitsOfPatients :many
 SELECT DISTINCT ON (v.patient_id) v.* FROM visit_details v
