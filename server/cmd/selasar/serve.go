@@ -2,8 +2,9 @@ package main
 
 import (
 	"context"
-	"fmt"
 	"log/slog"
+	"net"
+	"strconv"
 	"time"
 
 	"selasar.id/server/internal/app"
@@ -15,11 +16,14 @@ func runServe(ctx context.Context, _ []string) error {
 	if err != nil {
 		return err
 	}
-	pool, err := store.OpenPool(ctx, config.DatabaseURL)
+	pool, err := store.OpenServerPool(ctx, config.DatabaseURL, config.DatabasePoolSize)
 	if err != nil {
 		return err
 	}
 	defer pool.Close()
+	if err := store.CheckSchema(ctx, pool); err != nil {
+		return err
+	}
 	application, err := app.New(config, pool, time.Now)
 	if err != nil {
 		return err
@@ -29,6 +33,9 @@ func runServe(ctx context.Context, _ []string) error {
 		return err
 	}
 	defer stopWorkers()
-	slog.Info("serving", "port", config.Port)
-	return app.Serve(ctx, fmt.Sprintf(":%d", config.Port), application.Handler)
+	go application.Auth.PruneUntilCancelled(ctx)
+
+	address := net.JoinHostPort(config.Host, strconv.Itoa(config.Port))
+	slog.Info("serving", "address", address)
+	return app.Serve(ctx, address, application.Handler)
 }

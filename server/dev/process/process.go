@@ -54,13 +54,14 @@ func FindFreePort() (int, error) {
 // StartServer runs binaryPath with config as its whole environment, and waits until it is healthy.
 // The server logs to logFile.
 func StartServer(ctx context.Context, binaryPath string, config app.Config, logFile *os.File) (*Server, error) {
+	config.Host = "127.0.0.1"
 	command := exec.CommandContext(ctx, binaryPath, "serve")
 	command.Env = listVariables(reflect.ValueOf(config), "")
 	command.Stderr = logFile
 	if err := command.Start(); err != nil {
 		return nil, fmt.Errorf("start %s: %w", binaryPath, err)
 	}
-	server := &Server{URL: fmt.Sprintf("http://127.0.0.1:%d", config.Port), command: command, exited: make(chan struct{})}
+	server := &Server{URL: fmt.Sprintf("http://%s:%d", config.Host, config.Port), command: command, exited: make(chan struct{})}
 	go func() {
 		_ = command.Wait() // Kill and Stop end the process on purpose, so its exit status is not an error.
 		close(server.exited)

@@ -3,6 +3,7 @@ package app
 import (
 	"errors"
 	"fmt"
+	"math"
 
 	"github.com/caarlos0/env/v11"
 
@@ -10,15 +11,20 @@ import (
 	"selasar.id/server/internal/syncjob"
 )
 
-const minSecretKeyLength = 32
+const (
+	minSecretKeyLength  = 32
+	minDatabasePoolSize = 4
+)
 
 // Config holds the operator's settings. docs/operations.md describes each variable.
 type Config struct {
-	DatabaseURL    string      `env:"DATABASE_URL,notEmpty"`
-	Port           int         `env:"PORT"                  envDefault:"8080"`
-	SecretKey      string      `env:"SECRET_KEY,notEmpty"`
-	TrustedProxies []string    `env:"TRUSTED_PROXIES"`
-	SMTP           mail.Config `envPrefix:"SMTP_"`
+	DatabaseURL      string      `env:"DATABASE_URL,notEmpty"`
+	DatabasePoolSize int32       `env:"DATABASE_POOL_SIZE" envDefault:"16"`
+	Host             string      `env:"LISTEN_HOST"`
+	Port             int         `env:"PORT"                  envDefault:"8080"`
+	SecretKey        string      `env:"SECRET_KEY,notEmpty"`
+	TrustedProxies   []string    `env:"TRUSTED_PROXIES"`
+	SMTP             mail.Config `envPrefix:"SMTP_"`
 
 	AttachmentDirectory string `env:"ATTACHMENT_DIRECTORY,notEmpty"`
 
@@ -32,11 +38,20 @@ func LoadConfig() (Config, error) {
 	if err != nil {
 		return Config{}, fmt.Errorf("read configuration: %w", err)
 	}
-	if len(config.SecretKey) < minSecretKeyLength {
-		return Config{}, errors.New("SECRET_KEY must have at least 32 characters")
+	return config, config.validate()
+}
+
+// validate reports every invalid value at once.
+func (c Config) validate() error {
+	var problems []error
+	require := func(isValid bool, message string) {
+		if !isValid {
+			problems = append(problems, errors.New(message))
+		}
 	}
-	if len(config.EncryptionKey) < minSecretKeyLength {
-		return Config{}, errors.New("ENCRYPTION_KEY must have at least 32 characters")
-	}
-	return config, nil
+	require(len(c.SecretKey) >= minSecretKeyLength, "SECRET_KEY must have at least 32 characters")
+	require(len(c.EncryptionKey) >= minSecretKeyLength, "ENCRYPTION_KEY must have at least 32 characters")
+	require(c.DatabasePoolSize >= minDatabasePoolSize, "DATABASE_POOL_SIZE must be at least 4")
+	require(c.Port >= 1 && c.Port <= math.MaxUint16, "PORT must be from 1 to 65535")
+	return errors.Join(problems...)
 }

@@ -41,7 +41,7 @@ func NewRouter(server *Server, trustedProxies []string) (http.Handler, error) {
 	router := gin.New()
 	router.ContextWithFallback = true
 	if err := router.SetTrustedProxies(trustedProxies); err != nil {
-		return nil, fmt.Errorf("set trusted proxies: %w", err)
+		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
 	router.Use(logRequest, gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes)), gin.CustomRecoveryWithWriter(nil, recoverPanic))
 	router.NoRoute(func(c *gin.Context) {

@@ -69,10 +69,10 @@ func NewSender(config Config) (*Sender, error) {
 	}
 	client, err := gomail.NewClient(config.Host, options...)
 	if err != nil {
-		return nil, fmt.Errorf("create SMTP client: %w", err)
+		return nil, fmt.Errorf("create SMTP client from SMTP_HOST and SMTP_PORT: %w", err)
 	}
 	if err := gomail.NewMsg().From(config.From); err != nil {
-		return nil, fmt.Errorf("parse sender address: %w", err)
+		return nil, fmt.Errorf("parse SMTP_FROM: %w", err)
 	}
 	return &Sender{client: client, from: config.From}, nil
 }
