@@ -85,6 +85,7 @@ var policies = map[string]policy{
 	"listEncounterDrafts": clinicians,
 
 	// Code lists
+	"searchCodes": allowRoles(api.RoleDoctor, api.RoleAdmin),
 
 	// Price list, orders and results
 
@@ -116,6 +117,11 @@ var policies = map[string]policy{
 	"moveVisit":                 cliniciansAndClerks,
 
 	// Pharmacy
+	"submitPrescription":       doctors,
+	"savePrescriptionDraft":    doctors,
+	"discardPrescriptionDraft": doctors,
+	"cancelPrescription":       doctors,
+	"getPrescription":          allowRoles(api.RoleDoctor, api.RoleNurse, api.RolePharmacist),
 
 	// Billing
 
