@@ -38,6 +38,8 @@ var steps = []func(*loader, context.Context) error{
 	// Payments and claims
 
 	// Other modules
+	(*loader).loadAdministration,
+	(*loader).loadRegistrationDesk,
 }
 
 type loader struct {

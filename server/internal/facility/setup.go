@@ -40,6 +40,13 @@ func buildChecklist(actor access.Actor, counts store.CountFacilitySetupRow) []ap
 		tasks = append(tasks, api.SetupTask{Step: api.SetupStepBeds, Done: counts.BedCount > 0})
 	}
 	tasks = append(tasks, api.SetupTask{Step: api.SetupStepMembers, Done: counts.MemberCount > 1})
+	// A pharmacy prices its medicines as stock items, and has nothing to put on the price list.
+	if actor.HasModule(api.ModuleBilling) && actor.HasModule(api.ModuleOutpatient, api.ModuleInpatient, api.ModuleEmergency) {
+		tasks = append(tasks, api.SetupTask{Step: api.SetupStepPrices, Done: counts.HasPrices})
+	}
+	if actor.HasModule(api.ModuleLaboratory, api.ModuleRadiology) {
+		tasks = append(tasks, api.SetupTask{Step: api.SetupStepTests, Done: counts.HasTests})
+	}
 	return tasks
 }
 

@@ -68,7 +68,7 @@ func TestChecklistFollowsSetup(t *testing.T) {
 
 	apptest.Post[api.Unit](t, admin, "/units", api.UnitInput{ID: uuid.New(), Name: "Poli Umum", Kind: api.UnitKindOutpatient})
 
-	require.Equal(t, []api.SetupTask{{Step: api.SetupStepUnits, Done: true}, {Step: api.SetupStepMembers}}, getFacilitySetup(t, admin).Checklist[:2])
+	require.Equal(t, []api.SetupTask{{Step: api.SetupStepUnits, Done: true}, {Step: api.SetupStepMembers}, {Step: api.SetupStepPrices}}, getFacilitySetup(t, admin).Checklist)
 }
 
 func TestFacilityDetailsReachEveryMember(t *testing.T) {

@@ -20,7 +20,9 @@ SELECT
     SELECT count(*) FROM beds b JOIN units u ON u.facility_id = b.facility_id AND u.id = b.unit_id
     WHERE b.facility_id = @facility_id AND b.active AND u.active
   )::int AS bed_count,
-  (SELECT count(*) FROM members m WHERE m.facility_id = @facility_id AND m.active)::int AS member_count;
+  (SELECT count(*) FROM members m WHERE m.facility_id = @facility_id AND m.active)::int AS member_count,
+  EXISTS (SELECT FROM price_list_entries e WHERE e.facility_id = @facility_id AND e.active AND e.price IS NOT NULL) AS has_prices,
+  EXISTS (SELECT FROM price_list_entries e WHERE e.facility_id = @facility_id AND e.active AND e.kind = 'test') AS has_tests;
 
 -- name: UpdateUnit :one
 UPDATE units SET name = $3, active = $4 WHERE facility_id = $1 AND id = $2 RETURNING *;
