@@ -40,6 +40,7 @@ var steps = []func(*loader, context.Context) error{
 	// Other modules
 	(*loader).loadAdministration,
 	(*loader).loadRegistrationDesk,
+	(*loader).loadConsults,
 }
 
 type loader struct {
