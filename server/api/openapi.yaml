@@ -392,6 +392,19 @@ paths:
           description: The best 30 matches
           content: { application/json: { schema: { $ref: '#/components/schemas/CodeMatchList' } } }
         default: { $ref: '#/components/responses/Error' }
+  /patients/{id}/record-matches:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: searchPatientRecord
+      summary: Search a patient's notes, diagnoses, procedures, orders, results and prescriptions (audited)
+      parameters:
+        - { name: search, in: query, required: true, schema: { type: string, pattern: '\S', maxLength: 100 } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page, newest first
+          content: { application/json: { schema: { $ref: '#/components/schemas/RecordMatchList' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Price list, orders and results ---
 
@@ -467,6 +480,32 @@ paths:
   # --- Teleconsultation ---
 
   # --- AI assistance ---
+  /ai/soap-draft:
+    post:
+      operationId: draftSoapNote
+      summary: Get an AI draft of a SOAP note (audited, not stored)
+      description: Any failure is 503 `aiUnavailable`, with an `AiFailureReason` in `details.reason`.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SoapDraftInput' } } }
+      responses:
+        '200':
+          description: The draft
+          content: { application/json: { schema: { $ref: '#/components/schemas/SoapDraft' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /ai/history-summary:
+    post:
+      operationId: summarizeHistory
+      summary: Get an AI summary of a patient's record (audited, not stored)
+      description: Fails as draftSoapNote does.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/HistorySummaryInput' } } }
+      responses:
+        '200':
+          description: The summary, which has no points if the record has no entries
+          content: { application/json: { schema: { $ref: '#/components/schemas/HistorySummary' } } }
+        default: { $ref: '#/components/responses/Error' }
 
 components:
   securitySchemes:
@@ -1051,6 +1090,28 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/CodeMatch' } }
         listImported: { type: boolean, description: False if only the synonym table and recent codes were searched }
+    RecordEntryKind: { type: string, enum: [note, diagnosis, procedure, order, result, prescription] }
+    RecordEntryStatus: { type: string, enum: [draft, cancelled, rejected, returned] }
+    RecordMatch:
+      type: object
+      description: '`status` is absent for an entry that stands.'
+      required: [id, visitId, unitName, kind, at, excerpt]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        unitName: { type: string }
+        kind: { $ref: '#/components/schemas/RecordEntryKind' }
+        status: { $ref: '#/components/schemas/RecordEntryStatus' }
+        at: { type: string, format: date-time }
+        code: { type: string }
+        title: { type: string }
+        excerpt: { type: array, items: { type: string }, description: Up to 3 lines }
+    RecordMatchList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/RecordMatch' } }
+        nextCursor: { type: string, nullable: true }
 
     # --- Price list, orders and results ---
     Analyte:
@@ -1228,3 +1289,58 @@ components:
     # --- Teleconsultation ---
 
     # --- AI assistance ---
+    AiFailureReason: { type: string, enum: [notConnected, inputTooLong, failed] }
+    SoapDraftInput:
+      type: object
+      description: The editor's current fields. At least one must not be blank.
+      required: [visitId]
+      properties:
+        visitId: { type: string, format: uuid }
+        language: { $ref: '#/components/schemas/Language' }
+        dictation: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        complaint: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        subjective: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        objective: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        assessment: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        plan: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        carePlan: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        diagnoses:
+          type: array
+          maxItems: 30
+          items: { $ref: '#/components/schemas/Diagnosis' }
+          x-go-type-skip-optional-pointer: true
+        procedures:
+          type: array
+          maxItems: 30
+          items: { $ref: '#/components/schemas/Procedure' }
+          x-go-type-skip-optional-pointer: true
+    SoapDraft:
+      type: object
+      required: [subjective, objective, assessment, plan, numbersToCheck]
+      properties:
+        subjective: { type: string }
+        objective: { type: string }
+        assessment: { type: string }
+        plan: { type: string }
+        numbersToCheck: { type: array, items: { type: string }, description: The numbers that the input lacks }
+    HistorySummaryInput:
+      type: object
+      required: [patientId]
+      properties:
+        patientId: { type: string, format: uuid }
+        language: { $ref: '#/components/schemas/Language' }
+    HistorySummaryPoint:
+      type: object
+      required: [text, numbersToCheck, visitId, visitOpenedAt, unitName]
+      properties:
+        text: { type: string }
+        numbersToCheck: { type: array, items: { type: string }, description: The numbers that the input lacks }
+        visitId: { type: string, format: uuid }
+        visitOpenedAt: { type: string, format: date-time }
+        unitName: { type: string }
+    HistorySummary:
+      type: object
+      required: [points, partial]
+      properties:
+        points: { type: array, items: { $ref: '#/components/schemas/HistorySummaryPoint' } }
+        partial: { type: boolean, description: Some entries of the record did not fit the model's context }

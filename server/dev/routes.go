@@ -22,6 +22,9 @@ func newRouter(application *app.App, services *fake.Services) http.Handler {
 	router.Use(cors.New(corsConfig))
 	router.NoRoute(gin.WrapH(application.Handler))
 
+	router.PUT("/dev/ai", func(c *gin.Context) {
+		writeResult(c, gin.H{}, services.AI.SetMode(fake.AIMode(c.Query("mode"))))
+	})
 	router.GET("/dev/mailbox", func(c *gin.Context) {
 		c.JSON(http.StatusOK, services.Mailbox.ListEmails(c.Query("to")))
 	})

@@ -8,6 +8,8 @@ import (
 
 // Services holds one running stand-in for each outside system.
 type Services struct {
+	AI *AI
+
 	Mailbox *Mailbox
 }
 
@@ -17,18 +19,21 @@ func StartServices(onEmail func(Email)) (*Services, error) {
 	if err != nil {
 		return nil, err
 	}
-	services := &Services{Mailbox: mailbox}
+	services := &Services{AI: StartAI(), Mailbox: mailbox}
 	return services, nil
 }
 
 // Close stops every stand-in.
 func (s *Services) Close() {
+	s.AI.Close()
 	s.Mailbox.Close()
 }
 
 // BuildConfig returns a configuration that points the production clients at the stand-ins.
 func (s *Services) BuildConfig() app.Config {
 	return app.Config{
+		AI: s.AI.BuildConfig(),
+
 		SecretKey: "development-only-secret-key-0123456789",
 		SMTP:      mail.Config{Host: "127.0.0.1", Port: s.Mailbox.Port, From: "Selasar <no-reply@selasar.example>", AllowPlaintext: true},
 

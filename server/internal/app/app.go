@@ -7,7 +7,9 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"selasar.id/server/internal/ai"
 	"selasar.id/server/internal/alert"
+	"selasar.id/server/internal/assistant"
 	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
@@ -35,6 +37,10 @@ type App struct {
 
 // New constructs every service on pool. now is the clock of all business rules.
 func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) {
+	aiClient, err := ai.NewClient(config.AI)
+	if err != nil {
+		return nil, err
+	}
 	mailSender, err := mail.NewSender(config.SMTP)
 	if err != nil {
 		return nil, err
@@ -56,6 +62,7 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	server.Visits = visit.NewService(pool, now)
 	server.Charts = chart.NewService(pool, now)
 	server.CodeLists = codelist.NewService(pool)
+	server.Assistant = assistant.NewService(pool, aiClient, now)
 	server.Prescriptions = prescription.NewService(pool, now)
 	server.Vitals = vitals.NewService(pool, now)
 	server.Alerts = alert.NewService(pool, now)

@@ -6,6 +6,7 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"selasar.id/server/internal/ai"
 	"selasar.id/server/internal/mail"
 	"selasar.id/server/internal/syncjob"
 )
@@ -19,6 +20,8 @@ type Config struct {
 	SecretKey      string      `env:"SECRET_KEY,notEmpty"`
 	TrustedProxies []string    `env:"TRUSTED_PROXIES"`
 	SMTP           mail.Config `envPrefix:"SMTP_"`
+
+	AI ai.Config `envPrefix:"AI_"`
 
 	AttachmentDirectory string `env:"ATTACHMENT_DIRECTORY,notEmpty"`
 

@@ -84,7 +84,8 @@ var policies = map[string]policy{
 	"listEncounterDrafts": clinicians,
 
 	// Code lists
-	"searchCodes": allowRoles(api.RoleDoctor, api.RoleAdmin),
+	"searchCodes":         allowRoles(api.RoleDoctor, api.RoleAdmin),
+	"searchPatientRecord": clinicians,
 
 	// Price list, orders and results
 
@@ -110,6 +111,8 @@ var policies = map[string]policy{
 	// Teleconsultation
 
 	// AI assistance
+	"draftSoapNote":    clinicians.requireModule(api.ModuleAi),
+	"summarizeHistory": clinicians.requireModule(api.ModuleAi),
 }
 
 var errNoMembership = apperr.New(apperr.KindForbidden, "noMembership", "the token is not scoped to an active membership")

@@ -8,6 +8,7 @@ import (
 
 	"selasar.id/server/api"
 	"selasar.id/server/internal/alert"
+	"selasar.id/server/internal/assistant"
 	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
@@ -43,6 +44,7 @@ type Server struct {
 	CodeLists  *codelist.Service
 	Vitals     *vitals.Service
 	Alerts     *alert.Service
+	Assistant  *assistant.Service
 	Encounters *encounter.Service
 }
 
