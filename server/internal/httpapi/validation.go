@@ -18,6 +18,10 @@ import (
 	"selasar.id/server/internal/apperr"
 )
 
+// maxFullyReportedBytes is the largest body for which every error is reported. A larger one stops at its first error,
+// because 1 MB of invalid items would take seconds to validate and yield an error response of 70 MB.
+const maxFullyReportedBytes = 8 << 10
+
 type route struct {
 	*routers.Route
 	// isUpload marks a multipart operation. Its body is streamed to the handler, not buffered for validation.
@@ -66,7 +70,7 @@ func validateRequest(c *gin.Context, route route) error {
 			AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
 			ExcludeRequestBody: route.isUpload,
 			KeepValidatedValue: true,
-			MultiError:         true,
+			MultiError:         c.Request.ContentLength >= 0 && c.Request.ContentLength <= maxFullyReportedBytes,
 		},
 	})
 	if err == nil {
