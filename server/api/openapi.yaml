@@ -103,6 +103,17 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/DoctorList' } } }
         default: { $ref: '#/components/responses/Error' }
   /beds:
+    post:
+      operationId: createBeds
+      summary: Add beds to an inpatient or emergency unit
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BedBatchInput' } } }
+      responses:
+        '201':
+          description: All beds of the unit
+          content: { application/json: { schema: { $ref: '#/components/schemas/BedList' } } }
+        default: { $ref: '#/components/responses/Error' }
     get:
       operationId: listBeds
       summary: List beds with their occupancy
@@ -114,6 +125,17 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/BedList' } } }
         default: { $ref: '#/components/responses/Error' }
   /units:
+    post:
+      operationId: createUnit
+      summary: Add a unit
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/UnitInput' } } }
+      responses:
+        '201':
+          description: The unit
+          content: { application/json: { schema: { $ref: '#/components/schemas/Unit' } } }
+        default: { $ref: '#/components/responses/Error' }
     get:
       operationId: listUnits
       summary: List the facility's units
@@ -155,6 +177,17 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /patients/{id}:
     parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: updatePatient
+      summary: Replace a patient's demographics
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PatientInput' } } }
+      responses:
+        '200':
+          description: The patient
+          content: { application/json: { schema: { $ref: '#/components/schemas/Patient' } } }
+        default: { $ref: '#/components/responses/Error' }
     get:
       operationId: getPatient
       summary: Get a patient's demographics (audited)
@@ -164,6 +197,18 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Patient' } } }
         default: { $ref: '#/components/responses/Error' }
   /visits:
+    get:
+      operationId: listVisits
+      summary: List the visits opened on one day, latest first
+      parameters:
+        - { name: date, in: query, description: Defaults to the facility's today, schema: { type: string, format: date } }
+        - { name: status, in: query, schema: { $ref: '#/components/schemas/VisitStatus' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/VisitList' } } }
+        default: { $ref: '#/components/responses/Error' }
     post:
       operationId: createVisit
       summary: Open a visit with status `registered`
@@ -379,16 +424,286 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   # --- Code lists ---
+  /codes:
+    get:
+      operationId: searchCodes
+      summary: Search ICD-10 or ICD-9-CM by code, words or synonym; without `search`, list the caller's recent codes
+      parameters:
+        - { name: system, in: query, required: true, schema: { $ref: '#/components/schemas/CodeSystem' } }
+        - { name: search, in: query, schema: { type: string, maxLength: 100 }, x-go-type-skip-optional-pointer: true }
+        - { name: language, in: query, schema: { $ref: '#/components/schemas/Language' } }
+      responses:
+        '200':
+          description: The best 30 matches
+          content: { application/json: { schema: { $ref: '#/components/schemas/CodeMatchList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /patients/{id}/record-matches:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: searchPatientRecord
+      summary: Search a patient's notes, diagnoses, procedures, orders, results and prescriptions (audited)
+      parameters:
+        - { name: search, in: query, required: true, schema: { type: string, pattern: '\S', maxLength: 100 } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page, newest first
+          content: { application/json: { schema: { $ref: '#/components/schemas/RecordMatchList' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Price list, orders and results ---
 
   # --- Attachments ---
 
   # --- Administration ---
+  /facility:
+    get:
+      operationId: getFacilitySetup
+      summary: Get the facility's settings, subscription and set-up checklist
+      responses:
+        '200':
+          description: The set-up
+          content: { application/json: { schema: { $ref: '#/components/schemas/FacilitySetup' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateFacility
+      summary: Replace the facility's details
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/FacilityDetailsInput' } } }
+      responses:
+        '200':
+          description: The facility
+          content: { application/json: { schema: { $ref: '#/components/schemas/Facility' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /facility/modules/{module}:
+    parameters:
+      - { name: module, in: path, required: true, schema: { $ref: '#/components/schemas/Module' } }
+    put:
+      operationId: setModuleEnabled
+      summary: Enable or disable a subscribed module
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ModuleInput' } } }
+      responses:
+        '200':
+          description: The facility
+          content: { application/json: { schema: { $ref: '#/components/schemas/Facility' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /units/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: updateUnit
+      summary: Rename, deactivate or reactivate a unit
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NameAndActiveInput' } } }
+      responses:
+        '200':
+          description: The unit
+          content: { application/json: { schema: { $ref: '#/components/schemas/Unit' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteUnit
+      summary: Delete a unit that was never used, with its beds
+      responses:
+        '204': { description: Deleted }
+        default: { $ref: '#/components/responses/Error' }
+  /beds/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: updateBed
+      summary: Rename, deactivate or reactivate a bed
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NameAndActiveInput' } } }
+      responses:
+        '204': { description: Updated }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteBed
+      summary: Delete a bed that was never used
+      responses:
+        '204': { description: Deleted }
+        default: { $ref: '#/components/responses/Error' }
+  /members:
+    get:
+      operationId: listMembers
+      summary: List the facility's members
+      responses:
+        '200':
+          description: All members, active ones first, by name
+          content: { application/json: { schema: { $ref: '#/components/schemas/MemberList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: inviteMember
+      summary: Add a member and email an invitation
+      description: Nothing is stored if the email cannot be sent.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/InvitationInput' } } }
+      responses:
+        '201':
+          description: The member
+          content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /members/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: updateMember
+      summary: Replace a member's name, roles, units and active flag
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/MemberInput' } } }
+      responses:
+        '200':
+          description: The member
+          content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /audit-entries:
+    get:
+      operationId: listAuditEntries
+      summary: List the audit log, latest first
+      parameters:
+        - { name: mrn, in: query, description: Includes the records merged with it, schema: { type: string, maxLength: 20 } }
+        - { name: user, in: query, schema: { type: string, format: uuid } }
+        - { name: from, in: query, description: The first local date, schema: { type: string, format: date } }
+        - { name: to, in: query, description: The last local date, schema: { type: string, format: date } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/AuditEntryList' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Registration desk ---
+  /unidentified-patients:
+    post:
+      operationId: createUnidentifiedPatient
+      summary: Register a patient under a generated name and an estimated age
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/UnidentifiedPatientInput' } } }
+      responses:
+        '201':
+          description: The patient
+          content: { application/json: { schema: { $ref: '#/components/schemas/Patient' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /patients/{id}/registration:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getRegistration
+      summary: Get a patient's demographics, visits and merges (audited)
+      responses:
+        '200':
+          description: The registration
+          content: { application/json: { schema: { $ref: '#/components/schemas/Registration' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /patient-merges:
+    post:
+      operationId: mergePatients
+      summary: Move the visits and allergies of `sourceId` to `targetId`
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PatientMergeInput' } } }
+      responses:
+        '201':
+          description: The surviving record
+          content: { application/json: { schema: { $ref: '#/components/schemas/Registration' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /patient-merges/{id}/undo:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: undoPatientMerge
+      summary: Return the moved visits and allergies to their record
+      responses:
+        '200':
+          description: The record that had survived
+          content: { application/json: { schema: { $ref: '#/components/schemas/Registration' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /visits/{id}/moves:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: moveVisit
+      summary: Change the unit, bed or doctor of an active visit
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/VisitMoveInput' } } }
+      responses:
+        '201':
+          description: The visit
+          content: { application/json: { schema: { $ref: '#/components/schemas/Visit' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /visits/{id}/cancel:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: cancelVisit
+      summary: Cancel a visit that has no clinical entry
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReasonInput' } } }
+      responses:
+        '200':
+          description: The visit
+          content: { application/json: { schema: { $ref: '#/components/schemas/Visit' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Pharmacy ---
+  /prescriptions:
+    post:
+      operationId: submitPrescription
+      summary: Submit a prescription, in place of the caller's draft if `id` names one
+      description: Gets 409 `allergyUnacknowledged`, with `details.warnings`, unless every allergy warning is acknowledged.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PrescriptionInput' } } }
+      responses:
+        '201':
+          description: The prescription
+          content: { application/json: { schema: { $ref: '#/components/schemas/Prescription' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /prescriptions/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getPrescription
+      summary: Get a prescription with its patient (audited)
+      parameters:
+        - { name: export, in: query, description: Audit as an export, schema: { type: boolean } }
+      responses:
+        '200':
+          description: The prescription
+          content: { application/json: { schema: { $ref: '#/components/schemas/PrescriptionDetail' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: savePrescriptionDraft
+      summary: Create or replace the caller's draft
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PrescriptionDraftInput' } } }
+      responses:
+        '200':
+          description: The draft, with its allergy warnings
+          content: { application/json: { schema: { $ref: '#/components/schemas/Prescription' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: discardPrescriptionDraft
+      summary: Discard the caller's draft
+      responses:
+        '204': { description: Discarded }
+        default: { $ref: '#/components/responses/Error' }
+  /prescriptions/{id}/cancel:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: cancelPrescription
+      summary: Cancel a submitted or returned prescription
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReasonInput' } } }
+      responses:
+        '200':
+          description: The prescription
+          content: { application/json: { schema: { $ref: '#/components/schemas/Prescription' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Billing ---
 
@@ -397,8 +712,225 @@ paths:
   # --- National platform and sync jobs ---
 
   # --- Teleconsultation ---
+  /patients/{id}/account-link:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getPatientAccount
+      summary: Get the account that may join a patient's consults
+      responses:
+        '200':
+          description: The patient and their link
+          content: { application/json: { schema: { $ref: '#/components/schemas/PatientAccount' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createAccountLink
+      summary: Link an email to a patient who has no link
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AccountLinkInput' } } }
+      responses:
+        '201':
+          description: The patient and their link
+          content: { application/json: { schema: { $ref: '#/components/schemas/PatientAccount' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removeAccountLink
+      summary: End the linked account's access and cancel its booked consults
+      responses:
+        '204': { description: Removed }
+        default: { $ref: '#/components/responses/Error' }
+  /my-consults:
+    get:
+      operationId: listMyConsults
+      summary: List the caller's consults as a patient, in every facility
+      parameters:
+        - { name: period, in: query, required: true, schema: { $ref: '#/components/schemas/ConsultPeriod' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /booked-slots:
+    get:
+      operationId: listBookedSlots
+      summary: List the caller's booked and live slots on one of the facility's days
+      parameters:
+        - { name: date, in: query, required: true, schema: { type: string, format: date } }
+      responses:
+        '200':
+          description: All slots, earliest first
+          content: { application/json: { schema: { $ref: '#/components/schemas/BookedSlotList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults:
+    get:
+      operationId: listConsults
+      summary: List the caller's consults as a doctor
+      parameters:
+        - { name: period, in: query, required: true, schema: { $ref: '#/components/schemas/ConsultPeriod' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: bookConsult
+      summary: Book a slot of the caller and email the patient
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ConsultInput' } } }
+      responses:
+        '201':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getConsultRoom
+      summary: Get a consult as its doctor (audited) or its patient
+      responses:
+        '200':
+          description: The room
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultRoom' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/move:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: moveConsult
+      summary: Give a booked consult another slot and email the patient
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ConsultSlotInput' } } }
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/cancel:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: cancelConsult
+      summary: Cancel a consult that has no clinical entry and email the patient
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/no-show:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: markConsultNoShow
+      summary: Record that the patient did not attend a slot that has begun
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/start:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: startConsult
+      summary: Make a consult live and open its visit
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/end:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: endConsult
+      summary: Sign the note, submit the prescription and finish the visit in one transaction
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/EndConsultInput' } } }
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/messages:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: listConsultMessages
+      summary: Poll for the messages after a sequence number
+      description: The patient's first poll from 15 minutes before the slot sets `patientJoinedAt`.
+      parameters:
+        - name: after
+          in: query
+          schema: { type: integer, minimum: 0, maximum: 1000000 }
+          x-go-type-skip-optional-pointer: true
+      responses:
+        '200':
+          description: Up to 200 messages, oldest first
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultMessagePage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: sendConsultMessage
+      summary: Send a message in a booked or live consult
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ConsultMessageInput' } } }
+      responses:
+        '201':
+          description: The message
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultMessage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/attachments:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: uploadConsultAttachment
+      summary: Upload a JPEG, PNG or PDF for a message to refer to
+      requestBody:
+        required: true
+        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/AttachmentInput' } } }
+      responses:
+        '201':
+          description: The attachment
+          content: { application/json: { schema: { $ref: '#/components/schemas/Attachment' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/attachments/{attachmentId}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+      - { name: attachmentId, in: path, required: true, schema: { type: string, format: uuid } }
+    get:
+      operationId: getConsultAttachment
+      summary: Download an attachment of a consult
+      responses:
+        '200':
+          description: The file
+          content: { '*/*': { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- AI assistance ---
+  /ai/soap-draft:
+    post:
+      operationId: draftSoapNote
+      summary: Get an AI draft of a SOAP note (audited, not stored)
+      description: Any failure is 503 `aiUnavailable`, with an `AiFailureReason` in `details.reason`.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SoapDraftInput' } } }
+      responses:
+        '200':
+          description: The draft
+          content: { application/json: { schema: { $ref: '#/components/schemas/SoapDraft' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /ai/history-summary:
+    post:
+      operationId: summarizeHistory
+      summary: Get an AI summary of a patient's record (audited, not stored)
+      description: Fails as draftSoapNote does.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/HistorySummaryInput' } } }
+      responses:
+        '200':
+          description: The summary, which has no points if the record has no entries
+          content: { application/json: { schema: { $ref: '#/components/schemas/HistorySummary' } } }
+        default: { $ref: '#/components/responses/Error' }
 
 components:
   securitySchemes:
@@ -458,12 +990,13 @@ components:
         facilityId: { type: string, format: uuid }
     Session:
       type: object
-      required: [token, user, memberships]
+      required: [token, user, memberships, isPatient]
       properties:
         token: { type: string }
         user: { $ref: '#/components/schemas/User' }
         facilityId: { type: string, format: uuid, description: The facility that `token` is scoped to }
         memberships: { type: array, items: { $ref: '#/components/schemas/Membership' } }
+        isPatient: { type: boolean, description: The user's email is linked to a patient record }
     User:
       type: object
       required: [id, email]
@@ -602,6 +1135,16 @@ components:
         insuranceNo: { type: string, maxLength: 40, description: '13 digits; spaces, dots and dashes are ignored' }
         phone: { type: string, maxLength: 30 }
         address: { type: string, maxLength: 300 }
+        religion: { $ref: '#/components/schemas/Religion' }
+        education: { $ref: '#/components/schemas/Education' }
+        maritalStatus: { $ref: '#/components/schemas/MaritalStatus' }
+        occupation: { type: string, maxLength: 120 }
+        birthDateEstimated: { type: boolean, x-go-type-skip-optional-pointer: true }
+        motherId: { type: string, format: uuid, description: The record of a newborn's mother }
+        allowDuplicate:
+          type: boolean
+          description: Without it, a create that resembles other records gets 409 `possibleDuplicate` with `patientIds`
+          x-go-type-skip-optional-pointer: true
     Patient:
       type: object
       required: [id, mrn, name, birthDate, sex]
@@ -615,6 +1158,13 @@ components:
         insuranceNo: { type: string }
         phone: { type: string }
         address: { type: string }
+        religion: { $ref: '#/components/schemas/Religion' }
+        education: { $ref: '#/components/schemas/Education' }
+        maritalStatus: { $ref: '#/components/schemas/MaritalStatus' }
+        occupation: { type: string }
+        birthDateEstimated: { type: boolean, x-go-type-skip-optional-pointer: true }
+        unidentified: { type: boolean, x-go-type-skip-optional-pointer: true }
+        motherId: { type: string, format: uuid }
     PatientIdentity:
       type: object
       required: [id, mrn, name, birthDate, sex]
@@ -624,6 +1174,7 @@ components:
         name: { type: string }
         birthDate: { type: string, format: date }
         sex: { $ref: '#/components/schemas/Sex' }
+        birthDateEstimated: { type: boolean, x-go-type-skip-optional-pointer: true }
     PatientListFilter: { type: string, enum: [open, registered, inCare, awaitingPayment, closed, all] }
     PatientListItem:
       type: object
@@ -690,6 +1241,8 @@ components:
         openedAt: { type: string, format: date-time }
         finishedAt: { type: string, format: date-time }
         closedAt: { type: string, format: date-time }
+        cancelledAt: { type: string, format: date-time }
+        cancelReason: { type: string }
 
     # --- Chart ---
     Chart:
@@ -704,10 +1257,12 @@ components:
         nextCursor: { type: string, nullable: true }
     VisitRecord:
       type: object
-      required: [visit, pregnant, spo2Scale, vitals, alerts, encounters]
+      required: [visit, pregnant, spo2Scale, vitals, alerts, encounters, prescriptions]
       properties:
         visit: { $ref: '#/components/schemas/Visit' }
         outcome: { $ref: '#/components/schemas/VisitOutcome' }
+        moves: { type: array, items: { $ref: '#/components/schemas/VisitMove' }, x-go-type-skip-optional-pointer: true }
+        prescriptions: { type: array, items: { $ref: '#/components/schemas/Prescription' }, description: Newest first }
         pregnant: { type: boolean }
         spo2Scale: { type: integer }
         vitals: { type: array, items: { $ref: '#/components/schemas/VitalSign' }, description: The latest 50 }
@@ -967,23 +1522,581 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/EncounterDraft' } }
 
     # --- Code lists ---
+    CodeSystem: { type: string, enum: [icd10, icd9cm] }
+    CodeMatch:
+      type: object
+      required: [code, text, recent]
+      properties:
+        code: { type: string }
+        text: { type: string, description: 'The imported title, or the everyday name if no list is imported' }
+        everydayName: { type: string, description: 'From the synonym table, if it differs from `text`' }
+        recent: { type: boolean, description: The caller used it in a recent note }
+    CodeMatchList:
+      type: object
+      required: [items, listImported]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/CodeMatch' } }
+        listImported: { type: boolean, description: False if only the synonym table and recent codes were searched }
+    RecordEntryKind: { type: string, enum: [note, diagnosis, procedure, order, result, prescription] }
+    RecordEntryStatus: { type: string, enum: [draft, cancelled, rejected, returned] }
+    RecordMatch:
+      type: object
+      description: '`status` is absent for an entry that stands.'
+      required: [id, visitId, unitName, kind, at, excerpt]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        unitName: { type: string }
+        kind: { $ref: '#/components/schemas/RecordEntryKind' }
+        status: { $ref: '#/components/schemas/RecordEntryStatus' }
+        at: { type: string, format: date-time }
+        code: { type: string }
+        title: { type: string }
+        excerpt: { type: array, items: { type: string }, description: Up to 3 lines }
+    RecordMatchList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/RecordMatch' } }
+        nextCursor: { type: string, nullable: true }
 
     # --- Price list, orders and results ---
+    Analyte:
+      type: object
+      required: [name]
+      properties:
+        name: { type: string, pattern: '\S', maxLength: 80 }
+        unit: { type: string, maxLength: 30 }
+        range: { type: string, maxLength: 60, description: 'Such as `12,0-16,0`, `<14` or `negative`' }
+        maleRange: { type: string, maxLength: 60, description: Replaces `range` for a male patient }
+    ResultFlag: { type: string, enum: [low, high, abnormal] }
+    ResultValue:
+      type: object
+      required: [name, value, critical]
+      properties:
+        name: { type: string }
+        value: { type: string, description: As typed }
+        unit: { type: string }
+        range: { type: string, description: As typed }
+        critical: { type: boolean }
+        flag: { $ref: '#/components/schemas/ResultFlag' }
+        number: { type: number, format: double, description: Present only if `value` is a plain number }
+        rangeLow: { type: number, format: double }
+        rangeHigh: { type: number, format: double }
 
     # --- Attachments ---
+    AttachmentInput:
+      type: object
+      description: A multipart body, with `id` before `file`. The file's type is judged by its content. At most 15 MB.
+      required: [id, file]
+      properties:
+        id: { type: string, format: uuid }
+        file: { type: string, format: binary }
+    Attachment:
+      type: object
+      required: [id, fileName, contentType, byteCount]
+      properties:
+        id: { type: string, format: uuid }
+        fileName: { type: string }
+        contentType: { type: string }
+        byteCount: { type: integer }
+        width: { type: integer, description: Images only }
+        height: { type: integer, description: Images only }
 
     # --- Administration ---
+    FacilityDetailsInput:
+      type: object
+      required: [name, type, timeZone]
+      properties:
+        name: { type: string, pattern: '\S', maxLength: 120 }
+        type: { $ref: '#/components/schemas/FacilityType' }
+        timeZone: { $ref: '#/components/schemas/TimeZone' }
+        address: { type: string, maxLength: 300 }
+        nationalOrgId: { type: string, maxLength: 64 }
+        insuranceProviderCode: { type: string, maxLength: 64 }
+    FacilitySetup:
+      type: object
+      required: [facility, subscribedModules, unitCount, bedCount, memberCount, checklist]
+      properties:
+        facility: { $ref: '#/components/schemas/Facility' }
+        subscribedModules: { type: array, items: { $ref: '#/components/schemas/Module' } }
+        unitCount: { type: integer, description: Active units }
+        bedCount: { type: integer, description: Active beds of active units }
+        memberCount: { type: integer, description: Active members }
+        checklist: { type: array, items: { $ref: '#/components/schemas/SetupTask' } }
+    SetupStep: { type: string, enum: [units, beds, members, prices, tests] }
+    SetupTask:
+      type: object
+      required: [step, done]
+      properties:
+        step: { $ref: '#/components/schemas/SetupStep' }
+        done: { type: boolean }
+    ModuleInput:
+      type: object
+      required: [enabled]
+      properties:
+        enabled: { type: boolean }
+    UnitInput:
+      type: object
+      required: [id, name, kind]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string, pattern: '\S', maxLength: 60 }
+        kind: { $ref: '#/components/schemas/UnitKind' }
+    BedBatchInput:
+      type: object
+      required: [id, unitId, names]
+      properties:
+        id: { type: string, format: uuid, description: Identifies the request }
+        unitId: { type: string, format: uuid }
+        names: { type: array, minItems: 1, maxItems: 100, items: { type: string, pattern: '\S', maxLength: 60 } }
+    NameAndActiveInput:
+      type: object
+      required: [name, active]
+      properties:
+        name: { type: string, pattern: '\S', maxLength: 60 }
+        active: { type: boolean }
+    InvitationInput:
+      type: object
+      required: [id, email, displayName, roles, unitIds]
+      properties:
+        id: { type: string, format: uuid, description: Identifies the request; the member's ID is their user ID }
+        email: { type: string, maxLength: 254 }
+        displayName: { type: string, pattern: '\S', maxLength: 120 }
+        roles: { type: array, minItems: 1, maxItems: 7, items: { $ref: '#/components/schemas/Role' } }
+        unitIds: { type: array, maxItems: 100, items: { type: string, format: uuid } }
+        language: { $ref: '#/components/schemas/Language' }
+    MemberInput:
+      type: object
+      required: [displayName, roles, unitIds, active]
+      properties:
+        displayName: { type: string, pattern: '\S', maxLength: 120 }
+        roles: { type: array, minItems: 1, maxItems: 7, items: { $ref: '#/components/schemas/Role' } }
+        unitIds: { type: array, maxItems: 100, items: { type: string, format: uuid } }
+        active: { type: boolean }
+    Member:
+      type: object
+      required: [id, email, displayName, roles, unitIds, active, hasSignedIn]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string }
+        displayName: { type: string }
+        roles: { type: array, items: { $ref: '#/components/schemas/Role' } }
+        unitIds: { type: array, items: { type: string, format: uuid }, description: Empty means every unit }
+        active: { type: boolean }
+        hasSignedIn: { type: boolean }
+    MemberList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Member' } }
+    AuditEntry:
+      type: object
+      required: [id, userId, action, resourceId, at]
+      properties:
+        id: { type: integer, format: int64 }
+        userId: { type: string, format: uuid }
+        userName: { type: string, description: Absent for the server and its operator }
+        action: { type: string }
+        resourceId: { type: string, format: uuid }
+        memberName: { type: string, description: The member that `resourceId` names }
+        detail: { type: string, description: 'The new value of a setting, such as a list of roles' }
+        patientName: { type: string }
+        patientMrn: { type: string }
+        at: { type: string, format: date-time }
+    AuditEntryList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/AuditEntry' } }
+        nextCursor: { type: string, nullable: true }
 
     # --- Registration desk ---
+    Religion: { type: string, enum: [islam, protestant, catholic, hindu, buddhist, confucian, belief, other] }
+    Education: { type: string, enum: [none, primary, juniorSecondary, seniorSecondary, diploma, bachelor, postgraduate] }
+    MaritalStatus: { type: string, enum: [single, married, divorced, widowed] }
+    UnidentifiedPatientInput:
+      type: object
+      required: [id, sex, estimatedAge]
+      properties:
+        id: { type: string, format: uuid }
+        sex: { $ref: '#/components/schemas/Sex' }
+        estimatedAge: { type: integer, minimum: 0, maximum: 120, description: In years }
+    Registration:
+      type: object
+      required: [patient, visitCount, visits, merges]
+      properties:
+        patient: { $ref: '#/components/schemas/Patient' }
+        mother: { $ref: '#/components/schemas/PatientIdentity' }
+        visitCount: { type: integer }
+        visits:
+          type: array
+          items: { $ref: '#/components/schemas/Visit' }
+          description: Every active visit, then the latest 10 ended ones
+        merges: { type: array, items: { $ref: '#/components/schemas/PatientMerge' } }
+    PatientMergeInput:
+      type: object
+      required: [id, sourceId, targetId]
+      properties:
+        id: { type: string, format: uuid }
+        sourceId: { type: string, format: uuid }
+        targetId: { type: string, format: uuid, description: The surviving record }
+    PatientMerge:
+      type: object
+      required: [id, source, visitCount, mergedByName, mergedAt]
+      properties:
+        id: { type: string, format: uuid }
+        source: { $ref: '#/components/schemas/PatientIdentity' }
+        visitCount: { type: integer }
+        mergedByName: { type: string }
+        mergedAt: { type: string, format: date-time }
+    VisitList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PatientListItem' } }
+        nextCursor: { type: string, nullable: true }
+    VisitMoveInput:
+      type: object
+      description: The complete new assignment, under the rules of VisitInput.
+      required: [id, unitId]
+      properties:
+        id: { type: string, format: uuid }
+        unitId: { type: string, format: uuid }
+        bedId: { type: string, format: uuid }
+        doctorId: { type: string, format: uuid }
+    VisitAssignment:
+      type: object
+      required: [unitName]
+      properties:
+        unitName: { type: string }
+        bed: { type: string }
+        doctorName: { type: string }
+    VisitMove:
+      type: object
+      required: [id, visitId, from, to, movedByName, movedAt]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        from: { $ref: '#/components/schemas/VisitAssignment' }
+        to: { $ref: '#/components/schemas/VisitAssignment' }
+        movedByName: { type: string }
+        movedAt: { type: string, format: date-time }
 
     # --- Pharmacy ---
+    PrescriptionStatus: { type: string, enum: [draft, submitted, returned, dispensed, cancelled] }
+    AllergyMatch: { type: string, enum: [ingredient, sameClass, crossReactivity] }
+    AllergyWarning:
+      type: object
+      required: [allergyId, substance, match]
+      properties:
+        allergyId: { type: string, format: uuid }
+        substance: { type: string }
+        match: { $ref: '#/components/schemas/AllergyMatch' }
+        acknowledgedById: { type: string, format: uuid }
+        acknowledgedByName: { type: string }
+        acknowledgedAt: { type: string, format: date-time }
+    PrescriptionLineInput:
+      type: object
+      required: [qty, dose, frequency, days]
+      properties:
+        itemId: { type: string, format: uuid }
+        name: { type: string, maxLength: 120, description: A free-text medicine; required without `itemId` }
+        qty: { type: integer, minimum: 1, maximum: 10000 }
+        dose: { type: string, pattern: '\S', maxLength: 60 }
+        frequency: { type: string, pattern: '\S', maxLength: 60 }
+        days: { type: integer, minimum: 1, maximum: 365 }
+        instructions: { type: string, maxLength: 200 }
+        acknowledgedAllergyIds:
+          { type: array, maxItems: 100, items: { type: string, format: uuid }, x-go-type-skip-optional-pointer: true }
+    PrescriptionDraftInput:
+      type: object
+      required: [visitId, items]
+      properties:
+        visitId: { type: string, format: uuid }
+        replacesId: { type: string, format: uuid, description: A returned prescription that submitting cancels }
+        items: { type: array, minItems: 1, maxItems: 30, items: { $ref: '#/components/schemas/PrescriptionLineInput' } }
+    PrescriptionInput:
+      type: object
+      required: [id, visitId, items]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        replacesId: { type: string, format: uuid, description: A returned prescription that submitting cancels }
+        items: { type: array, minItems: 1, maxItems: 30, items: { $ref: '#/components/schemas/PrescriptionLineInput' } }
+    PrescriptionLine:
+      type: object
+      required: [id, name, qty, dose, frequency, days, allergyWarnings]
+      properties:
+        id: { type: string, format: uuid }
+        itemId: { type: string, format: uuid }
+        name: { type: string }
+        unit: { type: string }
+        qty: { type: integer }
+        dose: { type: string }
+        frequency: { type: string }
+        days: { type: integer }
+        instructions: { type: string }
+        allergyWarnings: { type: array, items: { $ref: '#/components/schemas/AllergyWarning' } }
+    Prescription:
+      type: object
+      required: [id, visitId, prescriberId, prescriberName, outside, status, forPharmacy, items, writtenAt]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        prescriberId: { type: string, format: uuid, description: The recording pharmacist if `outside` }
+        prescriberName: { type: string }
+        outside: { type: boolean }
+        reportedAllergy: { type: string, description: Stated by the patient with an outside prescription }
+        replacesId: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/PrescriptionStatus' }
+        forPharmacy: { type: boolean, description: False if the patient fills it elsewhere }
+        items: { type: array, items: { $ref: '#/components/schemas/PrescriptionLine' } }
+        writtenAt: { type: string, format: date-time }
+        resolvedAt: { type: string, format: date-time, description: 'When it was returned, dispensed or cancelled' }
+        resolvedByName: { type: string }
+        reason: { type: string }
+    PrescriptionDetail:
+      type: object
+      required: [prescription, patient, allergies, unitName]
+      properties:
+        prescription: { $ref: '#/components/schemas/Prescription' }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        allergies: { $ref: '#/components/schemas/Allergies' }
+        unitName: { type: string }
+        weightKg: { type: number, format: double }
+        weighedAt: { type: string, format: date-time }
 
     # --- Billing ---
 
     # --- Insurance ---
 
     # --- National platform and sync jobs ---
+    SyncTarget: { type: string, enum: [national, insurance] }
+    SyncResourceType:
+      type: string
+      enum:
+        - eligibilityCheck
+        - sepVerification
+        - dischargeUpdate
+        - encounter
+        - condition
+        - procedure
+        - observation
+        - clinicalImpression
+        - carePlan
+        - encounterFinish
+    SyncFailureReason:
+      type: string
+      enum:
+        - notConnected
+        - credentialsRejected
+        - unreachable
+        - rateLimited
+        - rejected
+        - internalError
+        - insuranceNoMissing
+        - participantNotFound
+        - sepNotFound
+        - sepMismatch
+        - patientNationalIdMissing
+        - patientNotFound
+        - patientAmbiguous
+        - practitionerNationalIdMissing
+        - practitionerNotFound
+        - diagnosisMissing
+        - codeRejected
+        - consentRequired
+        - confirmationPending
 
     # --- Teleconsultation ---
+    AccountLinkInput:
+      type: object
+      required: [id, email, emailConfirmation, language]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string, maxLength: 254 }
+        emailConfirmation: { type: string, maxLength: 254 }
+        language: { $ref: '#/components/schemas/Language' }
+    AccountLink:
+      type: object
+      required: [email, language, linkedByName, linkedAt]
+      properties:
+        email: { type: string }
+        language: { $ref: '#/components/schemas/Language' }
+        linkedByName: { type: string }
+        linkedAt: { type: string, format: date-time }
+    PatientAccount:
+      type: object
+      required: [patient]
+      properties:
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        link: { $ref: '#/components/schemas/AccountLink' }
+    ConsultStatus: { type: string, enum: [booked, live, ended, noShow, cancelled] }
+    ConsultPeriod:
+      type: string
+      enum: [upcoming, past]
+      description: '`upcoming` is booked and live, earliest first; `past` is the rest, latest first'
+    ConsultInput:
+      type: object
+      required: [id, patientId, unitId, slotAt, durationMinutes]
+      properties:
+        id: { type: string, format: uuid }
+        patientId: { type: string, format: uuid }
+        unitId: { type: string, format: uuid, description: The outpatient unit of the consult's visit }
+        slotAt: { type: string, format: date-time }
+        durationMinutes: { type: integer, minimum: 5, maximum: 120 }
+    ConsultSlotInput:
+      type: object
+      required: [slotAt, durationMinutes]
+      properties:
+        slotAt: { type: string, format: date-time }
+        durationMinutes: { type: integer, minimum: 5, maximum: 120 }
+    BookedSlot:
+      type: object
+      required: [consultId, slotAt, endsAt]
+      properties:
+        consultId: { type: string, format: uuid }
+        slotAt: { type: string, format: date-time }
+        endsAt: { type: string, format: date-time }
+    BookedSlotList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/BookedSlot' } }
+    Consult:
+      type: object
+      required:
+        - id
+        - facilityName
+        - timeZone
+        - patient
+        - doctorId
+        - doctorName
+        - slotAt
+        - durationMinutes
+        - status
+        - emailSent
+        - linkRemoved
+      properties:
+        id: { type: string, format: uuid }
+        facilityName: { type: string }
+        timeZone: { $ref: '#/components/schemas/TimeZone' }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        doctorId: { type: string, format: uuid }
+        doctorName: { type: string }
+        visitId: { type: string, format: uuid }
+        slotAt: { type: string, format: date-time }
+        durationMinutes: { type: integer }
+        status: { $ref: '#/components/schemas/ConsultStatus' }
+        emailSent: { type: boolean, description: 'Whether the latest booking, move or cancellation was emailed' }
+        linkRemoved: { type: boolean, description: The patient's account has lost access }
+        patientJoinedAt: { type: string, format: date-time }
+        startedAt: { type: string, format: date-time }
+        endedAt: { type: string, format: date-time }
+    ConsultList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Consult' } }
+        nextCursor: { type: string, nullable: true }
+    ConsultRoom:
+      type: object
+      description: '`allergies` is sent to the doctor only. No note is ever part of it.'
+      required: [consult, prescriptions]
+      properties:
+        consult: { $ref: '#/components/schemas/Consult' }
+        allergies: { $ref: '#/components/schemas/Allergies' }
+        prescriptions: { type: array, items: { $ref: '#/components/schemas/Prescription' } }
+        facilityAddress: { type: string }
+    EndConsultInput:
+      type: object
+      required: [encounterId, version, outcome]
+      properties:
+        encounterId: { type: string, format: uuid }
+        version: { type: integer, minimum: 1, maximum: 1000000, description: The version that the doctor reviewed }
+        outcome: { $ref: '#/components/schemas/VisitOutcome' }
+    ConsultMessageInput:
+      type: object
+      description: Needs `text`, `attachmentId` or both.
+      required: [id]
+      properties:
+        id: { type: string, format: uuid }
+        text: { type: string, maxLength: 4000, x-go-type-skip-optional-pointer: true }
+        attachmentId: { type: string, format: uuid }
+    ConsultMessage:
+      type: object
+      required: [id, sequence, senderId, text, at]
+      properties:
+        id: { type: string, format: uuid }
+        sequence: { type: integer, description: 'Counts from 1 within the consult, without gaps' }
+        senderId: { type: string, format: uuid }
+        text: { type: string }
+        attachment: { $ref: '#/components/schemas/Attachment' }
+        at: { type: string, format: date-time }
+    ConsultMessagePage:
+      type: object
+      required: [items, hasMore, status, slotAt]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ConsultMessage' } }
+        hasMore: { type: boolean }
+        status: { $ref: '#/components/schemas/ConsultStatus' }
+        slotAt: { type: string, format: date-time }
+        patientJoinedAt: { type: string, format: date-time }
 
     # --- AI assistance ---
+    AiFailureReason: { type: string, enum: [notConnected, inputTooLong, failed] }
+    SoapDraftInput:
+      type: object
+      description: The editor's current fields. At least one must not be blank.
+      required: [visitId]
+      properties:
+        visitId: { type: string, format: uuid }
+        language: { $ref: '#/components/schemas/Language' }
+        dictation: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        complaint: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        subjective: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        objective: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        assessment: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        plan: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        carePlan: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        diagnoses:
+          type: array
+          maxItems: 30
+          items: { $ref: '#/components/schemas/Diagnosis' }
+          x-go-type-skip-optional-pointer: true
+        procedures:
+          type: array
+          maxItems: 30
+          items: { $ref: '#/components/schemas/Procedure' }
+          x-go-type-skip-optional-pointer: true
+    SoapDraft:
+      type: object
+      required: [subjective, objective, assessment, plan, numbersToCheck]
+      properties:
+        subjective: { type: string }
+        objective: { type: string }
+        assessment: { type: string }
+        plan: { type: string }
+        numbersToCheck: { type: array, items: { type: string }, description: The numbers that the input lacks }
+    HistorySummaryInput:
+      type: object
+      required: [patientId]
+      properties:
+        patientId: { type: string, format: uuid }
+        language: { $ref: '#/components/schemas/Language' }
+    HistorySummaryPoint:
+      type: object
+      required: [text, numbersToCheck, visitId, visitOpenedAt, unitName]
+      properties:
+        text: { type: string }
+        numbersToCheck: { type: array, items: { type: string }, description: The numbers that the input lacks }
+        visitId: { type: string, format: uuid }
+        visitOpenedAt: { type: string, format: date-time }
+        unitName: { type: string }
+    HistorySummary:
+      type: object
+      required: [points, partial]
+      properties:
+        points: { type: array, items: { $ref: '#/components/schemas/HistorySummaryPoint' } }
+        partial: { type: boolean, description: Some entries of the record did not fit the model's context }

@@ -38,6 +38,9 @@ var steps = []func(*loader, context.Context) error{
 	// Payments and claims
 
 	// Other modules
+	(*loader).loadAdministration,
+	(*loader).loadRegistrationDesk,
+	(*loader).loadConsults,
 }
 
 type loader struct {

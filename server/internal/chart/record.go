@@ -10,6 +10,7 @@ import (
 	"selasar.id/server/internal/access"
 	"selasar.id/server/internal/alert"
 	"selasar.id/server/internal/encounter"
+	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/store"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
@@ -27,7 +28,17 @@ func loadVisitRecords(ctx context.Context, queries *store.Queries, actor access.
 	}
 	readings := store.GroupRows(readingRows, func(row store.VitalSignDetail) uuid.UUID { return row.VisitID })
 
+	moves, err := visit.ListMoves(ctx, queries, actor, visitIDs)
+	if err != nil {
+		return nil, err
+	}
+
 	alerts, err := alert.ListForVisits(ctx, queries, actor, visitIDs)
+	if err != nil {
+		return nil, err
+	}
+
+	prescriptions, err := prescription.ListForVisits(ctx, queries, actor, visitIDs)
 	if err != nil {
 		return nil, err
 	}
@@ -40,8 +51,11 @@ func loadVisitRecords(ctx context.Context, queries *store.Queries, actor access.
 	return store.ConvertRows(visitRows, func(row store.VisitDetail) api.VisitRecord {
 		readingPage := vitals.BuildPage(readings[row.ID])
 		return api.VisitRecord{
+			Prescriptions: prescriptions.Get(row.ID),
+
 			Visit:        visit.Convert(row),
 			Outcome:      (*api.VisitOutcome)(row.Outcome),
+			Moves:        moves[row.ID],
 			Pregnant:     row.Pregnant,
 			Spo2Scale:    row.Spo2Scale,
 			Vitals:       readingPage.Items,

@@ -35,6 +35,7 @@ var (
 	cliniciansAndClerks = allowRoles(api.RoleDoctor, api.RoleNurse, api.RoleClerk)
 	doctors             = allowRoles(api.RoleDoctor)
 	clerks              = allowRoles(api.RoleClerk)
+	admins              = allowRoles(api.RoleAdmin)
 )
 
 // policies maps every operationId of openapi.yaml to who may call it.
@@ -84,16 +85,44 @@ var policies = map[string]policy{
 	"listEncounterDrafts": clinicians,
 
 	// Code lists
+	"searchCodes":         allowRoles(api.RoleDoctor, api.RoleAdmin),
+	"searchPatientRecord": clinicians,
 
 	// Price list, orders and results
 
 	// Attachments
 
 	// Administration
+	"getFacilitySetup": admins,
+	"updateFacility":   admins,
+	"setModuleEnabled": admins,
+	"createUnit":       admins,
+	"updateUnit":       admins,
+	"deleteUnit":       admins,
+	"createBeds":       admins,
+	"updateBed":        admins,
+	"deleteBed":        admins,
+	"listMembers":      admins,
+	"inviteMember":     admins,
+	"updateMember":     admins,
+	"listAuditEntries": admins,
 
 	// Registration desk
+	"createUnidentifiedPatient": clerks,
+	"updatePatient":             clerks,
+	"mergePatients":             clerks,
+	"undoPatientMerge":          clerks,
+	"cancelVisit":               clerks,
+	"listVisits":                clerks,
+	"getRegistration":           cliniciansAndClerks,
+	"moveVisit":                 cliniciansAndClerks,
 
 	// Pharmacy
+	"submitPrescription":       doctors,
+	"savePrescriptionDraft":    doctors,
+	"discardPrescriptionDraft": doctors,
+	"cancelPrescription":       doctors,
+	"getPrescription":          allowRoles(api.RoleDoctor, api.RoleNurse, api.RolePharmacist),
 
 	// Billing
 
@@ -102,8 +131,27 @@ var policies = map[string]policy{
 	// National platform and sync jobs
 
 	// Teleconsultation
+	"getPatientAccount":       allowRoles(api.RoleDoctor, api.RoleClerk).requireModule(api.ModuleTelemedicine),
+	"createAccountLink":       allowRoles(api.RoleDoctor, api.RoleClerk).requireModule(api.ModuleTelemedicine),
+	"removeAccountLink":       allowRoles(api.RoleDoctor, api.RoleClerk).requireModule(api.ModuleTelemedicine),
+	"listConsults":            doctors.requireModule(api.ModuleTelemedicine),
+	"listBookedSlots":         doctors.requireModule(api.ModuleTelemedicine),
+	"bookConsult":             doctors.requireModule(api.ModuleTelemedicine),
+	"moveConsult":             doctors.requireModule(api.ModuleTelemedicine),
+	"cancelConsult":           doctors.requireModule(api.ModuleTelemedicine),
+	"markConsultNoShow":       doctors.requireModule(api.ModuleTelemedicine),
+	"startConsult":            doctors.requireModule(api.ModuleTelemedicine),
+	"endConsult":              doctors.requireModule(api.ModuleTelemedicine),
+	"listMyConsults":          signedIn,
+	"getConsultRoom":          signedIn,
+	"listConsultMessages":     signedIn,
+	"sendConsultMessage":      signedIn,
+	"uploadConsultAttachment": signedIn,
+	"getConsultAttachment":    signedIn,
 
 	// AI assistance
+	"draftSoapNote":    clinicians.requireModule(api.ModuleAi),
+	"summarizeHistory": clinicians.requireModule(api.ModuleAi),
 }
 
 var errNoMembership = apperr.New(apperr.KindForbidden, "noMembership", "the token is not scoped to an active membership")
