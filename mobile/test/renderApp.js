@@ -1,4 +1,4 @@
-import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 import { Linking } from 'react-native';
 
@@ -53,16 +53,15 @@ export function mockHome(session, home) {
 }
 
 export async function press(name, role = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  const elements = await screen.findAllByRole(role, { name });
+  await act(async () => fireEvent.press(elements.at(-1)));
 }
 
 export async function fill(valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
     const elements = await screen.findAllByLabelText(label);
-    fireEvent.changeText(
-      elements.findLast((element) => element.type === 'TextInput'),
-      value,
-    );
+    const input = elements.findLast((element) => element.type === 'TextInput');
+    await act(async () => fireEvent.changeText(input, value));
   }
 }
 

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildChart, buildPatient, buildReading, buildRecord } from '../../../test/fixtures';
 import { fill, listRequestBodies, mockServer, press, renderApp } from '../../../test/renderApp';
@@ -70,7 +70,11 @@ test('does not send a value that was not measured as zero', async () => {
 test('sends one reading for a double tap', async () => {
   await openForm();
   await fillForm(HIGH_VALUES);
-  await Promise.all([press('Save vitals'), press('Save vitals')]);
+  const saveButton = screen.getByRole('button', { name: 'Save vitals' });
+  await act(async () => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
   await screen.findByText('Understood');
   expect(listRequestBodies('post', '/vitals')).toHaveLength(1);
 });
