@@ -67,3 +67,7 @@ CREATE TABLE national_resources (
   content_hash bytea,
   PRIMARY KEY (facility_id, organization_id, resource_type, local_key)
 );
+
+CREATE VIEW sync_job_details AS
+SELECT j.*, m.display_name AS error_member_name
+FROM sync_jobs j LEFT JOIN members m ON m.facility_id = j.facility_id AND m.user_id = j.error_member_id;

@@ -60,3 +60,17 @@ UPDATE sync_jobs SET failure_count = failure_count + 1, last_error = @last_error
   error_reference = @error_reference, next_attempt_at = sqlc.narg(next_attempt_at)::timestamptz,
   status = CASE WHEN sqlc.narg(next_attempt_at)::timestamptz IS NULL THEN 'failed' ELSE 'queued' END
 WHERE facility_id = @facility_id AND id = @id AND revision = @revision AND status = 'queued';
+
+-- name: ListSendableResources :one
+WITH notes AS (
+  SELECT e.id, e.plan || e.care_plan ~ '\S' AS has_plan FROM encounters e
+  WHERE e.facility_id = @facility_id AND e.visit_id = @visit_id AND e.status = 'signed'
+)
+SELECT
+  ARRAY(SELECT n.id FROM notes n)::uuid[] AS note_ids,
+  ARRAY(SELECT n.id FROM notes n WHERE n.has_plan)::uuid[] AS plan_note_ids,
+  ARRAY(SELECT d.id FROM diagnoses d JOIN notes n ON n.id = d.encounter_id WHERE d.facility_id = @facility_id)::uuid[] AS diagnosis_ids,
+  ARRAY(SELECT p.id FROM procedures p JOIN notes n ON n.id = p.encounter_id WHERE p.facility_id = @facility_id)::uuid[] AS procedure_ids,
+  ARRAY(
+    SELECT s.id FROM vital_signs s WHERE s.facility_id = @facility_id AND s.visit_id = @visit_id AND s.voided_at IS NULL ORDER BY s.taken_at
+  )::uuid[] AS reading_ids;

@@ -1,0 +1,75 @@
+package syncjob
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"selasar.id/server/api"
+	"selasar.id/server/internal/access"
+	"selasar.id/server/internal/store"
+)
+
+// EnqueueClosedVisit queues the national submissions that the visit does not have yet, and its final update again.
+// It does nothing unless the visit is closed, so every clinical write can call it with the row that it has locked.
+func EnqueueClosedVisit(ctx context.Context, queries *store.Queries, actor access.Actor, visit store.Visit, now time.Time) error {
+	if !isSendable(actor, visit) {
+		return nil
+	}
+	resources, err := queries.ListSendableResources(ctx, store.ListSendableResourcesParams{FacilityID: visit.FacilityID, VisitID: visit.ID})
+	if err != nil {
+		return fmt.Errorf("list resources of visit %s: %w", visit.ID, err)
+	}
+	if err := resetJob(ctx, queries, buildNationalJob(visit, api.SyncResourceTypeEncounterFinish, visit.ID)); err != nil {
+		return err
+	}
+	afterEncounter := []string{string(api.SyncResourceTypeEncounter)}
+	afterConditions := []string{string(api.SyncResourceTypeEncounter), string(api.SyncResourceTypeCondition)}
+	for _, group := range []struct {
+		resourceType    api.SyncResourceType
+		resourceIDs     []uuid.UUID
+		dependencyTypes []string
+	}{
+		{api.SyncResourceTypeEncounter, []uuid.UUID{visit.ID}, nil},
+		{api.SyncResourceTypeCondition, resources.DiagnosisIds, afterEncounter},
+		{api.SyncResourceTypeProcedure, resources.ProcedureIds, afterEncounter},
+		{api.SyncResourceTypeClinicalImpression, resources.NoteIds, afterEncounter},
+		{api.SyncResourceTypeCarePlan, resources.PlanNoteIds, afterEncounter},
+		{api.SyncResourceTypeObservation, resources.ReadingIds, afterEncounter},
+		{api.SyncResourceTypeEncounterFinish, []uuid.UUID{visit.ID}, afterConditions},
+	} {
+		err := insertJobs(ctx, queries, store.InsertSyncJobsParams{
+			FacilityID: visit.FacilityID, VisitID: visit.ID, Target: string(api.SyncTargetNational),
+			ResourceType: string(group.resourceType), ResourceIds: group.resourceIDs, DependencyTypes: group.dependencyTypes,
+		})
+		if err != nil {
+			return err
+		}
+	}
+	return scheduleReadyJobs(ctx, queries, visit.FacilityID, visit.ID, now)
+}
+
+// EnqueueVoidedReading queues the retraction of a reading that has a job. It ignores the facility's modules,
+// so that a reading voided while nationalSync is off is retracted once it is on again.
+func EnqueueVoidedReading(ctx context.Context, queries *store.Queries, visit store.Visit, readingID uuid.UUID, now time.Time) error {
+	if visit.Status != string(api.VisitStatusClosed) {
+		return nil
+	}
+	if err := resetJob(ctx, queries, buildNationalJob(visit, api.SyncResourceTypeObservation, readingID)); err != nil {
+		return err
+	}
+	return scheduleReadyJobs(ctx, queries, visit.FacilityID, visit.ID, now)
+}
+
+// isSendable excludes an outside prescription, which is a sale without a clinician or a diagnosis.
+func isSendable(actor access.Actor, visit store.Visit) bool {
+	return actor.HasModule(api.ModuleNationalSync) &&
+		visit.Status == string(api.VisitStatusClosed) &&
+		visit.Channel != string(api.VisitChannelOutsidePrescription)
+}
+
+func buildNationalJob(visit store.Visit, resourceType api.SyncResourceType, resourceID uuid.UUID) Job {
+	return Job{FacilityID: visit.FacilityID, VisitID: visit.ID, Target: api.SyncTargetNational, ResourceType: resourceType, ResourceID: resourceID}
+}
