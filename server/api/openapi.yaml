@@ -379,6 +379,19 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   # --- Code lists ---
+  /codes:
+    get:
+      operationId: searchCodes
+      summary: Search ICD-10 or ICD-9-CM by code, words or synonym; without `search`, list the caller's recent codes
+      parameters:
+        - { name: system, in: query, required: true, schema: { $ref: '#/components/schemas/CodeSystem' } }
+        - { name: search, in: query, schema: { type: string, maxLength: 100 }, x-go-type-skip-optional-pointer: true }
+        - { name: language, in: query, schema: { $ref: '#/components/schemas/Language' } }
+      responses:
+        '200':
+          description: The best 30 matches
+          content: { application/json: { schema: { $ref: '#/components/schemas/CodeMatchList' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Price list, orders and results ---
 
@@ -395,6 +408,98 @@ paths:
   # --- Insurance ---
 
   # --- National platform and sync jobs ---
+  /sync-jobs:
+    get:
+      operationId: listSyncJobs
+      summary: List the facility's jobs, newest first, or one visit's jobs in the order of their creation
+      parameters:
+        - { name: visit, in: query, schema: { type: string, format: uuid } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of jobs
+          content: { application/json: { schema: { $ref: '#/components/schemas/SyncJobList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /sync-jobs/{id}/retry:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: retrySyncJob
+      summary: Make a job due now, with a new retry schedule, if its last attempt failed
+      responses:
+        '200':
+          description: The job
+          content: { application/json: { schema: { $ref: '#/components/schemas/SyncJob' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /sync-jobs/retry-all:
+    post:
+      operationId: retryAllSyncJobs
+      summary: Retry every matching job whose last attempt failed
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SyncRetryInput' } } }
+      responses:
+        '200':
+          description: The number of jobs retried
+          content: { application/json: { schema: { $ref: '#/components/schemas/SyncRetryResult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /sync-visits:
+    get:
+      operationId: listSyncVisits
+      summary: List the visits that have a job with `status`, newest first; `sent` lists those that have no other job
+      parameters:
+        - { name: status, in: query, required: true, schema: { $ref: '#/components/schemas/SyncStatus' } }
+        - { name: target, in: query, schema: { $ref: '#/components/schemas/SyncTarget' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of visits, and the facility's job counts
+          content: { application/json: { schema: { $ref: '#/components/schemas/SyncVisitList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /national/settings:
+    get:
+      operationId: getNationalSettings
+      summary: Get the connection state and the clinicians' national IDs
+      responses:
+        '200':
+          description: The settings, without the credentials
+          content: { application/json: { schema: { $ref: '#/components/schemas/NationalSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /national/credentials:
+    put:
+      operationId: saveNationalCredentials
+      summary: Replace the organization ID and the credentials
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NationalCredentialsInput' } } }
+      responses:
+        '204': { description: Saved }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteNationalCredentials
+      summary: Remove the credentials
+      responses:
+        '204': { description: Removed }
+        default: { $ref: '#/components/responses/Error' }
+  /national/connection-test:
+    post:
+      operationId: testNationalConnection
+      summary: Read the facility's Organization with the stored credentials
+      responses:
+        '200':
+          description: The result
+          content: { application/json: { schema: { $ref: '#/components/schemas/NationalConnectionResult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /national/clinicians/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: setClinicianNationalId
+      summary: Set a member's national ID, or remove it with a blank value
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ClinicianNationalIDInput' } } }
+      responses:
+        '204': { description: Saved }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Teleconsultation ---
 
@@ -967,10 +1072,64 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/EncounterDraft' } }
 
     # --- Code lists ---
+    CodeSystem: { type: string, enum: [icd10, icd9cm] }
+    CodeMatch:
+      type: object
+      required: [code, text, recent]
+      properties:
+        code: { type: string }
+        text: { type: string, description: 'The imported title, or the everyday name if no list is imported' }
+        everydayName: { type: string, description: 'From the synonym table, if it differs from `text`' }
+        recent: { type: boolean, description: The caller used it in a recent note }
+    CodeMatchList:
+      type: object
+      required: [items, listImported]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/CodeMatch' } }
+        listImported: { type: boolean, description: False if only the synonym table and recent codes were searched }
 
     # --- Price list, orders and results ---
+    Analyte:
+      type: object
+      required: [name]
+      properties:
+        name: { type: string, pattern: '\S', maxLength: 80 }
+        unit: { type: string, maxLength: 30 }
+        range: { type: string, maxLength: 60, description: 'Such as `12,0-16,0`, `<14` or `negative`' }
+        maleRange: { type: string, maxLength: 60, description: Replaces `range` for a male patient }
+    ResultFlag: { type: string, enum: [low, high, abnormal] }
+    ResultValue:
+      type: object
+      required: [name, value, critical]
+      properties:
+        name: { type: string }
+        value: { type: string, description: As typed }
+        unit: { type: string }
+        range: { type: string, description: As typed }
+        critical: { type: boolean }
+        flag: { $ref: '#/components/schemas/ResultFlag' }
+        number: { type: number, format: double, description: Present only if `value` is a plain number }
+        rangeLow: { type: number, format: double }
+        rangeHigh: { type: number, format: double }
 
     # --- Attachments ---
+    AttachmentInput:
+      type: object
+      description: A multipart body, with `id` before `file`. The file's type is judged by its content. At most 15 MB.
+      required: [id, file]
+      properties:
+        id: { type: string, format: uuid }
+        file: { type: string, format: binary }
+    Attachment:
+      type: object
+      required: [id, fileName, contentType, byteCount]
+      properties:
+        id: { type: string, format: uuid }
+        fileName: { type: string }
+        contentType: { type: string }
+        byteCount: { type: integer }
+        width: { type: integer, description: Images only }
+        height: { type: integer, description: Images only }
 
     # --- Administration ---
 
@@ -1019,6 +1178,109 @@ components:
         - codeRejected
         - consentRequired
         - confirmationPending
+    SyncStatus: { type: string, enum: [queued, sent, failed] }
+    SyncJob:
+      type: object
+      required: [id, visitId, target, resourceType, resourceId, status, attempts]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        target: { $ref: '#/components/schemas/SyncTarget' }
+        resourceType: { $ref: '#/components/schemas/SyncResourceType' }
+        resourceId: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/SyncStatus' }
+        attempts: { type: integer }
+        lastError: { $ref: '#/components/schemas/SyncFailureReason' }
+        errorMemberId: { type: string, format: uuid, description: The member whose data causes `lastError` }
+        errorMemberName: { type: string }
+        errorReference: { type: string, description: The outside system's status and rule numbers }
+        lastAttemptAt: { type: string, format: date-time }
+        nextAttemptAt: { type: string, format: date-time, description: Absent while a queued job waits for another job }
+        sentAt: { type: string, format: date-time }
+    SyncJobList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/SyncJob' } }
+        nextCursor: { type: string, nullable: true }
+    SyncVisit:
+      type: object
+      required:
+        [visitId, patientId, patientName, mrn, unitName, openedAt, targets, failedCount, queuedCount, sentCount, problems]
+      properties:
+        visitId: { type: string, format: uuid }
+        patientId: { type: string, format: uuid }
+        patientName: { type: string }
+        mrn: { type: string }
+        unitName: { type: string }
+        openedAt: { type: string, format: date-time }
+        targets: { type: array, items: { $ref: '#/components/schemas/SyncTarget' } }
+        failedCount: { type: integer }
+        queuedCount: { type: integer }
+        sentCount: { type: integer }
+        problems:
+          type: array
+          description: One job for each distinct cause of failure
+          items: { $ref: '#/components/schemas/SyncJob' }
+    SyncCounts:
+      type: object
+      required: [failed, queued, sentToday]
+      properties:
+        failed: { type: integer }
+        queued: { type: integer }
+        sentToday: { type: integer }
+    SyncVisitList:
+      type: object
+      required: [items, nextCursor, counts]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/SyncVisit' } }
+        nextCursor: { type: string, nullable: true }
+        counts: { $ref: '#/components/schemas/SyncCounts' }
+    SyncRetryInput:
+      type: object
+      properties:
+        visitId: { type: string, format: uuid }
+        target: { $ref: '#/components/schemas/SyncTarget' }
+    SyncRetryResult:
+      type: object
+      required: [retriedCount]
+      properties:
+        retriedCount: { type: integer }
+    NationalSettings:
+      type: object
+      required: [serverConfigured, hasCredentials, clinicians]
+      properties:
+        serverConfigured: { type: boolean, description: Whether the operator has set the platform's address }
+        organizationId: { type: string }
+        hasCredentials: { type: boolean }
+        clinicians: { type: array, items: { $ref: '#/components/schemas/NationalClinician' } }
+    NationalClinician:
+      type: object
+      required: [userId, displayName, roles, active]
+      properties:
+        userId: { type: string, format: uuid }
+        displayName: { type: string }
+        roles: { type: array, items: { $ref: '#/components/schemas/Role' } }
+        active: { type: boolean }
+        nationalId: { type: string }
+    NationalCredentialsInput:
+      type: object
+      required: [organizationId, clientId, clientSecret]
+      properties:
+        organizationId: { type: string, pattern: '\S', maxLength: 80 }
+        clientId: { type: string, pattern: '\S', maxLength: 200 }
+        clientSecret: { type: string, pattern: '\S', maxLength: 200 }
+    NationalConnectionResult:
+      type: object
+      required: [connected]
+      properties:
+        connected: { type: boolean }
+        reason: { $ref: '#/components/schemas/SyncFailureReason' }
+    ClinicianNationalIDInput:
+      type: object
+      required: [nationalId]
+      properties:
+        nationalId: { type: string, maxLength: 40 }
 
     # --- Teleconsultation ---
 

@@ -8,14 +8,17 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"selasar.id/server/internal/alert"
+	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
+	"selasar.id/server/internal/codelist"
 	"selasar.id/server/internal/credential"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
 	"selasar.id/server/internal/httpapi"
 	"selasar.id/server/internal/mail"
+	"selasar.id/server/internal/national"
 	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
@@ -42,13 +45,19 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	}
 
 	server := &httpapi.Server{Pool: pool}
+	if server.Attachments, err = attachment.NewStore(config.AttachmentDirectory, now); err != nil {
+		return nil, err
+	}
 	server.SyncJobs = syncjob.NewService(pool, config.SyncJobs, now)
+	server.National = national.NewService(pool, config.National, credentials, now)
+	server.National.RegisterHandlers(server.SyncJobs)
 	server.Auth = auth.NewService(pool, mailSender, config.SecretKey, now)
 	server.Facilities = facility.NewService(pool, now)
 	server.Patients = patient.NewService(pool, now)
 	server.Worklist = worklist.NewService(pool)
 	server.Visits = visit.NewService(pool, now)
 	server.Charts = chart.NewService(pool, now)
+	server.CodeLists = codelist.NewService(pool)
 	server.Vitals = vitals.NewService(pool, now)
 	server.Alerts = alert.NewService(pool, now)
 	server.Encounters = encounter.NewService(pool, now)

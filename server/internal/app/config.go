@@ -7,6 +7,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"selasar.id/server/internal/mail"
+	"selasar.id/server/internal/national"
 	"selasar.id/server/internal/syncjob"
 )
 
@@ -20,8 +21,11 @@ type Config struct {
 	TrustedProxies []string    `env:"TRUSTED_PROXIES"`
 	SMTP           mail.Config `envPrefix:"SMTP_"`
 
+	AttachmentDirectory string `env:"ATTACHMENT_DIRECTORY,notEmpty"`
+
 	EncryptionKey string `env:"ENCRYPTION_KEY,notEmpty"`
 	SyncJobs      syncjob.Config
+	National      national.Config `envPrefix:"SATUSEHAT_"`
 }
 
 // LoadConfig reads and checks the configuration in the environment.

@@ -8,11 +8,14 @@ import (
 
 	"selasar.id/server/api"
 	"selasar.id/server/internal/alert"
+	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
+	"selasar.id/server/internal/codelist"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
+	"selasar.id/server/internal/national"
 	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
@@ -22,7 +25,10 @@ import (
 
 // Server implements the generated interface. The generated code ignores a handler's response if its error is not nil.
 type Server struct {
+	Attachments *attachment.Store
+
 	SyncJobs *syncjob.Service
+	National *national.Service
 
 	Pool       *pgxpool.Pool
 	Auth       *auth.Service
@@ -32,6 +38,7 @@ type Server struct {
 	Worklist   *worklist.Service
 	Visits     *visit.Service
 	Charts     *chart.Service
+	CodeLists  *codelist.Service
 	Vitals     *vitals.Service
 	Alerts     *alert.Service
 	Encounters *encounter.Service

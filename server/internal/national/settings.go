@@ -7,6 +7,7 @@ import (
 	"net/http"
 	"regexp"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -21,7 +22,11 @@ import (
 	"selasar.id/server/internal/syncjob"
 )
 
-const nationalIDDigitCount = 16
+const (
+	nationalIDDigitCount = 16
+	// connectionTestTimeout is shorter than the app's request timeout.
+	connectionTestTimeout = 12 * time.Second
+)
 
 // organizationIDPattern is the syntax of a FHIR id.
 var organizationIDPattern = regexp.MustCompile(`^[A-Za-z0-9.-]{1,64}$`)
@@ -79,7 +84,7 @@ func (s *Service) SetClinicianNationalID(ctx context.Context, actor access.Actor
 	if err != nil {
 		return err
 	}
-	err = s.runAudited(ctx, actor, "member.setNationalId", userID, func(queries *store.Queries) error {
+	return s.runAudited(ctx, actor, "member.setNationalId", userID, func(queries *store.Queries) error {
 		if _, err := queries.GetMember(ctx, store.GetMemberParams{FacilityID: actor.FacilityID, UserID: userID}); err != nil {
 			return err
 		}
@@ -88,7 +93,6 @@ func (s *Service) SetClinicianNationalID(ctx context.Context, actor access.Actor
 		}
 		return queries.UpsertMemberNationalID(ctx, store.UpsertMemberNationalIDParams{FacilityID: actor.FacilityID, UserID: userID, NationalID: *nationalID})
 	})
-	return err
 }
 
 func (s *Service) runAudited(ctx context.Context, actor access.Actor, action string, resourceID uuid.UUID, write func(*store.Queries) error) error {

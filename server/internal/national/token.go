@@ -38,8 +38,7 @@ func (c *client) getToken(ctx context.Context, rejectedToken string) (string, er
 	if c.now().Before(c.token.validUntil) && !isRejected {
 		return c.token.accessToken, c.token.err
 	}
-	// The result is shared, so the cancellation of one caller must not be cached as a failure.
-	accessToken, lifetime, err := c.requestToken(context.WithoutCancel(ctx))
+	accessToken, lifetime, err := c.requestToken(ctx)
 	c.token = tokenResult{accessToken: accessToken, err: err, validUntil: c.now().Add(lifetime - tokenRenewalMargin)}
 	if err != nil {
 		c.token.validUntil = c.now().Add(tokenRetryDelay)

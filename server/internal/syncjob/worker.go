@@ -45,7 +45,9 @@ func (s *Service) StartWorkers(ctx context.Context) (stop func(), err error) {
 		Workers:         workers,
 		JobTimeout:      LeaseDuration,
 		SoftStopTimeout: shutdownTimeout,
-		Logger:          slog.Default(),
+		// Reindexing needs ownership of the tables, which the runtime role lacks.
+		ReindexerSchedule: river.NeverSchedule(),
+		Logger:            slog.Default(),
 		// A queue that still has due jobs is leased again, so River need not retry.
 		MaxAttempts: 1,
 	})

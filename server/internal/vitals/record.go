@@ -19,6 +19,7 @@ import (
 	"selasar.id/server/internal/normalize"
 	"selasar.id/server/internal/replay"
 	"selasar.id/server/internal/store"
+	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
 )
 
@@ -152,6 +153,9 @@ func (s *Service) insertReading(ctx context.Context, tx pgx.Tx, actor access.Act
 	if err := refreshAlert(ctx, queries, actor.FacilityID, alertID); err != nil {
 		return err
 	}
+	if err := syncjob.EnqueueClosedVisit(ctx, queries, actor, visitRow, now); err != nil {
+		return err
+	}
 	return audit.Record(ctx, queries, actor, audit.Entry{Action: "vitals.record", ResourceID: input.ID, PatientID: &visitRow.PatientID, At: now})
 }
 
@@ -212,6 +216,9 @@ func (s *Service) voidReading(ctx context.Context, tx pgx.Tx, actor access.Actor
 		return nil
 	}
 	if err := refreshAlert(ctx, queries, actor.FacilityID, row.AlertID); err != nil {
+		return err
+	}
+	if err := syncjob.EnqueueVoidedReading(ctx, queries, visitRow, row.ID, s.now()); err != nil {
 		return err
 	}
 	return audit.Record(ctx, queries, actor, audit.Entry{Action: "vitals.void", ResourceID: row.ID, PatientID: &visitRow.PatientID, At: s.now()})

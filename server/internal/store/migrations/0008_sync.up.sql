@@ -17,7 +17,7 @@ CREATE TABLE sync_queues (
 CREATE TABLE sync_jobs (
   facility_id uuid NOT NULL,
   id uuid NOT NULL DEFAULT gen_random_uuid(),
-  sequence bigint GENERATED ALWAYS AS IDENTITY,
+  sequence bigint NOT NULL GENERATED ALWAYS AS IDENTITY,
   visit_id uuid NOT NULL,
   -- A copy of visits.opened_at, the sort key of Sync status.
   visit_opened_at timestamptz NOT NULL,
