@@ -20,6 +20,7 @@ import (
 	"selasar.id/server/internal/mail"
 	"selasar.id/server/internal/national"
 	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
@@ -58,6 +59,7 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	server.Visits = visit.NewService(pool, now)
 	server.Charts = chart.NewService(pool, now)
 	server.CodeLists = codelist.NewService(pool)
+	server.Prescriptions = prescription.NewService(pool, now)
 	server.Vitals = vitals.NewService(pool, now)
 	server.Alerts = alert.NewService(pool, now)
 	server.Encounters = encounter.NewService(pool, now)
