@@ -65,6 +65,10 @@ func runServer(databaseName string, reset bool) error {
 	if err := demo.LoadOnce(ctx, config, pool, services); err != nil {
 		return fmt.Errorf("load demo data: %w", err)
 	}
+	if err := restoreNationalResources(ctx, pool, services.National); err != nil {
+		return err
+	}
+	config.SyncJobs = syncJobConfig
 	application, err := app.New(config, pool, time.Now)
 	if err != nil {
 		return err

@@ -38,6 +38,7 @@ var steps = []func(*loader, context.Context) error{
 	// Payments and claims
 
 	// Other modules
+	(*loader).loadNationalSubmissions,
 }
 
 type loader struct {

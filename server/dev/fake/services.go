@@ -2,12 +2,18 @@
 package fake
 
 import (
+	"time"
+
+	"selasar.id/server/dev/fake/satusehat"
 	"selasar.id/server/internal/app"
 	"selasar.id/server/internal/mail"
+	"selasar.id/server/internal/national"
 )
 
 // Services holds one running stand-in for each outside system.
 type Services struct {
+	National *satusehat.Platform
+
 	Mailbox *Mailbox
 }
 
@@ -18,11 +24,13 @@ func StartServices(onEmail func(Email)) (*Services, error) {
 		return nil, err
 	}
 	services := &Services{Mailbox: mailbox}
+	services.National = satusehat.Start()
 	return services, nil
 }
 
 // Close stops every stand-in.
 func (s *Services) Close() {
+	s.National.Close()
 	s.Mailbox.Close()
 }
 
@@ -33,5 +41,6 @@ func (s *Services) BuildConfig() app.Config {
 		SMTP:      mail.Config{Host: "127.0.0.1", Port: s.Mailbox.Port, From: "Selasar <no-reply@selasar.example>", AllowPlaintext: true},
 
 		EncryptionKey: "development-only-encryption-key-0123456789",
+		National:      national.Config{BaseURL: s.National.URL, RequestsPerSecond: 1000, RequestTimeout: 20 * time.Second},
 	}
 }
