@@ -144,6 +144,9 @@ func (s *submission) buildRankedDiagnoses(ctx context.Context) ([]object, error)
 		if err != nil {
 			return nil, err
 		}
+		if conditionID == "" {
+			continue
+		}
 		diagnoses = append(diagnoses, object{
 			"condition": buildReference("Condition", conditionID),
 			"use":       buildConcept(systemHL7+"diagnosis-role", "DD"),

@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"selasar.id/server/api"
 	"selasar.id/server/internal/store"
 )
 
@@ -32,13 +33,31 @@ func (s *submission) sendCondition(ctx context.Context, diagnosisID uuid.UUID) e
 	return err
 }
 
+// upsertCondition returns the Condition's ID, or "" if the platform rejects its code and an addendum corrects it.
 func (s *submission) upsertCondition(ctx context.Context, row store.ListSignedDiagnosesRow) (string, error) {
-	return s.upsertClinicalResource(ctx, resourceKey{"Condition", row.ID.String()}, object{
+	conditionID, err := s.upsertClinicalResource(ctx, resourceKey{"Condition", row.ID.String()}, object{
 		"clinicalStatus": buildConcept(systemHL7+"condition-clinical", "active"),
 		"category":       []object{buildConcept(systemHL7+"condition-category", "encounter-diagnosis")},
 		"code":           buildConcept(systemICD10, row.Icd10).setText("text", row.Text),
 		"recordedDate":   formatTime(row.SignedAt),
 	})
+	return conditionID, s.ignoreCorrectedCode(ctx, err, row.EncounterID, api.SyncResourceTypeCondition)
+}
+
+// ignoreCorrectedCode returns sendErr, unless it is the rejection of a code in the note noteID and an addendum to that
+// note has codes of the same resourceType. A signed note cannot change, so an addendum is the only correction.
+func (s *submission) ignoreCorrectedCode(ctx context.Context, sendErr error, noteID uuid.UUID, resourceType api.SyncResourceType) error {
+	if !hasReason(sendErr, api.SyncFailureReasonCodeRejected) {
+		return sendErr
+	}
+	addenda, err := s.queries.GetAddendumCodeKinds(ctx, store.GetAddendumCodeKindsParams{FacilityID: s.visit.FacilityID, VisitID: s.visit.ID, NoteID: noteID})
+	if err != nil {
+		return fmt.Errorf("get addenda of note %s: %w", noteID, err)
+	}
+	if resourceType == api.SyncResourceTypeCondition && addenda.HasDiagnoses || resourceType == api.SyncResourceTypeProcedure && addenda.HasProcedures {
+		return nil
+	}
+	return sendErr
 }
 
 func (s *submission) sendProcedure(ctx context.Context, procedureID uuid.UUID) error {
@@ -57,7 +76,7 @@ func (s *submission) sendProcedure(ctx context.Context, procedureID uuid.UUID) e
 		"performedPeriod": buildPeriod(s.visit.OpenedAt, getEarliest(row.SignedAt, *s.visit.FinishedAt)),
 		"performer":       []object{{"actor": performer}},
 	})
-	return err
+	return s.ignoreCorrectedCode(ctx, err, row.EncounterID, api.SyncResourceTypeProcedure)
 }
 
 // getSignedNote returns a signed note and a reference to its author.

@@ -3,6 +3,7 @@ package national
 import (
 	"bytes"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"net/http"
 	"regexp"
@@ -59,4 +60,9 @@ func (r response) hasIssue(code string) bool {
 	type issue struct{ Code string }
 	var outcome struct{ Issue []issue }
 	return json.Unmarshal(r.body, &outcome) == nil && slices.Contains(outcome.Issue, issue{Code: code})
+}
+
+func hasReason(err error, reason api.SyncFailureReason) bool {
+	failure, isFailure := errors.AsType[*syncjob.Failure](err)
+	return isFailure && failure.Reason == reason
 }

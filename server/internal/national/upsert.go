@@ -16,7 +16,6 @@ import (
 
 	"selasar.id/server/api"
 	"selasar.id/server/internal/store"
-	"selasar.id/server/internal/syncjob"
 )
 
 // resourceKey identifies a resource by its FHIR type and by a value that is derived from a local row.
@@ -76,7 +75,7 @@ func (s *submission) createResource(ctx context.Context, key resourceKey, conten
 		return "", err
 	}
 	remoteID, createErr := s.client.exchangeResource(ctx, http.MethodPost, key.resourceType, "", content)
-	if failure, _ := errors.AsType[*syncjob.Failure](createErr); failure == nil || failure.Reason != api.SyncFailureReasonConfirmationPending {
+	if !hasReason(createErr, api.SyncFailureReasonConfirmationPending) {
 		return remoteID, createErr
 	}
 	// The platform reports a duplicate without its ID, and its search can lag behind its writes.

@@ -25,6 +25,10 @@ func EnqueueClosedVisit(ctx context.Context, queries *store.Queries, actor acces
 	if err := resetJob(ctx, queries, buildNationalJob(visit, api.SyncResourceTypeEncounterFinish, visit.ID)); err != nil {
 		return err
 	}
+	// An addendum may have corrected the code.
+	if err := queries.ResetSyncJobsWithRejectedCode(ctx, store.ResetSyncJobsWithRejectedCodeParams{FacilityID: visit.FacilityID, VisitID: visit.ID}); err != nil {
+		return fmt.Errorf("reset jobs of visit %s: %w", visit.ID, err)
+	}
 	afterEncounter := []string{string(api.SyncResourceTypeEncounter)}
 	afterConditions := []string{string(api.SyncResourceTypeEncounter), string(api.SyncResourceTypeCondition)}
 	for _, group := range []struct {

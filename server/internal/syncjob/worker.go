@@ -37,8 +37,9 @@ func (queueLease) Kind() string { return "sync_queue" }
 // StartWorkers runs due jobs in the background until stop is called. Any number of processes may do so at once.
 func (s *Service) StartWorkers(ctx context.Context) (stop func(), err error) {
 	workers := river.NewWorkers()
-	river.AddWorker(workers, river.WorkFunc(func(ctx context.Context, job *river.Job[queueLease]) error {
-		return s.runQueue(ctx, job.Args)
+	ctx, cancel := context.WithCancel(ctx)
+	river.AddWorker(workers, river.WorkFunc(func(jobContext context.Context, job *river.Job[queueLease]) error {
+		return s.runQueue(jobContext, ctx, job.Args)
 	}))
 	client, err := river.NewClient(riverpgxv5.New(s.pool), &river.Config{
 		Queues:          map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: workerCount}},
@@ -52,9 +53,9 @@ func (s *Service) StartWorkers(ctx context.Context) (stop func(), err error) {
 		MaxAttempts: 1,
 	})
 	if err != nil {
+		cancel()
 		return nil, fmt.Errorf("create River client: %w", err)
 	}
-	ctx, cancel := context.WithCancel(ctx)
 	if err := client.Start(ctx); err != nil {
 		cancel()
 		return nil, fmt.Errorf("start River client: %w", err)
@@ -110,7 +111,7 @@ func (s *Service) RunDueJobs(ctx context.Context) error {
 			return err
 		}
 		for _, lease := range leases {
-			if err := s.runQueue(ctx, lease); err != nil {
+			if err := s.runQueue(ctx, ctx, lease); err != nil {
 				return err
 			}
 		}
@@ -126,9 +127,12 @@ func (s *Service) leaseDueQueues(ctx context.Context, queries *store.Queries) ([
 	return store.ConvertRows(rows, func(row store.LeaseDueSyncQueuesRow) queueLease { return queueLease(row) }), nil
 }
 
-// runQueue runs the queue's due jobs one at a time, for at most timeSlice, and releases the lease.
-func (s *Service) runQueue(ctx context.Context, lease queueLease) error {
-	for deadline := time.Now().Add(timeSlice); time.Now().Before(deadline); {
+// runQueue runs the queue's due jobs one at a time, until timeSlice has passed or sliceContext is cancelled,
+// and releases the lease. Only the cancellation of ctx interrupts an attempt.
+func (s *Service) runQueue(ctx, sliceContext context.Context, lease queueLease) error {
+	sliceContext, cancel := context.WithTimeout(sliceContext, timeSlice)
+	defer cancel()
+	for sliceContext.Err() == nil {
 		row, err := s.startNextJob(ctx, lease)
 		if errors.Is(err, pgx.ErrNoRows) {
 			break

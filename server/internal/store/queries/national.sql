@@ -35,13 +35,13 @@ ON CONFLICT (facility_id, organization_id, resource_type, local_key) DO UPDATE
 SET remote_id = coalesce(excluded.remote_id, national_resources.remote_id), content_hash = excluded.content_hash;
 
 -- name: ListSignedDiagnoses :many
-SELECT d.id, d.icd10, d.text, e.author_id, e.signed_at::timestamptz AS signed_at
+SELECT d.id, d.encounter_id, d.icd10, d.text, e.signed_at::timestamptz AS signed_at
 FROM encounters e JOIN diagnoses d ON d.facility_id = e.facility_id AND d.encounter_id = e.id
 WHERE e.facility_id = $1 AND e.visit_id = $2 AND e.status = 'signed'
 ORDER BY d.is_primary DESC, e.signed_at DESC, d.position;
 
 -- name: GetSignedProcedure :one
-SELECT p.icd9cm, p.text, e.author_id, e.signed_at::timestamptz AS signed_at
+SELECT p.encounter_id, p.icd9cm, p.text, e.author_id, e.signed_at::timestamptz AS signed_at
 FROM procedures p JOIN encounters e ON e.facility_id = p.facility_id AND e.id = p.encounter_id
 WHERE p.facility_id = $1 AND p.id = $2 AND e.status = 'signed';
 
@@ -51,6 +51,13 @@ SELECT c.member_id FROM (
   WHERE e.facility_id = @facility_id AND e.visit_id = @visit_id AND e.status = 'signed'
   UNION ALL
   SELECT a.user_id, 2, a.at FROM audit_entries a
-  WHERE a.facility_id = @facility_id AND a.at >= @finished_at::timestamptz AND a.at < @finished_at::timestamptz + interval '1 minute'
+  WHERE a.facility_id = @facility_id AND a.at >= @finished_at::timestamptz AND a.at < sqlc.arg(finished_at)::timestamptz + interval '1 minute'
     AND a.resource_id = @visit_id AND a.action = 'visit.finish'
 ) c ORDER BY c.priority, c.at LIMIT 1;
+
+-- name: GetAddendumCodeKinds :one
+SELECT count(d.id) > 0 AS has_diagnoses, count(p.id) > 0 AS has_procedures
+FROM encounters e
+LEFT JOIN diagnoses d ON d.facility_id = e.facility_id AND d.encounter_id = e.id
+LEFT JOIN procedures p ON p.facility_id = e.facility_id AND p.encounter_id = e.id
+WHERE e.facility_id = @facility_id AND e.visit_id = @visit_id AND e.addendum_to_id = @note_id::uuid AND e.status = 'signed';

@@ -74,3 +74,7 @@ SELECT
   ARRAY(
     SELECT s.id FROM vital_signs s WHERE s.facility_id = @facility_id AND s.visit_id = @visit_id AND s.voided_at IS NULL ORDER BY s.taken_at
   )::uuid[] AS reading_ids;
+
+-- name: ResetSyncJobsWithRejectedCode :exec
+UPDATE sync_jobs SET status = 'queued', failure_count = 0, next_attempt_at = NULL
+WHERE facility_id = $1 AND visit_id = $2 AND last_error = 'codeRejected';
