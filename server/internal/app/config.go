@@ -40,5 +40,8 @@ func LoadConfig() (Config, error) {
 	if len(config.EncryptionKey) < minSecretKeyLength {
 		return Config{}, errors.New("ENCRYPTION_KEY must have at least 32 characters")
 	}
+	if config.National.RequestsPerSecond <= 0 || config.National.RequestTimeout <= 0 {
+		return Config{}, errors.New("SATUSEHAT_REQUESTS_PER_SECOND and SATUSEHAT_REQUEST_TIMEOUT must be greater than 0")
+	}
 	return config, nil
 }

@@ -16,9 +16,7 @@ func addSyncJobCounts(ctx context.Context, queries *store.Queries, actor access.
 	if len(targets) == 0 || !actor.HasRole(api.RoleAdmin, api.RoleClerk) {
 		return nil
 	}
-	failedCount, err := queries.CountSyncJobsByStatus(ctx, store.CountSyncJobsByStatusParams{
-		FacilityID: actor.FacilityID, Status: string(api.SyncStatusFailed), Targets: targets,
-	})
+	failedCount, err := queries.CountFailedSyncJobs(ctx, store.CountFailedSyncJobsParams{FacilityID: actor.FacilityID, Targets: targets})
 	if err != nil {
 		return fmt.Errorf("count failed sync jobs: %w", err)
 	}

@@ -111,20 +111,15 @@ func (s *Service) ListVisits(ctx context.Context, actor access.Actor, params api
 	return api.SyncVisitList{Items: items, NextCursor: nextCursor, Counts: counts}, err
 }
 
-func (s *Service) countJobs(ctx context.Context, actor access.Actor, targets []string) (counts api.SyncCounts, err error) {
-	queries := store.New(s.pool)
-	for status, count := range map[api.SyncStatus]*int{api.SyncStatusFailed: &counts.Failed, api.SyncStatusQueued: &counts.Queued} {
-		*count, err = queries.CountSyncJobsByStatus(ctx, store.CountSyncJobsByStatusParams{FacilityID: actor.FacilityID, Status: string(status), Targets: targets})
-		if err != nil {
-			return counts, fmt.Errorf("count %s jobs: %w", status, err)
-		}
-	}
-	year, month, day := actor.LocalDate(s.now()).Date()
+func (s *Service) countJobs(ctx context.Context, actor access.Actor, targets []string) (api.SyncCounts, error) {
+	now := s.now()
+	year, month, day := actor.LocalDate(now).Date()
 	midnight := time.Date(year, month, day, 0, 0, 0, 0, access.GetLocation(actor.TimeZone))
-	if counts.SentToday, err = queries.CountSentSyncJobs(ctx, store.CountSentSyncJobsParams{FacilityID: actor.FacilityID, Since: midnight, Targets: targets}); err != nil {
-		return counts, fmt.Errorf("count sent jobs: %w", err)
+	counts, err := store.New(s.pool).CountSyncJobs(ctx, store.CountSyncJobsParams{FacilityID: actor.FacilityID, Targets: targets, Midnight: midnight, Now: now})
+	if err != nil {
+		return api.SyncCounts{}, fmt.Errorf("count jobs: %w", err)
 	}
-	return counts, nil
+	return api.SyncCounts(counts), nil
 }
 
 func convertVisit(row store.ListSyncVisitsRow, problems []store.SyncJobDetail) api.SyncVisit {

@@ -38,11 +38,15 @@ SELECT DISTINCT ON (visit_id, target, last_error, error_member_id) * FROM sync_j
 WHERE facility_id = @facility_id AND visit_id = ANY (@visit_ids::uuid[]) AND target = ANY (@targets::text[]) AND last_error IS NOT NULL
 ORDER BY visit_id, target, last_error, error_member_id, next_attempt_at NULLS FIRST, sequence;
 
--- name: CountSyncJobsByStatus :one
-SELECT count(*)::int FROM sync_jobs WHERE facility_id = @facility_id AND status = @status AND target = ANY (@targets::text[]);
+-- name: CountFailedSyncJobs :one
+SELECT count(*)::int FROM sync_jobs WHERE facility_id = @facility_id AND status = 'failed' AND target = ANY (@targets::text[]);
 
--- name: CountSentSyncJobs :one
-SELECT count(*)::int FROM sync_jobs WHERE facility_id = @facility_id AND sent_at >= @since::timestamptz AND target = ANY (@targets::text[]);
+-- name: CountSyncJobs :one
+SELECT count(*) FILTER (WHERE status = 'failed')::int AS failed, count(*) FILTER (WHERE status = 'queued')::int AS queued,
+  count(*) FILTER (WHERE status = 'sent')::int AS sent_today
+FROM sync_jobs
+WHERE facility_id = @facility_id AND target = ANY (@targets::text[])
+  AND (status IN ('queued', 'failed') OR sent_at BETWEEN @midnight::timestamptz AND @now::timestamptz);
 
 -- name: RetrySyncJobs :execrows
 UPDATE sync_jobs j SET status = 'queued', failure_count = 0, last_error = NULL, error_member_id = NULL, error_reference = NULL,
