@@ -23,6 +23,7 @@ type countAdder func(ctx context.Context, queries *store.Queries, actor access.A
 var countAdders = []countAdder{
 	addCareCounts,
 	addSyncJobCounts,
+	addRegistrationCounts,
 }
 
 // Service reads the Home screen's data.

@@ -11,6 +11,7 @@ import (
 	"selasar.id/server/api"
 	"selasar.id/server/internal/access"
 	"selasar.id/server/internal/cursor"
+	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/store"
 )
 
@@ -125,9 +126,7 @@ func (s *Service) countJobs(ctx context.Context, actor access.Actor, targets []s
 func convertVisit(row store.ListSyncVisitsRow, problems []store.SyncJobDetail) api.SyncVisit {
 	return api.SyncVisit{
 		VisitID:     row.VisitDetail.ID,
-		PatientID:   row.Patient.ID,
-		PatientName: row.Patient.Name,
-		Mrn:         row.Patient.Mrn,
+		Patient:     patient.ConvertIdentity(row.Patient),
 		UnitName:    row.VisitDetail.UnitName,
 		OpenedAt:    row.VisitDetail.OpenedAt,
 		Targets:     store.ConvertRows(row.Targets, func(target string) api.SyncTarget { return api.SyncTarget(target) }),
