@@ -53,6 +53,8 @@ func (c Config) validate() error {
 	}
 	require(len(c.SecretKey) >= minSecretKeyLength, "SECRET_KEY must have at least 32 characters")
 	require(len(c.EncryptionKey) >= minSecretKeyLength, "ENCRYPTION_KEY must have at least 32 characters")
+	require(c.National.RequestsPerSecond > 0, "SATUSEHAT_REQUESTS_PER_SECOND must be greater than 0")
+	require(c.National.RequestTimeout > 0, "SATUSEHAT_REQUEST_TIMEOUT must be greater than 0")
 	require(c.DatabasePoolSize >= minDatabasePoolSize, "DATABASE_POOL_SIZE must be at least 4")
 	require(c.Port >= 1 && c.Port <= math.MaxUint16, "PORT must be from 1 to 65535")
 	return errors.Join(problems...)

@@ -44,13 +44,13 @@ func (s *submission) upsertCondition(ctx context.Context, row store.ListSignedDi
 	return conditionID, s.ignoreCorrectedCode(ctx, err, row.EncounterID, api.SyncResourceTypeCondition)
 }
 
-// ignoreCorrectedCode returns sendErr, unless it is the rejection of a code in the note noteID and an addendum to that
-// note has codes of the same resourceType. A signed note cannot change, so an addendum is the only correction.
+// ignoreCorrectedCode returns sendErr, unless it is the rejection of a code in the note noteID and a later
+// addendum has codes of the same resourceType. A signed note cannot change, so an addendum is the only correction.
 func (s *submission) ignoreCorrectedCode(ctx context.Context, sendErr error, noteID uuid.UUID, resourceType api.SyncResourceType) error {
 	if !hasReason(sendErr, api.SyncFailureReasonCodeRejected) {
 		return sendErr
 	}
-	addenda, err := s.queries.GetAddendumCodeKinds(ctx, store.GetAddendumCodeKindsParams{FacilityID: s.visit.FacilityID, VisitID: s.visit.ID, NoteID: noteID})
+	addenda, err := s.queries.GetAddendumCodeKinds(ctx, store.GetAddendumCodeKindsParams{FacilityID: s.visit.FacilityID, NoteID: noteID})
 	if err != nil {
 		return fmt.Errorf("get addenda of note %s: %w", noteID, err)
 	}

@@ -57,7 +57,9 @@ SELECT c.member_id FROM (
 
 -- name: GetAddendumCodeKinds :one
 SELECT count(d.id) > 0 AS has_diagnoses, count(p.id) > 0 AS has_procedures
-FROM encounters e
+FROM encounters n
+JOIN encounters e ON e.facility_id = n.facility_id AND e.visit_id = n.visit_id
+  AND e.addendum_to_id = coalesce(n.addendum_to_id, n.id) AND e.signed_at > n.signed_at
 LEFT JOIN diagnoses d ON d.facility_id = e.facility_id AND d.encounter_id = e.id
 LEFT JOIN procedures p ON p.facility_id = e.facility_id AND p.encounter_id = e.id
-WHERE e.facility_id = @facility_id AND e.visit_id = @visit_id AND e.addendum_to_id = @note_id::uuid AND e.status = 'signed';
+WHERE n.facility_id = @facility_id AND n.id = @note_id;
