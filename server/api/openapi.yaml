@@ -710,6 +710,98 @@ paths:
   # --- Insurance ---
 
   # --- National platform and sync jobs ---
+  /sync-jobs:
+    get:
+      operationId: listSyncJobs
+      summary: List the facility's jobs, newest first, or one visit's jobs in the order of their creation
+      parameters:
+        - { name: visit, in: query, schema: { type: string, format: uuid } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of jobs
+          content: { application/json: { schema: { $ref: '#/components/schemas/SyncJobList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /sync-jobs/{id}/retry:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: retrySyncJob
+      summary: Make a job due now, with a new retry schedule, if its last attempt failed
+      responses:
+        '200':
+          description: The job
+          content: { application/json: { schema: { $ref: '#/components/schemas/SyncJob' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /sync-jobs/retry-all:
+    post:
+      operationId: retryAllSyncJobs
+      summary: Retry every matching job whose last attempt failed
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SyncRetryInput' } } }
+      responses:
+        '200':
+          description: The number of jobs retried
+          content: { application/json: { schema: { $ref: '#/components/schemas/SyncRetryResult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /sync-visits:
+    get:
+      operationId: listSyncVisits
+      summary: List the visits that have a job with `status`, newest first; `sent` lists those that have no other job
+      parameters:
+        - { name: status, in: query, required: true, schema: { $ref: '#/components/schemas/SyncStatus' } }
+        - { name: target, in: query, schema: { $ref: '#/components/schemas/SyncTarget' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of visits, and the facility's job counts
+          content: { application/json: { schema: { $ref: '#/components/schemas/SyncVisitList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /national/settings:
+    get:
+      operationId: getNationalSettings
+      summary: Get the connection state and the clinicians' national IDs
+      responses:
+        '200':
+          description: The settings, without the credentials
+          content: { application/json: { schema: { $ref: '#/components/schemas/NationalSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /national/credentials:
+    put:
+      operationId: saveNationalCredentials
+      summary: Replace the organization ID and the credentials
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NationalCredentialsInput' } } }
+      responses:
+        '204': { description: Saved }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteNationalCredentials
+      summary: Remove the credentials
+      responses:
+        '204': { description: Removed }
+        default: { $ref: '#/components/responses/Error' }
+  /national/connection-test:
+    post:
+      operationId: testNationalConnection
+      summary: Read the facility's Organization with the stored credentials
+      responses:
+        '200':
+          description: The result
+          content: { application/json: { schema: { $ref: '#/components/schemas/NationalConnectionResult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /national/clinicians/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: setClinicianNationalId
+      summary: Set a member's national ID, or remove it with a blank value
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ClinicianNationalIDInput' } } }
+      responses:
+        '204': { description: Saved }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Teleconsultation ---
   /patients/{id}/account-link:
@@ -1908,6 +2000,106 @@ components:
         - codeRejected
         - consentRequired
         - confirmationPending
+    SyncStatus: { type: string, enum: [queued, sent, failed] }
+    SyncJob:
+      type: object
+      required: [id, visitId, target, resourceType, resourceId, status, attempts]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        target: { $ref: '#/components/schemas/SyncTarget' }
+        resourceType: { $ref: '#/components/schemas/SyncResourceType' }
+        resourceId: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/SyncStatus' }
+        attempts: { type: integer }
+        lastError: { $ref: '#/components/schemas/SyncFailureReason' }
+        errorMemberId: { type: string, format: uuid, description: The member whose data causes `lastError` }
+        errorMemberName: { type: string }
+        errorReference: { type: string, description: The outside system's status and rule numbers }
+        lastAttemptAt: { type: string, format: date-time }
+        nextAttemptAt: { type: string, format: date-time, description: Absent while a queued job waits for another job }
+        sentAt: { type: string, format: date-time }
+    SyncJobList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/SyncJob' } }
+        nextCursor: { type: string, nullable: true }
+    SyncVisit:
+      type: object
+      required: [visitId, patient, unitName, openedAt, targets, failedCount, queuedCount, sentCount, problems]
+      properties:
+        visitId: { type: string, format: uuid }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        unitName: { type: string }
+        openedAt: { type: string, format: date-time }
+        targets: { type: array, items: { $ref: '#/components/schemas/SyncTarget' } }
+        failedCount: { type: integer }
+        queuedCount: { type: integer }
+        sentCount: { type: integer }
+        problems:
+          type: array
+          description: One job for each distinct cause of failure
+          items: { $ref: '#/components/schemas/SyncJob' }
+    SyncCounts:
+      type: object
+      required: [failed, queued, sentToday]
+      properties:
+        failed: { type: integer }
+        queued: { type: integer }
+        sentToday: { type: integer }
+    SyncVisitList:
+      type: object
+      required: [items, nextCursor, counts]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/SyncVisit' } }
+        nextCursor: { type: string, nullable: true }
+        counts: { $ref: '#/components/schemas/SyncCounts' }
+    SyncRetryInput:
+      type: object
+      properties:
+        visitId: { type: string, format: uuid }
+        target: { $ref: '#/components/schemas/SyncTarget' }
+    SyncRetryResult:
+      type: object
+      required: [retriedCount]
+      properties:
+        retriedCount: { type: integer }
+    NationalSettings:
+      type: object
+      required: [serverConfigured, hasCredentials, clinicians]
+      properties:
+        serverConfigured: { type: boolean, description: Whether the operator has set the platform's address }
+        organizationId: { type: string }
+        hasCredentials: { type: boolean }
+        clinicians: { type: array, items: { $ref: '#/components/schemas/NationalClinician' } }
+    NationalClinician:
+      type: object
+      required: [userId, displayName, roles, active]
+      properties:
+        userId: { type: string, format: uuid }
+        displayName: { type: string }
+        roles: { type: array, items: { $ref: '#/components/schemas/Role' } }
+        active: { type: boolean }
+        nationalId: { type: string }
+    NationalCredentialsInput:
+      type: object
+      required: [organizationId, clientId, clientSecret]
+      properties:
+        organizationId: { type: string, pattern: '\S', maxLength: 80 }
+        clientId: { type: string, pattern: '\S', maxLength: 200 }
+        clientSecret: { type: string, pattern: '\S', maxLength: 200 }
+    NationalConnectionResult:
+      type: object
+      required: [connected]
+      properties:
+        connected: { type: boolean }
+        reason: { $ref: '#/components/schemas/SyncFailureReason' }
+    ClinicianNationalIDInput:
+      type: object
+      required: [nationalId]
+      properties:
+        nationalId: { type: string, maxLength: 40 }
 
     # --- Teleconsultation ---
     AccountLinkInput:

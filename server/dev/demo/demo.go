@@ -41,6 +41,7 @@ var steps = []func(*loader, context.Context) error{
 	(*loader).loadAdministration,
 	(*loader).loadRegistrationDesk,
 	(*loader).loadConsults,
+	(*loader).loadNationalSubmissions,
 }
 
 type loader struct {

@@ -2,13 +2,19 @@
 package fake
 
 import (
+	"time"
+
+	"selasar.id/server/dev/fake/satusehat"
 	"selasar.id/server/internal/app"
 	"selasar.id/server/internal/mail"
+	"selasar.id/server/internal/national"
 )
 
 // Services holds one running stand-in for each outside system.
 type Services struct {
 	AI *AI
+
+	National *satusehat.Platform
 
 	Mailbox *Mailbox
 }
@@ -19,13 +25,14 @@ func StartServices(onEmail func(Email)) (*Services, error) {
 	if err != nil {
 		return nil, err
 	}
-	services := &Services{AI: StartAI(), Mailbox: mailbox}
+	services := &Services{AI: StartAI(), National: satusehat.Start(), Mailbox: mailbox}
 	return services, nil
 }
 
 // Close stops every stand-in.
 func (s *Services) Close() {
 	s.AI.Close()
+	s.National.Close()
 	s.Mailbox.Close()
 }
 
@@ -38,5 +45,6 @@ func (s *Services) BuildConfig() app.Config {
 		SMTP:      mail.Config{Host: "127.0.0.1", Port: s.Mailbox.Port, From: "Selasar <no-reply@selasar.example>", AllowPlaintext: true},
 
 		EncryptionKey: "development-only-encryption-key-0123456789",
+		National:      national.Config{BaseURL: s.National.URL, RequestsPerSecond: 1000, RequestTimeout: 20 * time.Second},
 	}
 }

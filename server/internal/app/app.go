@@ -22,6 +22,7 @@ import (
 	"selasar.id/server/internal/home"
 	"selasar.id/server/internal/httpapi"
 	"selasar.id/server/internal/mail"
+	"selasar.id/server/internal/national"
 	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/registration"
@@ -58,6 +59,8 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 		return nil, err
 	}
 	server.SyncJobs = syncjob.NewService(pool, config.SyncJobs, now)
+	server.National = national.NewService(pool, config.National, credentials, now)
+	server.National.RegisterHandlers(server.SyncJobs)
 	server.Auth = auth.NewService(pool, mailSender, config.SecretKey, now)
 	server.Facilities = facility.NewService(pool, mailSender, now)
 	server.AuditLog = audit.NewService(pool)

@@ -24,6 +24,7 @@ type countAdder func(ctx context.Context, queries *store.Queries, actor access.A
 var countAdders = []countAdder{
 	addCareCounts,
 	consult.AddHomeCounts,
+	addSyncJobCounts,
 	addRegistrationCounts,
 }
 

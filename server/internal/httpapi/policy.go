@@ -129,6 +129,15 @@ var policies = map[string]policy{
 	// Insurance
 
 	// National platform and sync jobs
+	"listSyncJobs":              allowRoles(api.RoleAdmin, api.RoleClerk).requireModule(api.ModuleNationalSync, api.ModuleInsurance),
+	"listSyncVisits":            allowRoles(api.RoleAdmin, api.RoleClerk).requireModule(api.ModuleNationalSync, api.ModuleInsurance),
+	"retrySyncJob":              allowRoles(api.RoleAdmin, api.RoleClerk).requireModule(api.ModuleNationalSync, api.ModuleInsurance),
+	"retryAllSyncJobs":          allowRoles(api.RoleAdmin, api.RoleClerk).requireModule(api.ModuleNationalSync, api.ModuleInsurance),
+	"getNationalSettings":       allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
+	"saveNationalCredentials":   allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
+	"deleteNationalCredentials": allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
+	"testNationalConnection":    allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
+	"setClinicianNationalId":    allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
 
 	// Teleconsultation
 	"getPatientAccount":       allowRoles(api.RoleDoctor, api.RoleClerk).requireModule(api.ModuleTelemedicine),

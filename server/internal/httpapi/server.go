@@ -18,6 +18,7 @@ import (
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
+	"selasar.id/server/internal/national"
 	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/registration"
@@ -35,6 +36,7 @@ type Server struct {
 	Attachments *attachment.Store
 
 	SyncJobs *syncjob.Service
+	National *national.Service
 
 	Pool       *pgxpool.Pool
 	Auth       *auth.Service
