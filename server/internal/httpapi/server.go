@@ -9,6 +9,7 @@ import (
 	"selasar.id/server/api"
 	"selasar.id/server/internal/alert"
 	"selasar.id/server/internal/attachment"
+	"selasar.id/server/internal/audit"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
 	"selasar.id/server/internal/codelist"
@@ -17,6 +18,7 @@ import (
 	"selasar.id/server/internal/home"
 	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/prescription"
+	"selasar.id/server/internal/registration"
 	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
@@ -25,6 +27,9 @@ import (
 
 // Server implements the generated interface. The generated code ignores a handler's response if its error is not nil.
 type Server struct {
+	AuditLog     *audit.Service
+	Registration *registration.Service
+
 	Attachments *attachment.Store
 
 	SyncJobs *syncjob.Service
