@@ -154,7 +154,7 @@ func listOpenVisits(ctx context.Context, queries *store.Queries, actor access.Ac
 		DoctorID:          filter.doctorID,
 		ByUrgency:         actor.IsClinician(),
 		UnassessedUrgency: vitals.UrgencyUnassessed,
-		AfterRank:         position.Number,
+		AfterRank:         int64(position.Number),
 		AfterTime:         position.Time,
 		AfterID:           position.ID,
 		RowLimit:          pageSize + 1,

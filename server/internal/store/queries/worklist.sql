@@ -17,7 +17,7 @@ WHERE v.facility_id = @facility_id AND v.status IN ('registered', 'inCare', 'awa
   AND v.unit_id = ANY (@unit_ids::uuid[])
   AND (@status::text = 'open' OR v.status = @status::text)
   AND (sqlc.narg(doctor_id)::uuid IS NULL OR v.doctor_id = sqlc.narg(doctor_id)::uuid)
-  AND (ranked.sort_rank, v.opened_at, v.id) > (@after_rank::int, @after_time::timestamptz, @after_id::uuid)
+  AND (ranked.sort_rank, v.opened_at, v.id) > (@after_rank::bigint, @after_time::timestamptz, @after_id::uuid)
 ORDER BY ranked.sort_rank, v.opened_at, v.id
 LIMIT @row_limit::int;
 
