@@ -68,7 +68,7 @@ func StartServer(ctx context.Context, binaryPath string, config app.Config, logF
 	}()
 
 	deadline := time.After(startTimeout)
-	for !server.isHealthy() {
+	for !server.IsHealthy() {
 		select {
 		case <-server.exited:
 			return nil, fmt.Errorf("the server exited at start-up; see %s", logFile.Name())
@@ -96,7 +96,8 @@ func listVariables(config reflect.Value, prefix string) []string {
 	return variables
 }
 
-func (s *Server) isHealthy() bool {
+// IsHealthy reports whether GET /healthz succeeds.
+func (s *Server) IsHealthy() bool {
 	response, err := (&http.Client{Timeout: time.Second}).Get(s.URL + "/healthz")
 	if err != nil {
 		return false
