@@ -391,8 +391,270 @@ paths:
   # --- Pharmacy ---
 
   # --- Billing ---
+  /bills:
+    get:
+      operationId: listBills
+      summary: List or search bills, with today's totals
+      parameters:
+        - { name: filter, in: query, schema: { $ref: '#/components/schemas/BillFilter' } }
+        - name: search
+          in: query
+          description: A name, a patient's number or a bill number. It overrides `filter`.
+          schema: { type: string, maxLength: 120 }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of bills
+          content: { application/json: { schema: { $ref: '#/components/schemas/BillList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /bills/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getBill
+      summary: Read a bill
+      responses:
+        '200':
+          description: The bill
+          content: { application/json: { schema: { $ref: '#/components/schemas/Bill' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /bills/{id}/lines:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: addBillLine
+      summary: Add a line to an open bill
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BillLineInput' } } }
+      responses:
+        '200':
+          description: The bill
+          content: { application/json: { schema: { $ref: '#/components/schemas/Bill' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /bill-lines/{id}/price:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: priceBillLine
+      summary: Set the price of an unpriced line
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BillLinePriceInput' } } }
+      responses:
+        '200':
+          description: The bill
+          content: { application/json: { schema: { $ref: '#/components/schemas/Bill' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /bill-lines/{id}/void:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: voidBillLine
+      summary: Void a line of an unsettled bill
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BillLineVoidInput' } } }
+      responses:
+        '200':
+          description: The bill
+          content: { application/json: { schema: { $ref: '#/components/schemas/Bill' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /bills/{id}/invoice:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: issueInvoice
+      summary: Issue the online invoice, or renew an expired one; the bill becomes `pending`
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/InvoiceInput' } } }
+      responses:
+        '200':
+          description: The bill
+          content: { application/json: { schema: { $ref: '#/components/schemas/Bill' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /bills/{id}/pay:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: payBill
+      summary: Settle a bill by cash, a confirmed transfer or a claim, and close its visit
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PaymentInput' } } }
+      responses:
+        '200':
+          description: The bill
+          content: { application/json: { schema: { $ref: '#/components/schemas/Bill' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /invoices/{token}:
+    parameters: [{ name: token, in: path, required: true, schema: { type: string, maxLength: 64 } }]
+    get:
+      operationId: getInvoicePage
+      summary: Show the online invoice to anyone who has its address
+      security: []
+      parameters:
+        - { name: lang, in: query, schema: { type: string, enum: [id, en] } }
+      responses:
+        '200':
+          description: The page, which also reports an unknown or expired address
+          headers: { Content-Security-Policy: { required: true, schema: { type: string } } }
+          content: { text/html: { schema: { type: string } } }
+        default: { $ref: '#/components/responses/Error' }
+  /billing-settings:
+    get:
+      operationId: getBillingSettings
+      summary: Read the payment details that invoices show
+      responses:
+        '200':
+          description: The settings
+          content: { application/json: { schema: { $ref: '#/components/schemas/BillingSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: saveBankAccount
+      summary: Set or clear the bank account
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BankAccount' } } }
+      responses:
+        '200':
+          description: The settings
+          content: { application/json: { schema: { $ref: '#/components/schemas/BillingSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /billing-settings/qris:
+    get:
+      operationId: getQrisImage
+      summary: Download the QRIS image
+      responses:
+        '200':
+          description: The image
+          content: { image/*: { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: uploadQrisImage
+      summary: Replace the QRIS image
+      requestBody:
+        required: true
+        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/AttachmentInput' } } }
+      responses:
+        '200':
+          description: The settings
+          content: { application/json: { schema: { $ref: '#/components/schemas/BillingSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removeQrisImage
+      summary: Remove the QRIS image
+      responses:
+        '200':
+          description: The settings
+          content: { application/json: { schema: { $ref: '#/components/schemas/BillingSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /claims:
+    get:
+      operationId: listClaims
+      summary: List prepared claims with what each still lacks
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of claims, newest first
+          content: { application/json: { schema: { $ref: '#/components/schemas/ClaimList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /claims/export:
+    post:
+      operationId: exportClaims
+      summary: Export the claims prepared in a date range as CSV; each patient is audited
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ClaimExportInput' } } }
+      responses:
+        '200':
+          description: The file
+          content: { application/json: { schema: { $ref: '#/components/schemas/ClaimExport' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Insurance ---
+  /insurance/eligibility:
+    post:
+      operationId: checkEligibility
+      summary: Look a participant up at the insurer
+      description: Gets 503 with the code `insurerNotConnected`, `insurerCredentialsRejected` or `insurerUnreachable` if there is no answer.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/EligibilityInput' } } }
+      responses:
+        '200':
+          description: The insurer's answer
+          content: { application/json: { schema: { $ref: '#/components/schemas/Eligibility' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /insurance/settings:
+    get:
+      operationId: getInsuranceSettings
+      summary: Read whether the insurer is connected; secrets are never returned
+      responses:
+        '200':
+          description: The settings
+          content: { application/json: { schema: { $ref: '#/components/schemas/InsuranceSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: saveInsuranceCredentials
+      summary: Replace the facility's insurer credentials
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/InsuranceCredentialsInput' } } }
+      responses:
+        '200':
+          description: The settings
+          content: { application/json: { schema: { $ref: '#/components/schemas/InsuranceSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /insurance/settings/test:
+    post:
+      operationId: testInsuranceConnection
+      summary: Send one lookup with the stored credentials
+      responses:
+        '204': { description: The insurer accepted the credentials }
+        default: { $ref: '#/components/responses/Error' }
+  /visits/{id}/insurance:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getVisitInsurance
+      summary: Read a visit's payer, eligibility and SEP
+      responses:
+        '200':
+          description: The visit's insurance
+          content: { application/json: { schema: { $ref: '#/components/schemas/VisitInsurance' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /visits/{id}/insurance/recheck:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: recheckEligibility
+      summary: Check an insurance visit's eligibility again
+      responses:
+        '200':
+          description: The visit's insurance
+          content: { application/json: { schema: { $ref: '#/components/schemas/VisitInsurance' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /visits/{id}/insurance/sep:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: setSep
+      summary: Store the SEP number and queue its verification
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SepInput' } } }
+      responses:
+        '200':
+          description: The visit's insurance
+          content: { application/json: { schema: { $ref: '#/components/schemas/VisitInsurance' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /visits/{id}/payer:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: changePayer
+      summary: Change the payer until the bill is settled
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PayerInput' } } }
+      responses:
+        '200':
+          description: The visit's insurance
+          content: { application/json: { schema: { $ref: '#/components/schemas/VisitInsurance' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- National platform and sync jobs ---
 
@@ -1018,8 +1280,233 @@ components:
     # --- Pharmacy ---
 
     # --- Billing ---
+    Rupiah: { type: integer, format: int64, minimum: 0, description: Whole rupiah }
+    BillStatus: { type: string, enum: [open, pending, paid, claimed, cancelled] }
+    BillFilter: { type: string, enum: [due, inCare, settled], description: '`due` is the default' }
+    BillLineKind: { type: string, enum: [consultation, test, procedure, medicine, bedDay, other] }
+    BillBlocker: { type: string, enum: [visitActive, prescriptionWaiting, unpricedLines] }
+    PaymentMethod: { type: string, enum: [cash, online, claim] }
+    BillLine:
+      type: object
+      required: [id, kind, desc, quantity, voided]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/BillLineKind' }
+        desc: { type: string }
+        quantity: { type: integer }
+        unitPrice: { $ref: '#/components/schemas/Rupiah' }
+        amount: { $ref: '#/components/schemas/Rupiah' }
+        voided: { type: boolean }
+        voidReason: { type: string, description: Present without `voided` if the source was cancelled after settlement }
+        reason: { type: string, description: Why the cashier added the line }
+    Payment:
+      type: object
+      required: [id, method, cashierName, at]
+      properties:
+        id: { type: string, format: uuid }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        received: { $ref: '#/components/schemas/Rupiah' }
+        change: { $ref: '#/components/schemas/Rupiah' }
+        reference: { type: string }
+        cashierName: { type: string }
+        at: { type: string, format: date-time }
+    Invoice:
+      type: object
+      required: [path, expiresAt]
+      properties:
+        path: { type: string, description: The page's path on this server }
+        expiresAt: { type: string, format: date-time }
+    Bill:
+      type: object
+      required: [id, visitId, patient, visit, supplementary, status, lines, total, blockers, canInvoice]
+      properties:
+        id: { type: string, format: uuid }
+        number: { type: string, description: Assigned when the bill is invoiced or settled }
+        visitId: { type: string, format: uuid }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        visit: { $ref: '#/components/schemas/Visit' }
+        supplementary: { type: boolean }
+        status: { $ref: '#/components/schemas/BillStatus' }
+        lines: { type: array, items: { $ref: '#/components/schemas/BillLine' } }
+        total: { $ref: '#/components/schemas/Rupiah' }
+        blockers: { type: array, items: { $ref: '#/components/schemas/BillBlocker' } }
+        canInvoice: { type: boolean, description: Whether the facility has a bank account or a QRIS image }
+        invoice: { $ref: '#/components/schemas/Invoice' }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        payment: { $ref: '#/components/schemas/Payment' }
+    BillSummary:
+      type: object
+      required: [id, visitId, patient, visit, supplementary, status, total, unpricedCount]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        visit: { $ref: '#/components/schemas/Visit' }
+        supplementary: { type: boolean }
+        status: { $ref: '#/components/schemas/BillStatus' }
+        total: { $ref: '#/components/schemas/Rupiah' }
+        unpricedCount: { type: integer }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        settledAt: { type: string, format: date-time }
+    PaymentTotal:
+      type: object
+      required: [method, billCount, total]
+      properties:
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        billCount: { type: integer }
+        total: { $ref: '#/components/schemas/Rupiah' }
+    BillList:
+      type: object
+      required: [items, nextCursor, today]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/BillSummary' } }
+        nextCursor: { type: string, nullable: true }
+        today: { type: array, items: { $ref: '#/components/schemas/PaymentTotal' } }
+    BillLineInput:
+      type: object
+      required: [id, desc, quantity, unitPrice, reason]
+      properties:
+        id: { type: string, format: uuid }
+        desc: { type: string, pattern: '\S', maxLength: 120 }
+        quantity: { type: integer, minimum: 1, maximum: 10000 }
+        unitPrice: { type: integer, format: int64, minimum: 0, maximum: 1000000000 }
+        reason: { type: string, pattern: '\S', maxLength: 300 }
+    BillLinePriceInput:
+      type: object
+      required: [unitPrice]
+      properties:
+        unitPrice: { type: integer, format: int64, minimum: 0, maximum: 1000000000 }
+    BillLineVoidInput:
+      type: object
+      required: [reason]
+      properties:
+        reason: { type: string, pattern: '\S', maxLength: 300 }
+    InvoiceInput:
+      type: object
+      required: [expectedTotal]
+      properties:
+        expectedTotal: { $ref: '#/components/schemas/Rupiah' }
+    PaymentInput:
+      type: object
+      description: '`expectedTotal` is the total that the cashier saw. Cash needs `received`; online needs `reference`.'
+      required: [id, method, expectedTotal]
+      properties:
+        id: { type: string, format: uuid }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        expectedTotal: { $ref: '#/components/schemas/Rupiah' }
+        received: { $ref: '#/components/schemas/Rupiah' }
+        reference: { type: string, maxLength: 60 }
+    BankAccount:
+      type: object
+      description: All three fields are filled, or all are empty.
+      required: [bankName, accountNo, accountHolder]
+      properties:
+        bankName: { type: string, maxLength: 60 }
+        accountNo: { type: string, maxLength: 40 }
+        accountHolder: { type: string, maxLength: 120 }
+    BillingSettings:
+      type: object
+      required: [bankAccount]
+      properties:
+        bankAccount: { $ref: '#/components/schemas/BankAccount' }
+        qrisAttachmentId: { type: string, format: uuid }
+    ClaimGap: { type: string, enum: [sepNo, sepVerification, primaryDiagnosis, deathCertificate] }
+    Claim:
+      type: object
+      required: [bill, missing]
+      properties:
+        bill: { $ref: '#/components/schemas/BillSummary' }
+        missing: { type: array, items: { $ref: '#/components/schemas/ClaimGap' } }
+    ClaimList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Claim' } }
+        nextCursor: { type: string, nullable: true }
+    ClaimExportInput:
+      type: object
+      description: Both dates are inclusive. A range with more than 5,000 claims gets 409.
+      required: [from, to]
+      properties:
+        from: { type: string, format: date }
+        to: { type: string, format: date }
+    ClaimExport:
+      type: object
+      required: [fileName, claimCount, csv]
+      properties:
+        fileName: { type: string }
+        claimCount: { type: integer }
+        csv: { type: string }
 
     # --- Insurance ---
+    EligibilityInput:
+      type: object
+      description: The first field that is present is used.
+      properties:
+        patientId: { type: string, format: uuid }
+        insuranceNo: { type: string, maxLength: 40 }
+        nationalId: { type: string, maxLength: 40 }
+    Eligibility:
+      type: object
+      description: The participant's fields are absent if the insurer does not know the number.
+      required: [status, checkedAt]
+      properties:
+        status: { type: string, enum: [active, inactive] }
+        checkedAt: { type: string, format: date-time }
+        participant: { $ref: '#/components/schemas/InsuranceParticipant' }
+    InsuranceParticipant:
+      type: object
+      required: [name, insuranceNo, statusText, class, primaryClinic]
+      properties:
+        name: { type: string }
+        birthDate: { type: string, format: date }
+        insuranceNo: { type: string }
+        statusText: { type: string, description: The insurer's own wording }
+        class: { type: string }
+        primaryClinic: { type: string }
+    SepStatus: { type: string, enum: [unverified, verified, notFound, mismatch] }
+    VisitInsurance:
+      type: object
+      required: [visit, patient, canChangePayer, usesSep, needsDeathCertificate]
+      properties:
+        visit: { $ref: '#/components/schemas/Visit' }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        canChangePayer: { type: boolean }
+        lastCheck: { $ref: '#/components/schemas/Eligibility' }
+        usesSep: { type: boolean, description: True at a hospital }
+        sepStatus: { $ref: '#/components/schemas/SepStatus' }
+        needsDeathCertificate: { type: boolean }
+        deathCertificateNo: { type: string }
+        dischargeReportedAt: { type: string, format: date-time }
+        insurerMessage: { type: string, description: The insurer's text for the last rejected SEP lookup or discharge update }
+    SepInput:
+      type: object
+      required: [sepNo]
+      properties:
+        sepNo: { type: string, maxLength: 40, description: '19 letters and digits; spaces and letter case are ignored' }
+        deathCertificateNo: { type: string, maxLength: 60, description: At least 5 characters }
+    PayerInput:
+      type: object
+      required: [payer]
+      properties:
+        payer: { $ref: '#/components/schemas/Payer' }
+    InsuranceSettings:
+      type: object
+      required: [service, available]
+      properties:
+        service: { type: string, enum: [vclaim, pcare] }
+        available: { type: boolean, description: Whether the server's operator has set the service's base URL }
+        consumerId: { type: string, description: Absent until credentials are stored }
+    InsuranceCredentialsInput:
+      type: object
+      description: PCare also needs `username` and `password`.
+      required: [consumerId, secret, userKey]
+      properties:
+        consumerId: { type: string, pattern: '^\s*[!-~]+\s*$', maxLength: 40 }
+        secret: { type: string, pattern: '\S', maxLength: 200 }
+        userKey: { type: string, pattern: '^\s*[!-~]+\s*$', maxLength: 200 }
+        username: { type: string, maxLength: 200 }
+        password: { type: string, maxLength: 200 }
 
     # --- National platform and sync jobs ---
 

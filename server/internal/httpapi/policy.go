@@ -96,8 +96,31 @@ var policies = map[string]policy{
 	// Pharmacy
 
 	// Billing
+	"listBills": billingCashiers,
+	"getBill": billingCashiers,
+	"addBillLine": billingCashiers,
+	"priceBillLine": billingCashiers,
+	"voidBillLine": billingCashiers,
+	"issueInvoice": billingCashiers,
+	"payBill": billingCashiers,
+	"getInvoicePage": public,
+	"getBillingSettings": billingAdmins,
+	"saveBankAccount": billingAdmins,
+	"getQrisImage": billingAdmins,
+	"uploadQrisImage": billingAdmins,
+	"removeQrisImage": billingAdmins,
+	"listClaims": billingCashiers,
+	"exportClaims": billingCashiers,
 
 	// Insurance
+	"checkEligibility": clerks.requireModule(api.ModuleInsurance),
+	"getInsuranceSettings": insuranceAdmins,
+	"saveInsuranceCredentials": insuranceAdmins,
+	"testInsuranceConnection": insuranceAdmins,
+	"getVisitInsurance": insuranceStaff,
+	"recheckEligibility": insuranceStaff,
+	"setSep": insuranceStaff,
+	"changePayer": insuranceStaff,
 
 	// National platform and sync jobs
 

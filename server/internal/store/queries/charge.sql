@@ -33,3 +33,26 @@ WHERE b.facility_id = $1 AND b.visit_id = $2;
 
 -- name: CancelVisitBills :exec
 UPDATE bills SET status = 'cancelled' WHERE facility_id = $1 AND visit_id = $2 AND status IN ('open', 'pending');
+
+-- name: GetUnitCharge :one
+-- The description falls back to the unit's name, and the price to NULL, if the price list has no entry.
+SELECT u.kind AS unit_kind, coalesce(p.name, u.name) AS description, p.price
+FROM units u
+LEFT JOIN price_list_entries p ON p.facility_id = u.facility_id AND p.unit_id = u.id AND p.kind = @kind AND p.active
+WHERE u.facility_id = @facility_id AND u.id = @unit_id;
+
+-- name: ListProcedureCharges :many
+-- A procedure that an addendum repeats from a note that it corrects is left out.
+WITH RECURSIVE corrected AS (
+  SELECT e.addendum_to_id AS id FROM encounters e WHERE e.facility_id = @facility_id AND e.id = @encounter_id
+  UNION
+  SELECT e.addendum_to_id FROM corrected c JOIN encounters e ON e.facility_id = @facility_id AND e.id = c.id
+)
+SELECT s.id, coalesce(p.name, s.text) AS description, p.price
+FROM procedures s
+LEFT JOIN price_list_entries p ON p.facility_id = s.facility_id AND p.icd9cm = s.icd9cm AND p.active
+WHERE s.facility_id = @facility_id AND s.encounter_id = @encounter_id AND NOT EXISTS (
+  SELECT FROM corrected c
+  JOIN procedures earlier ON earlier.facility_id = s.facility_id AND earlier.encounter_id = c.id AND earlier.icd9cm = s.icd9cm
+)
+ORDER BY s.position;

@@ -1,0 +1,41 @@
+-- name: GetVisitInsurance :one
+SELECT sqlc.embed(v), sqlc.embed(p), f.type AS facility_type, f.time_zone,
+  i.last_check, i.sep_status, i.death_certificate_no, i.discharge_reported_at, i.insurer_message,
+  EXISTS (
+    SELECT FROM bills b WHERE b.facility_id = v.facility_id AND b.visit_id = v.id AND b.status IN ('paid', 'claimed')
+  ) AS is_settled,
+  coalesce((
+    SELECT m.display_name FROM bills b
+    JOIN payments y ON y.facility_id = b.facility_id AND y.bill_id = b.id AND y.method = 'claim'
+    JOIN members m ON m.facility_id = y.facility_id AND m.user_id = y.cashier_id
+    WHERE b.facility_id = v.facility_id AND b.visit_id = v.id
+    ORDER BY y.at LIMIT 1
+  ), '')::text AS claimed_by_name
+FROM visit_details v
+JOIN facilities f ON f.id = v.facility_id
+JOIN patients p ON p.facility_id = v.facility_id AND p.id = v.patient_id
+LEFT JOIN visit_insurance i ON i.facility_id = v.facility_id AND i.visit_id = v.id
+WHERE v.facility_id = $1 AND v.id = $2;
+
+-- name: SetVisitPayer :exec
+UPDATE visits SET payer = $3, eligibility = $4, sep_no = CASE WHEN $3 = 'insurance' THEN sep_no END WHERE facility_id = $1 AND id = $2;
+
+-- name: SetEligibilityCheck :exec
+INSERT INTO visit_insurance (facility_id, visit_id, last_check) VALUES ($1, $2, $3)
+ON CONFLICT (facility_id, visit_id) DO UPDATE SET last_check = $3;
+
+-- name: DeleteVisitInsurance :exec
+DELETE FROM visit_insurance WHERE facility_id = $1 AND visit_id = $2;
+
+-- name: SetVisitSepNo :exec
+UPDATE visits SET sep_no = @sep_no::text WHERE facility_id = $1 AND id = $2;
+
+-- name: ResetSepVerification :exec
+INSERT INTO visit_insurance (facility_id, visit_id, sep_status, death_certificate_no) VALUES ($1, $2, 'unverified', $3)
+ON CONFLICT (facility_id, visit_id) DO UPDATE SET sep_status = 'unverified', death_certificate_no = $3, insurer_message = NULL;
+
+-- name: SetSepResult :exec
+UPDATE visit_insurance SET sep_status = $3, insurer_message = $4 WHERE facility_id = $1 AND visit_id = $2;
+
+-- name: SetDischargeResult :exec
+UPDATE visit_insurance SET discharge_reported_at = $3, insurer_message = $4 WHERE facility_id = $1 AND visit_id = $2;
