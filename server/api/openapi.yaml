@@ -381,6 +381,193 @@ paths:
   # --- Code lists ---
 
   # --- Price list, orders and results ---
+  /price-list:
+    get:
+      operationId: listPriceListEntries
+      summary: List the price list and the test catalogue
+      responses:
+        '200':
+          description: All active entries, by name
+          content: { application/json: { schema: { $ref: '#/components/schemas/PriceList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /price-list/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: savePriceListEntry
+      summary: Create or replace an entry; existing orders and charges keep their copies
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PriceListEntryInput' } } }
+      responses:
+        '200':
+          description: The entry
+          content: { application/json: { schema: { $ref: '#/components/schemas/PriceListEntry' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removePriceListEntry
+      summary: Deactivate an entry
+      responses:
+        '204': { description: Deactivated }
+        default: { $ref: '#/components/responses/Error' }
+  /starter-tests:
+    post:
+      operationId: loadStarterTests
+      summary: Add the common tests that the catalogue lacks, without prices
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/StarterTestsInput' } } }
+      responses:
+        '200':
+          description: All active entries, by name
+          content: { application/json: { schema: { $ref: '#/components/schemas/PriceList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /tests:
+    get:
+      operationId: listOrderableTests
+      summary: List the tests that can be ordered
+      responses:
+        '200':
+          description: The active tests of the enabled modules, by name
+          content: { application/json: { schema: { $ref: '#/components/schemas/PriceList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders:
+    get:
+      operationId: listOrders
+      summary: List the caller's orders
+      description: |
+        Lab staff get the orders of their units' kinds. Doctors and nurses get those of their units and patients.
+        `open` (the default) sorts urgent first, then oldest first; the others sort newest first. `unreviewed` is for
+        doctors, and has the results and rejections of the tests that they ordered or whose visit they attend.
+      parameters:
+        - { name: status, in: query, schema: { $ref: '#/components/schemas/OrderFilter' } }
+        - { name: kind, in: query, schema: { $ref: '#/components/schemas/OrderKind' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/OrderQueue' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createOrders
+      summary: Order one or more tests, and charge them
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/OrderInput' } } }
+      responses:
+        '201':
+          description: One order per test
+          content: { application/json: { schema: { $ref: '#/components/schemas/OrderList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getOrder
+      summary: Get an order with its patient, earlier versions and previous result (audited)
+      responses:
+        '200':
+          description: The order
+          content: { application/json: { schema: { $ref: '#/components/schemas/OrderRecord' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}/start:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: startOrder
+      summary: Record that the specimen was taken or the examination began
+      responses:
+        '200':
+          description: The order
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}/cancel:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: cancelOrder
+      summary: Cancel an open order and void its charge
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReasonInput' } } }
+      responses:
+        '200':
+          description: The order
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}/reject:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: rejectOrder
+      summary: Reject an open order and void its charge
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReasonInput' } } }
+      responses:
+        '200':
+          description: The order
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}/results:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: recordResult
+      summary: Release a result or its correction, flag its values, and raise or withdraw its alert
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ResultInput' } } }
+      responses:
+        '201':
+          description: The order
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}/images:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: uploadOrderImage
+      summary: Upload a JPEG or PNG image for use in `imageIds`
+      requestBody:
+        required: true
+        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/AttachmentInput' } } }
+      responses:
+        '201':
+          description: The stored image
+          content: { application/json: { schema: { $ref: '#/components/schemas/Attachment' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}/images/{imageId}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+      - { name: imageId, in: path, required: true, schema: { type: string, format: uuid } }
+    get:
+      operationId: getOrderImage
+      summary: Download an image of an order (audited)
+      responses:
+        '200':
+          description: The image
+          content: { image/*: { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
+  /result-reviews:
+    post:
+      operationId: reviewResults
+      summary: Mark the versions that the doctor saw as reviewed, all or none
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ResultReviewInput' } } }
+      responses:
+        '204': { description: Recorded }
+        default: { $ref: '#/components/responses/Error' }
+  /patients/{id}/orders:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: listPatientOrders
+      summary: List a patient's orders across visits, newest first (audited)
+      parameters:
+        - name: analyte
+          in: query
+          description: Only results that have a value with this name, in any letter case
+          schema: { type: string, maxLength: 80 }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/OrderPage' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Attachments ---
 
@@ -961,18 +1148,26 @@ components:
         patient: { $ref: '#/components/schemas/Patient' }
         allergies: { $ref: '#/components/schemas/Allergies' }
         pastDiagnoses: { type: array, items: { $ref: '#/components/schemas/PastDiagnosis' } }
+        earlierOrders:
+          type: array
+          items: { $ref: '#/components/schemas/Order' }
+          description: |
+            First page only, newest first: up to 50 orders of the visits beyond `items` that are open, new, or among the
+            patient's latest 4 results of their test.
+          x-go-type-skip-optional-pointer: true
         visitCount: { type: integer }
         items: { type: array, items: { $ref: '#/components/schemas/VisitRecord' } }
         nextCursor: { type: string, nullable: true }
     VisitRecord:
       type: object
-      required: [visit, pregnant, spo2Scale, vitals, alerts, encounters]
+      required: [visit, pregnant, spo2Scale, vitals, orders, alerts, encounters]
       properties:
         visit: { $ref: '#/components/schemas/Visit' }
         outcome: { $ref: '#/components/schemas/VisitOutcome' }
         pregnant: { type: boolean }
         spo2Scale: { type: integer }
         vitals: { type: array, items: { $ref: '#/components/schemas/VitalSign' }, description: The latest 50 }
+        orders: { type: array, items: { $ref: '#/components/schemas/Order' }, description: Newest first }
         vitalsCursor: { type: string, description: Continues `vitals` in listVitals }
         alerts: { type: array, items: { $ref: '#/components/schemas/Alert' } }
         encounters:
@@ -1253,6 +1448,178 @@ components:
         number: { type: number, format: double, description: Present only if `value` is a plain number }
         rangeLow: { type: number, format: double }
         rangeHigh: { type: number, format: double }
+    PriceListKind: { type: string, enum: [consultation, bedDay, procedure, test] }
+    OrderKind: { type: string, enum: [lab, radiology] }
+    PriceListEntryInput:
+      type: object
+      required: [kind, name]
+      properties:
+        kind: { $ref: '#/components/schemas/PriceListKind' }
+        name: { type: string, pattern: '\S', maxLength: 120 }
+        price: { type: integer, format: int64, minimum: 0, maximum: 1000000000, description: Whole rupiah }
+        unitId: { type: string, format: uuid, description: Required for a consultation or a bed day }
+        icd9cm: { type: string, pattern: '^[0-9]{2}(\.[0-9]{1,3})?$', description: Required for a procedure }
+        orderKind: { $ref: '#/components/schemas/OrderKind' }
+        category: { type: string, maxLength: 60 }
+        analytes:
+          type: array
+          maxItems: 60
+          items: { $ref: '#/components/schemas/Analyte' }
+          x-go-type-skip-optional-pointer: true
+    PriceListEntry:
+      type: object
+      required: [id, kind, name, analytes]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/PriceListKind' }
+        name: { type: string }
+        price: { type: integer, format: int64, description: Absent until the admin sets it }
+        unitId: { type: string, format: uuid }
+        icd9cm: { type: string }
+        orderKind: { $ref: '#/components/schemas/OrderKind' }
+        category: { type: string }
+        analytes: { type: array, items: { $ref: '#/components/schemas/Analyte' } }
+    PriceList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PriceListEntry' } }
+    StarterTestsInput:
+      type: object
+      required: [language]
+      properties:
+        language: { $ref: '#/components/schemas/Language' }
+    OrderStatus: { type: string, enum: [ordered, inProgress, resulted, cancelled, rejected] }
+    OrderFilter: { type: string, enum: [open, completed, unreviewed] }
+    OrderInput:
+      type: object
+      required: [id, visitId, testIds]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        testIds: { type: array, minItems: 1, maxItems: 30, uniqueItems: true, items: { type: string, format: uuid } }
+        urgent: { type: boolean, x-go-type-skip-optional-pointer: true }
+        note: { type: string, maxLength: 1000 }
+    Order:
+      type: object
+      required: [id, visitId, testId, kind, test, urgent, status, orderedByName, orderedAt]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        testId: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/OrderKind' }
+        test: { type: string }
+        category: { type: string }
+        urgent: { type: boolean }
+        note: { type: string }
+        status: { $ref: '#/components/schemas/OrderStatus' }
+        orderedByName: { type: string }
+        orderedAt: { type: string, format: date-time }
+        startedAt: { type: string, format: date-time, description: The date of the result's values }
+        completedAt: { type: string, format: date-time, description: 'The latest result, cancellation or rejection' }
+        result: { $ref: '#/components/schemas/Result' }
+        stoppedByName: { type: string, description: Who cancelled or rejected it }
+        stopReason: { type: string }
+        reviewedByName: { type: string }
+        reviewedAt: { type: string, format: date-time, description: A result or rejection is new while this is absent }
+    OrderList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Order' } }
+    OrderPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Order' } }
+        nextCursor: { type: string, nullable: true }
+    OrderQueueItem:
+      type: object
+      required: [order, patient, unitName]
+      properties:
+        order: { $ref: '#/components/schemas/Order' }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        unitName: { type: string }
+        bed: { type: string }
+    OrderQueue:
+      type: object
+      required: [items, nextCursor, kinds]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/OrderQueueItem' } }
+        nextCursor: { type: string, nullable: true }
+        kinds: { type: array, items: { $ref: '#/components/schemas/OrderKind' }, description: What the caller may list }
+    OrderRecord:
+      type: object
+      required: [order, patient, unitName, analytes, earlierResults]
+      properties:
+        order: { $ref: '#/components/schemas/Order' }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        unitName: { type: string }
+        bed: { type: string }
+        analytes:
+          type: array
+          items: { $ref: '#/components/schemas/Analyte' }
+          description: The catalogue's rows, each with the `range` for this patient's sex
+        earlierResults:
+          type: array
+          items: { $ref: '#/components/schemas/Result' }
+          description: The versions that were corrected, newest first
+        previousOrder: { $ref: '#/components/schemas/Order' }
+    ResultValueInput:
+      type: object
+      required: [name, value]
+      properties:
+        name: { type: string, pattern: '\S', maxLength: 80 }
+        value: { type: string, pattern: '\S', maxLength: 80 }
+        unit: { type: string, maxLength: 30 }
+        range: { type: string, maxLength: 60 }
+        critical: { type: boolean, x-go-type-skip-optional-pointer: true }
+    ResultInput:
+      type: object
+      description: Needs at least one value, a report or an image.
+      required: [id]
+      properties:
+        id: { type: string, format: uuid }
+        baseVersion:
+          type: integer
+          minimum: 0
+          description: The version that this corrects, or 0; 409 `resultChanged` if it is not the current one
+          x-go-type-skip-optional-pointer: true
+        values:
+          type: array
+          maxItems: 60
+          items: { $ref: '#/components/schemas/ResultValueInput' }
+          x-go-type-skip-optional-pointer: true
+        report: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        imageIds:
+          type: array
+          maxItems: 12
+          uniqueItems: true
+          items: { type: string, format: uuid }
+          x-go-type-skip-optional-pointer: true
+        correctionReason: { type: string, maxLength: 500, description: Required if `baseVersion` is above 0 }
+    Result:
+      type: object
+      required: [version, values, report, imageIds, enteredByName, enteredAt]
+      properties:
+        version: { type: integer }
+        values: { type: array, items: { $ref: '#/components/schemas/ResultValue' } }
+        report: { type: string }
+        imageIds: { type: array, items: { type: string, format: uuid } }
+        correctionReason: { type: string }
+        enteredByName: { type: string }
+        enteredAt: { type: string, format: date-time }
+    ResultReview:
+      type: object
+      required: [orderId, version]
+      properties:
+        orderId: { type: string, format: uuid }
+        version: { type: integer, minimum: 0, description: 0 for a rejection }
+    ResultReviewInput:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, minItems: 1, maxItems: 200, items: { $ref: '#/components/schemas/ResultReview' } }
 
     # --- Attachments ---
     AttachmentInput:

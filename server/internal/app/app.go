@@ -16,7 +16,9 @@ import (
 	"selasar.id/server/internal/home"
 	"selasar.id/server/internal/httpapi"
 	"selasar.id/server/internal/mail"
+	"selasar.id/server/internal/order"
 	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/pricelist"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
 	"selasar.id/server/internal/worklist"
@@ -39,6 +41,8 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	if server.Attachments, err = attachment.NewStore(config.AttachmentDirectory, now); err != nil {
 		return nil, err
 	}
+	server.Orders = order.NewService(pool, server.Attachments, now)
+	server.PriceList = pricelist.NewService(pool, now)
 	server.Auth = auth.NewService(pool, mailSender, config.SecretKey, now)
 	server.Facilities = facility.NewService(pool, now)
 	server.Patients = patient.NewService(pool, now)

@@ -14,6 +14,7 @@ import (
 	"selasar.id/server/internal/access"
 	"selasar.id/server/internal/audit"
 	"selasar.id/server/internal/cursor"
+	"selasar.id/server/internal/order"
 	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/replay"
 	"selasar.id/server/internal/store"
@@ -62,6 +63,11 @@ func (s *Service) GetHistory(ctx context.Context, actor access.Actor, patientID 
 	})
 	if chart.Items, err = loadVisitRecords(ctx, queries, actor, append(visitRows, endedRows...)); err != nil {
 		return api.Chart{}, err
+	}
+	if params.Cursor == nil && chart.NextCursor != nil {
+		if chart.EarlierOrders, err = order.ListEarlierOrders(ctx, queries, actor, patientID, chart.Items); err != nil {
+			return api.Chart{}, err
+		}
 	}
 
 	action := "chart.open"

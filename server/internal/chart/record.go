@@ -10,6 +10,7 @@ import (
 	"selasar.id/server/internal/access"
 	"selasar.id/server/internal/alert"
 	"selasar.id/server/internal/encounter"
+	"selasar.id/server/internal/order"
 	"selasar.id/server/internal/store"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
@@ -26,6 +27,11 @@ func loadVisitRecords(ctx context.Context, queries *store.Queries, actor access.
 		return nil, fmt.Errorf("list readings of visits: %w", err)
 	}
 	readings := store.GroupRows(readingRows, func(row store.VitalSignDetail) uuid.UUID { return row.VisitID })
+
+	orders, err := order.ListForVisits(ctx, queries, actor, visitIDs)
+	if err != nil {
+		return nil, err
+	}
 
 	alerts, err := alert.ListForVisits(ctx, queries, actor, visitIDs)
 	if err != nil {
@@ -46,6 +52,7 @@ func loadVisitRecords(ctx context.Context, queries *store.Queries, actor access.
 			Spo2Scale:    row.Spo2Scale,
 			Vitals:       readingPage.Items,
 			VitalsCursor: readingPage.NextCursor,
+			Orders:       orders.Get(row.ID),
 			Alerts:       alerts.Get(row.ID),
 			Encounters:   encounters.Get(row.ID),
 		}

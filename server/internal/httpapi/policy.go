@@ -86,6 +86,23 @@ var policies = map[string]policy{
 	// Code lists
 
 	// Price list, orders and results
+	"listPriceListEntries": allowRoles(api.RoleAdmin),
+	"savePriceListEntry":   allowRoles(api.RoleAdmin),
+	"removePriceListEntry": allowRoles(api.RoleAdmin),
+	"loadStarterTests":     allowRoles(api.RoleAdmin).requireModule(orderModules...),
+	"listOrderableTests":   doctors.requireModule(orderModules...),
+	"createOrders":         doctors.requireModule(orderModules...),
+	"listOrders":           orderReaders.requireModule(orderModules...),
+	"startOrder":           orderPerformers,
+	"rejectOrder":          orderPerformers,
+	"recordResult":         orderPerformers,
+	"uploadOrderImage":     orderPerformers,
+	// What was ordered stays part of the chart after its module is switched off.
+	"getOrder":          orderReaders,
+	"getOrderImage":     orderReaders,
+	"listPatientOrders": clinicians,
+	"cancelOrder":       doctors,
+	"reviewResults":     doctors,
 
 	// Attachments
 
@@ -96,31 +113,31 @@ var policies = map[string]policy{
 	// Pharmacy
 
 	// Billing
-	"listBills": billingCashiers,
-	"getBill": billingCashiers,
-	"addBillLine": billingCashiers,
-	"priceBillLine": billingCashiers,
-	"voidBillLine": billingCashiers,
-	"issueInvoice": billingCashiers,
-	"payBill": billingCashiers,
-	"getInvoicePage": public,
+	"listBills":          billingCashiers,
+	"getBill":            billingCashiers,
+	"addBillLine":        billingCashiers,
+	"priceBillLine":      billingCashiers,
+	"voidBillLine":       billingCashiers,
+	"issueInvoice":       billingCashiers,
+	"payBill":            billingCashiers,
+	"getInvoicePage":     public,
 	"getBillingSettings": billingAdmins,
-	"saveBankAccount": billingAdmins,
-	"getQrisImage": billingAdmins,
-	"uploadQrisImage": billingAdmins,
-	"removeQrisImage": billingAdmins,
-	"listClaims": billingCashiers,
-	"exportClaims": billingCashiers,
+	"saveBankAccount":    billingAdmins,
+	"getQrisImage":       billingAdmins,
+	"uploadQrisImage":    billingAdmins,
+	"removeQrisImage":    billingAdmins,
+	"listClaims":         billingCashiers,
+	"exportClaims":       billingCashiers,
 
 	// Insurance
-	"checkEligibility": clerks.requireModule(api.ModuleInsurance),
-	"getInsuranceSettings": insuranceAdmins,
+	"checkEligibility":         clerks.requireModule(api.ModuleInsurance),
+	"getInsuranceSettings":     insuranceAdmins,
 	"saveInsuranceCredentials": insuranceAdmins,
-	"testInsuranceConnection": insuranceAdmins,
-	"getVisitInsurance": insuranceStaff,
-	"recheckEligibility": insuranceStaff,
-	"setSep": insuranceStaff,
-	"changePayer": insuranceStaff,
+	"testInsuranceConnection":  insuranceAdmins,
+	"getVisitInsurance":        insuranceStaff,
+	"recheckEligibility":       insuranceStaff,
+	"setSep":                   insuranceStaff,
+	"changePayer":              insuranceStaff,
 
 	// National platform and sync jobs
 

@@ -14,7 +14,9 @@ import (
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
+	"selasar.id/server/internal/order"
 	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/pricelist"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
 	"selasar.id/server/internal/worklist"
@@ -23,6 +25,8 @@ import (
 // Server implements the generated interface. The generated code ignores a handler's response if its error is not nil.
 type Server struct {
 	Attachments *attachment.Store
+	Orders      *order.Service
+	PriceList   *pricelist.Service
 
 	Pool       *pgxpool.Pool
 	Auth       *auth.Service
