@@ -11,6 +11,8 @@ import (
 	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
+	"selasar.id/server/internal/codelist"
+	"selasar.id/server/internal/credential"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
@@ -18,7 +20,9 @@ import (
 	"selasar.id/server/internal/mail"
 	"selasar.id/server/internal/order"
 	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/pricelist"
+	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
 	"selasar.id/server/internal/worklist"
@@ -27,12 +31,17 @@ import (
 // App holds the services and the HTTP handler that serves them.
 type App struct {
 	*httpapi.Server
-	Handler http.Handler
+	Handler     http.Handler
+	Credentials *credential.Store
 }
 
 // New constructs every service on pool. now is the clock of all business rules.
 func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) {
 	mailSender, err := mail.NewSender(config.SMTP)
+	if err != nil {
+		return nil, err
+	}
+	credentials, err := credential.NewStore(config.EncryptionKey)
 	if err != nil {
 		return nil, err
 	}
@@ -43,12 +52,15 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	}
 	server.Orders = order.NewService(pool, server.Attachments, now)
 	server.PriceList = pricelist.NewService(pool, now)
+	server.SyncJobs = syncjob.NewService(pool, config.SyncJobs, now)
 	server.Auth = auth.NewService(pool, mailSender, config.SecretKey, now)
 	server.Facilities = facility.NewService(pool, now)
 	server.Patients = patient.NewService(pool, now)
 	server.Worklist = worklist.NewService(pool)
 	server.Visits = visit.NewService(pool, now)
 	server.Charts = chart.NewService(pool, now)
+	server.CodeLists = codelist.NewService(pool)
+	server.Prescriptions = prescription.NewService(pool, now)
 	server.Vitals = vitals.NewService(pool, now)
 	server.Alerts = alert.NewService(pool, now)
 	server.Encounters = encounter.NewService(pool, now)
@@ -58,5 +70,5 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	if err != nil {
 		return nil, err
 	}
-	return &App{Server: server, Handler: handler}, nil
+	return &App{Server: server, Handler: handler, Credentials: credentials}, nil
 }

@@ -11,6 +11,7 @@ import (
 	"selasar.id/server/internal/alert"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/order"
+	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/store"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
@@ -38,6 +39,11 @@ func loadVisitRecords(ctx context.Context, queries *store.Queries, actor access.
 		return nil, err
 	}
 
+	prescriptions, err := prescription.ListForVisits(ctx, queries, actor, visitIDs)
+	if err != nil {
+		return nil, err
+	}
+
 	encounters, err := encounter.ListForVisits(ctx, queries, actor, visitIDs)
 	if err != nil {
 		return nil, err
@@ -46,6 +52,8 @@ func loadVisitRecords(ctx context.Context, queries *store.Queries, actor access.
 	return store.ConvertRows(visitRows, func(row store.VisitDetail) api.VisitRecord {
 		readingPage := vitals.BuildPage(readings[row.ID])
 		return api.VisitRecord{
+			Prescriptions: prescriptions.Get(row.ID),
+
 			Visit:        visit.Convert(row),
 			Outcome:      (*api.VisitOutcome)(row.Outcome),
 			Pregnant:     row.Pregnant,

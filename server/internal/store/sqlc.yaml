@@ -26,5 +26,7 @@ sql:
           - { db_type: integer, go_type: int }
           - { column: price_list_entries.analytes, go_type: { import: selasar.id/server/api, type: Analyte, slice: true } }
           - { column: '*.result_values', go_type: { import: selasar.id/server/api, type: ResultValue, slice: true } }
+          - column: prescription_lines.acknowledged_warnings
+            go_type: { import: selasar.id/server/api, type: AllergyWarning, slice: true }
           - { column: members.roles, go_type: { import: selasar.id/server/api, type: Role, slice: true } }
           - { column: facilities.*_modules, go_type: { import: selasar.id/server/api, type: Module, slice: true } }
