@@ -26,10 +26,12 @@ const day = 24 * time.Hour
 // steps run in order. Visits stay active until finishVisits, so that earlier steps can add entries to them.
 var steps = []func(*loader, context.Context) error{
 	// Catalogues and settings
+	(*loader).loadPriceList,
 
 	(*loader).loadPatients,
 
 	// Orders and results
+	(*loader).loadOrders,
 
 	// Prescriptions
 
