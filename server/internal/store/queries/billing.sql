@@ -4,10 +4,6 @@ SELECT * FROM bills WHERE facility_id = $1 AND id = $2;
 -- name: GetBillDetail :one
 SELECT sqlc.embed(b), sqlc.embed(v), sqlc.embed(p),
   EXISTS (
-    SELECT FROM prescriptions r
-    WHERE r.facility_id = b.facility_id AND r.visit_id = b.visit_id AND r.status = 'submitted' AND r.for_pharmacy
-  ) AS has_waiting_prescription,
-  EXISTS (
     SELECT FROM billing_settings s WHERE s.facility_id = b.facility_id AND (s.account_no <> '' OR s.qris_attachment_id IS NOT NULL)
   ) AS can_invoice
 FROM bills b

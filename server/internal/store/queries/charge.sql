@@ -56,3 +56,6 @@ WHERE s.facility_id = @facility_id AND s.encounter_id = @encounter_id AND NOT EX
   JOIN procedures earlier ON earlier.facility_id = s.facility_id AND earlier.encounter_id = c.id AND earlier.icd9cm = s.icd9cm
 )
 ORDER BY s.position;
+
+-- name: ListVisitUnitChanges :many
+SELECT from_unit_id, moved_at FROM visit_moves WHERE facility_id = $1 AND visit_id = $2 ORDER BY moved_at;

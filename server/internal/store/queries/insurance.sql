@@ -27,12 +27,10 @@ ON CONFLICT (facility_id, visit_id) DO UPDATE SET last_check = $3;
 -- name: DeleteVisitInsurance :exec
 DELETE FROM visit_insurance WHERE facility_id = $1 AND visit_id = $2;
 
--- name: SetVisitSepNo :exec
-UPDATE visits SET sep_no = @sep_no::text WHERE facility_id = $1 AND id = $2;
-
--- name: ResetSepVerification :exec
-INSERT INTO visit_insurance (facility_id, visit_id, sep_status, death_certificate_no) VALUES ($1, $2, 'unverified', $3)
-ON CONFLICT (facility_id, visit_id) DO UPDATE SET sep_status = 'unverified', death_certificate_no = $3, insurer_message = NULL;
+-- name: SetVisitSep :exec
+WITH visit AS (UPDATE visits v SET sep_no = $3 WHERE v.facility_id = $1 AND v.id = $2)
+INSERT INTO visit_insurance (facility_id, visit_id, sep_no, sep_status, death_certificate_no) VALUES ($1, $2, $3, 'unverified', $4)
+ON CONFLICT (facility_id, visit_id) DO UPDATE SET sep_no = $3, sep_status = 'unverified', death_certificate_no = $4, insurer_message = NULL;
 
 -- name: SetSepResult :exec
 UPDATE visit_insurance SET sep_status = $3, insurer_message = $4 WHERE facility_id = $1 AND visit_id = $2;
