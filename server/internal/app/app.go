@@ -11,12 +11,16 @@ import (
 	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
+	"selasar.id/server/internal/codelist"
+	"selasar.id/server/internal/credential"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
 	"selasar.id/server/internal/httpapi"
 	"selasar.id/server/internal/mail"
 	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/prescription"
+	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
 	"selasar.id/server/internal/worklist"
@@ -25,7 +29,8 @@ import (
 // App holds the services and the HTTP handler that serves them.
 type App struct {
 	*httpapi.Server
-	Handler http.Handler
+	Handler     http.Handler
+	Credentials *credential.Store
 }
 
 // New constructs every service on pool. now is the clock of all business rules.
@@ -34,17 +39,24 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	if err != nil {
 		return nil, err
 	}
+	credentials, err := credential.NewStore(config.EncryptionKey)
+	if err != nil {
+		return nil, err
+	}
 
 	server := &httpapi.Server{Pool: pool}
 	if server.Attachments, err = attachment.NewStore(config.AttachmentDirectory, now); err != nil {
 		return nil, err
 	}
+	server.SyncJobs = syncjob.NewService(pool, config.SyncJobs, now)
 	server.Auth = auth.NewService(pool, mailSender, config.SecretKey, now)
 	server.Facilities = facility.NewService(pool, now)
 	server.Patients = patient.NewService(pool, now)
 	server.Worklist = worklist.NewService(pool)
 	server.Visits = visit.NewService(pool, now)
 	server.Charts = chart.NewService(pool, now)
+	server.CodeLists = codelist.NewService(pool)
+	server.Prescriptions = prescription.NewService(pool, now)
 	server.Vitals = vitals.NewService(pool, now)
 	server.Alerts = alert.NewService(pool, now)
 	server.Encounters = encounter.NewService(pool, now)
@@ -54,5 +66,5 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	if err != nil {
 		return nil, err
 	}
-	return &App{Server: server, Handler: handler}, nil
+	return &App{Server: server, Handler: handler, Credentials: credentials}, nil
 }

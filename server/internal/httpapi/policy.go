@@ -84,6 +84,7 @@ var policies = map[string]policy{
 	"listEncounterDrafts": clinicians,
 
 	// Code lists
+	"searchCodes": allowRoles(api.RoleDoctor, api.RoleAdmin),
 
 	// Price list, orders and results
 
@@ -94,6 +95,11 @@ var policies = map[string]policy{
 	// Registration desk
 
 	// Pharmacy
+	"submitPrescription":       doctors,
+	"savePrescriptionDraft":    doctors,
+	"discardPrescriptionDraft": doctors,
+	"cancelPrescription":       doctors,
+	"getPrescription":          allowRoles(api.RoleDoctor, api.RoleNurse, api.RolePharmacist),
 
 	// Billing
 	"listBills": billingCashiers,

@@ -11,10 +11,13 @@ import (
 	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
+	"selasar.id/server/internal/codelist"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
 	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/prescription"
+	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
 	"selasar.id/server/internal/worklist"
@@ -24,14 +27,20 @@ import (
 type Server struct {
 	Attachments *attachment.Store
 
+	SyncJobs *syncjob.Service
+
 	Pool       *pgxpool.Pool
 	Auth       *auth.Service
 	Facilities *facility.Service
 	Home       *home.Service
 	Patients   *patient.Service
+
+	Prescriptions *prescription.Service
+
 	Worklist   *worklist.Service
 	Visits     *visit.Service
 	Charts     *chart.Service
+	CodeLists  *codelist.Service
 	Vitals     *vitals.Service
 	Alerts     *alert.Service
 	Encounters *encounter.Service
