@@ -9,6 +9,7 @@ import (
 
 	"selasar.id/server/internal/alert"
 	"selasar.id/server/internal/attachment"
+	"selasar.id/server/internal/audit"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
 	"selasar.id/server/internal/codelist"
@@ -20,6 +21,7 @@ import (
 	"selasar.id/server/internal/mail"
 	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/prescription"
+	"selasar.id/server/internal/registration"
 	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
@@ -50,8 +52,10 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	}
 	server.SyncJobs = syncjob.NewService(pool, config.SyncJobs, now)
 	server.Auth = auth.NewService(pool, mailSender, config.SecretKey, now)
-	server.Facilities = facility.NewService(pool, now)
+	server.Facilities = facility.NewService(pool, mailSender, now)
+	server.AuditLog = audit.NewService(pool)
 	server.Patients = patient.NewService(pool, now)
+	server.Registration = registration.NewService(pool, now)
 	server.Worklist = worklist.NewService(pool)
 	server.Visits = visit.NewService(pool, now)
 	server.Charts = chart.NewService(pool, now)
