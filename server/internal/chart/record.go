@@ -34,6 +34,11 @@ func loadVisitRecords(ctx context.Context, queries *store.Queries, actor access.
 		return nil, err
 	}
 
+	moves, err := visit.ListMoves(ctx, queries, actor, visitIDs)
+	if err != nil {
+		return nil, err
+	}
+
 	alerts, err := alert.ListForVisits(ctx, queries, actor, visitIDs)
 	if err != nil {
 		return nil, err
@@ -56,6 +61,7 @@ func loadVisitRecords(ctx context.Context, queries *store.Queries, actor access.
 
 			Visit:        visit.Convert(row),
 			Outcome:      (*api.VisitOutcome)(row.Outcome),
+			Moves:        moves[row.ID],
 			Pregnant:     row.Pregnant,
 			Spo2Scale:    row.Spo2Scale,
 			Vitals:       readingPage.Items,
