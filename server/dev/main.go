@@ -65,6 +65,9 @@ func runServer(databaseName string, reset bool) error {
 	if err := demo.LoadOnce(ctx, config, pool, services); err != nil {
 		return fmt.Errorf("load demo data: %w", err)
 	}
+	if err := demo.SeedInsurer(ctx, pool, services.BPJS); err != nil {
+		return err
+	}
 	application, err := app.New(config, pool, time.Now)
 	if err != nil {
 		return err

@@ -22,6 +22,7 @@ func newRouter(application *app.App, services *fake.Services) http.Handler {
 	router.Use(cors.New(corsConfig))
 	router.NoRoute(gin.WrapH(application.Handler))
 
+	addBPJSRoutes(router, services.BPJS)
 	router.GET("/dev/mailbox", func(c *gin.Context) {
 		c.JSON(http.StatusOK, services.Mailbox.ListEmails(c.Query("to")))
 	})

@@ -33,9 +33,12 @@ var steps = []func(*loader, context.Context) error{
 
 	// Prescriptions
 
+	(*loader).loadRecentVisits,
 	(*loader).finishVisits,
 
 	// Payments and claims
+	(*loader).loadInsurance,
+	(*loader).loadPayments,
 
 	// Other modules
 	(*loader).loadAdministration,

@@ -2,12 +2,17 @@
 package fake
 
 import (
+	"time"
+
 	"selasar.id/server/internal/app"
+	"selasar.id/server/internal/insurance"
 	"selasar.id/server/internal/mail"
 )
 
 // Services holds one running stand-in for each outside system.
 type Services struct {
+	BPJS *BPJS
+
 	Mailbox *Mailbox
 }
 
@@ -18,17 +23,21 @@ func StartServices(onEmail func(Email)) (*Services, error) {
 		return nil, err
 	}
 	services := &Services{Mailbox: mailbox}
+	services.BPJS = StartBPJS()
 	return services, nil
 }
 
 // Close stops every stand-in.
 func (s *Services) Close() {
+	s.BPJS.Close()
 	s.Mailbox.Close()
 }
 
 // BuildConfig returns a configuration that points the production clients at the stand-ins.
 func (s *Services) BuildConfig() app.Config {
 	return app.Config{
+		BPJS: insurance.Config{VClaimURL: s.BPJS.VClaimURL, PCareURL: s.BPJS.PCareURL, Timeout: 8 * time.Second},
+
 		SecretKey: "development-only-secret-key-0123456789",
 		SMTP:      mail.Config{Host: "127.0.0.1", Port: s.Mailbox.Port, From: "Selasar <no-reply@selasar.example>", AllowPlaintext: true},
 

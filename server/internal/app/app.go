@@ -11,6 +11,7 @@ import (
 	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/audit"
 	"selasar.id/server/internal/auth"
+	"selasar.id/server/internal/billing"
 	"selasar.id/server/internal/chart"
 	"selasar.id/server/internal/codelist"
 	"selasar.id/server/internal/credential"
@@ -18,6 +19,7 @@ import (
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
 	"selasar.id/server/internal/httpapi"
+	"selasar.id/server/internal/insurance"
 	"selasar.id/server/internal/mail"
 	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/prescription"
@@ -58,6 +60,8 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	server.Registration = registration.NewService(pool, now)
 	server.Worklist = worklist.NewService(pool)
 	server.Visits = visit.NewService(pool, now)
+	server.Billing = billing.NewService(pool, server.Visits, server.Attachments, now)
+	server.Insurance = insurance.NewService(pool, config.BPJS, credentials, server.Visits, server.SyncJobs, now)
 	server.Charts = chart.NewService(pool, now)
 	server.CodeLists = codelist.NewService(pool)
 	server.Prescriptions = prescription.NewService(pool, now)

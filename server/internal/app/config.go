@@ -6,6 +6,7 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"selasar.id/server/internal/insurance"
 	"selasar.id/server/internal/mail"
 	"selasar.id/server/internal/syncjob"
 )
@@ -21,6 +22,8 @@ type Config struct {
 	SMTP           mail.Config `envPrefix:"SMTP_"`
 
 	AttachmentDirectory string `env:"ATTACHMENT_DIRECTORY,notEmpty"`
+
+	BPJS insurance.Config `envPrefix:"BPJS_"`
 
 	EncryptionKey string `env:"ENCRYPTION_KEY,notEmpty"`
 	SyncJobs      syncjob.Config

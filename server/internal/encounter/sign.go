@@ -12,6 +12,7 @@ import (
 	"selasar.id/server/internal/access"
 	"selasar.id/server/internal/apperr"
 	"selasar.id/server/internal/audit"
+	"selasar.id/server/internal/charge"
 	"selasar.id/server/internal/store"
 	"selasar.id/server/internal/visit"
 )
@@ -43,6 +44,9 @@ func (s *Service) Sign(ctx context.Context, tx pgx.Tx, actor access.Actor, encou
 	}
 	if err := queries.SignEncounter(ctx, store.SignEncounterParams{FacilityID: actor.FacilityID, ID: encounterID, Now: s.now()}); err != nil {
 		return api.Encounter{}, fmt.Errorf("sign encounter %s: %w", encounterID, err)
+	}
+	if err := charge.AddProcedures(ctx, queries, actor, note.VisitID, encounterID, s.now()); err != nil {
+		return api.Encounter{}, err
 	}
 	err = audit.Record(ctx, queries, actor, audit.Entry{Action: "encounter.sign", ResourceID: encounterID, PatientID: &visitRow.PatientID, At: s.now()})
 	if err != nil {

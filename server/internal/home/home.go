@@ -21,6 +21,7 @@ import (
 type countAdder func(ctx context.Context, queries *store.Queries, actor access.Actor, now time.Time, counts *api.HomeCounts) error
 
 var countAdders = []countAdder{
+	addBillingCounts,
 	addCareCounts,
 	addRegistrationCounts,
 }

@@ -11,11 +11,13 @@ import (
 	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/audit"
 	"selasar.id/server/internal/auth"
+	"selasar.id/server/internal/billing"
 	"selasar.id/server/internal/chart"
 	"selasar.id/server/internal/codelist"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
+	"selasar.id/server/internal/insurance"
 	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/registration"
@@ -31,6 +33,9 @@ type Server struct {
 	Registration *registration.Service
 
 	Attachments *attachment.Store
+
+	Billing   *billing.Service
+	Insurance *insurance.Service
 
 	SyncJobs *syncjob.Service
 

@@ -7,7 +7,7 @@ import (
 )
 
 func (s *Server) CreateVisit(ctx context.Context, request api.CreateVisitRequestObject) (api.CreateVisitResponseObject, error) {
-	visit, err := s.Visits.CreateVisit(ctx, getActor(ctx), *request.Body)
+	visit, err := s.Insurance.CreateVisit(ctx, getActor(ctx), *request.Body)
 	return api.CreateVisit201JSONResponse(visit), err
 }
 

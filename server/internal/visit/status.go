@@ -12,6 +12,7 @@ import (
 	"selasar.id/server/internal/access"
 	"selasar.id/server/internal/apperr"
 	"selasar.id/server/internal/audit"
+	"selasar.id/server/internal/charge"
 	"selasar.id/server/internal/store"
 )
 
@@ -81,6 +82,9 @@ func (s *Service) Finish(ctx context.Context, tx pgx.Tx, actor access.Actor, vis
 	err = queries.FinishVisit(ctx, store.FinishVisitParams{FacilityID: actor.FacilityID, ID: visitID, Outcome: string(outcome), Now: s.now()})
 	if err != nil {
 		return fmt.Errorf("finish visit %s: %w", visitID, err)
+	}
+	if err := charge.CompleteBill(ctx, queries, actor, row, s.now()); err != nil {
+		return err
 	}
 	err = audit.Record(ctx, queries, actor, audit.Entry{Action: "visit.finish", ResourceID: visitID, PatientID: &row.PatientID, At: s.now()})
 	if err != nil || actor.HasModule(api.ModuleBilling) {
