@@ -1889,6 +1889,7 @@ components:
         kinds: { type: array, items: { $ref: '#/components/schemas/OrderKind' }, description: What the caller may list }
     OrderRecord:
       type: object
+      description: '`allergies` is sent to doctors and nurses only.'
       required: [order, patient, unitName, analytes, earlierResults]
       properties:
         order: { $ref: '#/components/schemas/Order' }
@@ -1903,6 +1904,7 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Result' }
           description: The versions that were corrected, newest first
+        allergies: { $ref: '#/components/schemas/Allergies' }
         previousOrder: { $ref: '#/components/schemas/Order' }
     ResultValueInput:
       type: object

@@ -219,6 +219,17 @@ func TestOrderRecordPrefillsRangeForPatientsSex(t *testing.T) {
 	}
 }
 
+func TestOrderRecordHasAllergiesForCliniciansOnly(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	visit := createWardVisit(t, f)
+	allergies := addPenicillinAllergy(t, f, visit.PatientID)
+	order := f.CreateOrder(t, visit.ID, api.OrderKindLab)
+
+	require.Equal(t, &allergies, getOrderRecord(t, f.Nurse, order).Allergies)
+	require.Nil(t, getOrderRecord(t, f.LabStaff, order).Allergies)
+}
+
 func TestOrderStepsAreAudited(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)

@@ -72,11 +72,18 @@ func (s *Service) GetOrderRecord(ctx context.Context, actor access.Actor, orderI
 	if err != nil {
 		return api.OrderRecord{}, err
 	}
-	identities, err := patient.GetIdentities(ctx, queries, actor.FacilityID, []uuid.UUID{visitRow.PatientID})
+	patientRow, err := queries.GetPatient(ctx, store.GetPatientParams{FacilityID: actor.FacilityID, ID: visitRow.PatientID})
 	if err != nil {
-		return api.OrderRecord{}, err
+		return api.OrderRecord{}, fmt.Errorf("get patient of order %s: %w", orderID, err)
 	}
-	record := api.OrderRecord{Order: convertOrder(row), Patient: identities[visitRow.PatientID], UnitName: visitRow.UnitName, Bed: visitRow.BedName}
+	record := api.OrderRecord{Order: convertOrder(row), Patient: patient.ConvertIdentity(patientRow), UnitName: visitRow.UnitName, Bed: visitRow.BedName}
+	if actor.IsClinician() {
+		allergies, err := patient.GetAllergies(ctx, queries, patientRow)
+		if err != nil {
+			return api.OrderRecord{}, err
+		}
+		record.Allergies = &allergies
+	}
 	if record.Analytes, err = listAnalytes(ctx, queries, row, record.Patient.Sex); err != nil {
 		return api.OrderRecord{}, err
 	}
