@@ -875,7 +875,7 @@ paths:
     post:
       operationId: checkEligibility
       summary: Look a participant up at the insurer
-      description: Gets 503 with the code `insurerNotConnected`, `insurerCredentialsRejected` or `insurerUnreachable` if there is no answer.
+      description: Without an answer, the code is `insurerNotConnected`, `insurerCredentialsRejected` or `insurerUnreachable`.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/EligibilityInput' } } }

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 
 	"selasar.id/server/api"
 	"selasar.id/server/internal/apperr"
@@ -11,10 +12,10 @@ import (
 	"selasar.id/server/internal/syncjob"
 )
 
-// The errors of kind unavailable leave eligibility undecided.
+// The first three errors leave eligibility undecided.
 var (
-	errNotConnected        = apperr.New(apperr.KindUnavailable, "insurerNotConnected", "the insurer's base URL or credentials are not configured")
-	errCredentialsRejected = apperr.New(apperr.KindUnavailable, "insurerCredentialsRejected", "the insurer refused the facility's credentials")
+	errNotConnected        = apperr.NewConflict("insurerNotConnected", "the insurer's base URL or credentials are not configured")
+	errCredentialsRejected = apperr.NewConflict("insurerCredentialsRejected", "the insurer refused the facility's credentials")
 	errUnreachable         = apperr.New(apperr.KindUnavailable, "insurerUnreachable", "the insurer gave no usable answer")
 
 	errNumberMissing = apperr.NewConflict("insuranceNoMissing", "the lookup requires insuranceNo or nationalId")
@@ -25,7 +26,7 @@ var (
 
 func isUndecided(err error) bool {
 	refusal, ok := errors.AsType[*apperr.Error](err)
-	return ok && refusal.Kind == apperr.KindUnavailable
+	return ok && slices.Contains([]string{errNotConnected.Code, errCredentialsRejected.Code, errUnreachable.Code}, refusal.Code)
 }
 
 // wrapClientError adds the refusal that users see to an error of bpjs.Client.
