@@ -77,7 +77,7 @@ func TestWaitingPrescriptionBlocksPaymentOnlyAtAnEnabledPharmacy(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
 	visit := f.CreateVisit(t, api.UnitKindOutpatient)
-	f.SubmitPrescription(t, visit.ID, apptest.BuildItemLine(f.CreateItem(t, "Paracetamol").ID, 10))
+	f.SubmitPrescription(t, visit.ID, apptest.BuildItemLine(f.CreateItemWithStock(t, apptest.BuildItemInput("Paracetamol"), 10).ID, 10))
 	bill := f.PriceBill(t, f.FinishVisit(t, visit.ID).ID)
 	payment := apptest.BuildPayment(bill, api.PaymentMethodCash)
 
