@@ -21,8 +21,10 @@ import (
 	"selasar.id/server/internal/httpapi"
 	"selasar.id/server/internal/insurance"
 	"selasar.id/server/internal/mail"
+	"selasar.id/server/internal/order"
 	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/prescription"
+	"selasar.id/server/internal/pricelist"
 	"selasar.id/server/internal/registration"
 	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
@@ -52,6 +54,8 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	if server.Attachments, err = attachment.NewStore(config.AttachmentDirectory, now); err != nil {
 		return nil, err
 	}
+	server.Orders = order.NewService(pool, server.Attachments, now)
+	server.PriceList = pricelist.NewService(pool, now)
 	server.SyncJobs = syncjob.NewService(pool, config.SyncJobs, now)
 	server.Auth = auth.NewService(pool, mailSender, config.SecretKey, now)
 	server.Facilities = facility.NewService(pool, mailSender, now)

@@ -14,6 +14,7 @@ import (
 	"selasar.id/server/internal/alert"
 	"selasar.id/server/internal/apperr"
 	"selasar.id/server/internal/facility"
+	"selasar.id/server/internal/order"
 	"selasar.id/server/internal/store"
 )
 
@@ -23,6 +24,7 @@ type countAdder func(ctx context.Context, queries *store.Queries, actor access.A
 var countAdders = []countAdder{
 	addBillingCounts,
 	addCareCounts,
+	order.AddHomeCounts,
 	addRegistrationCounts,
 }
 

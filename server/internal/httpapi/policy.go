@@ -88,6 +88,23 @@ var policies = map[string]policy{
 	"searchCodes": allowRoles(api.RoleDoctor, api.RoleAdmin),
 
 	// Price list, orders and results
+	"listPriceListEntries": allowRoles(api.RoleAdmin),
+	"savePriceListEntry":   allowRoles(api.RoleAdmin),
+	"removePriceListEntry": allowRoles(api.RoleAdmin),
+	"loadStarterTests":     allowRoles(api.RoleAdmin).requireModule(orderModules...),
+	"listOrderableTests":   doctors.requireModule(orderModules...),
+	"createOrders":         doctors.requireModule(orderModules...),
+	"listOrders":           orderReaders.requireModule(orderModules...),
+	"startOrder":           orderPerformers,
+	"rejectOrder":          orderPerformers,
+	"recordResult":         orderPerformers,
+	"uploadOrderImage":     orderPerformers,
+	// What was ordered stays part of the chart after its module is switched off.
+	"getOrder":          orderReaders,
+	"getOrderImage":     orderReaders,
+	"listPatientOrders": clinicians,
+	"cancelOrder":       doctors,
+	"reviewResults":     doctors,
 
 	// Attachments
 

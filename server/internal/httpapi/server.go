@@ -18,8 +18,10 @@ import (
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
 	"selasar.id/server/internal/insurance"
+	"selasar.id/server/internal/order"
 	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/prescription"
+	"selasar.id/server/internal/pricelist"
 	"selasar.id/server/internal/registration"
 	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
@@ -33,6 +35,8 @@ type Server struct {
 	Registration *registration.Service
 
 	Attachments *attachment.Store
+	Orders      *order.Service
+	PriceList   *pricelist.Service
 
 	Billing   *billing.Service
 	Insurance *insurance.Service
