@@ -390,6 +390,17 @@ paths:
 
   # --- Pharmacy ---
   /prescriptions:
+    get:
+      operationId: listPrescriptions
+      summary: List waiting prescriptions, oldest first, or dispensed ones, latest first
+      parameters:
+        - { name: status, in: query, schema: { $ref: '#/components/schemas/PrescriptionQueueFilter' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/PrescriptionQueue' } } }
+        default: { $ref: '#/components/responses/Error' }
     post:
       operationId: submitPrescription
       summary: Submit a prescription, in place of the caller's draft if `id` names one
@@ -443,6 +454,261 @@ paths:
         '200':
           description: The prescription
           content: { application/json: { schema: { $ref: '#/components/schemas/Prescription' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /prescriptions/{id}/dispensing:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getDispensing
+      summary: Get a prescription with the batches that dispensing takes or took (audited)
+      parameters:
+        - {
+            name: location,
+            in: query,
+            description: Defaults to the caller's first pharmacy unit,
+            schema: { type: string, format: uuid },
+          }
+      responses:
+        '200':
+          description: The prescription and its batches
+          content: { application/json: { schema: { $ref: '#/components/schemas/Dispensing' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /prescriptions/{id}/dispense:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: dispensePrescription
+      summary: Deduct every item, earliest expiry first, and charge the visit
+      description: Gets 409 `stockShortfall`, with `details.shortfalls`, unless unexpired stock covers every item.
+      requestBody:
+        required: false
+        content: { application/json: { schema: { $ref: '#/components/schemas/DispenseInput' } } }
+      responses:
+        '200':
+          description: The prescription and the batches taken
+          content: { application/json: { schema: { $ref: '#/components/schemas/Dispensing' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /prescriptions/{id}/return:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: returnPrescription
+      summary: Return a prescription to its prescriber, or cancel an outside one
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReasonInput' } } }
+      responses:
+        '200':
+          description: The prescription
+          content: { application/json: { schema: { $ref: '#/components/schemas/Prescription' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /returned-prescriptions:
+    get:
+      operationId: listReturnedPrescriptions
+      summary: List the caller's prescriptions that the pharmacy returned
+      responses:
+        '200':
+          description: All of them, oldest first
+          content: { application/json: { schema: { $ref: '#/components/schemas/PrescriptionQueue' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /outside-prescriptions:
+    post:
+      operationId: recordOutsidePrescription
+      summary: Open a visit for an outside doctor's prescription and queue it
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/OutsidePrescriptionInput' } } }
+      responses:
+        '201':
+          description: The prescription
+          content: { application/json: { schema: { $ref: '#/components/schemas/Prescription' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pharmacy-patients:
+    get:
+      operationId: searchPharmacyPatients
+      summary: Find the patient of an outside prescription
+      parameters:
+        - { name: search, in: query, required: true, schema: { type: string, maxLength: 100 } }
+      responses:
+        '200':
+          description: The best 20 matches
+          content: { application/json: { schema: { $ref: '#/components/schemas/PharmacyPatientList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createPharmacyPatient
+      summary: Register the patient of an outside prescription
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PharmacyPatientInput' } } }
+      responses:
+        '201':
+          description: The patient
+          content: { application/json: { schema: { $ref: '#/components/schemas/PatientIdentity' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /medicines:
+    get:
+      operationId: searchMedicines
+      summary: Find items to prescribe, with their availability and allergy warnings
+      parameters:
+        - { name: search, in: query, schema: { type: string, maxLength: 100 } }
+        - { name: visit, in: query, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: The first 30 matches, by name
+          content: { application/json: { schema: { $ref: '#/components/schemas/MedicineList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /items:
+    get:
+      operationId: listItems
+      summary: List items by name
+      parameters:
+        - { name: search, in: query, schema: { type: string, maxLength: 100 } }
+        - { name: includeInactive, in: query, schema: { type: boolean } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/ItemList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createItem
+      summary: Add an item
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ItemInput' } } }
+      responses:
+        '201':
+          description: The item
+          content: { application/json: { schema: { $ref: '#/components/schemas/Item' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /items/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: updateItem
+      summary: Change an item
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ItemInput' } } }
+      responses:
+        '200':
+          description: The item
+          content: { application/json: { schema: { $ref: '#/components/schemas/Item' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /items/{id}/stock:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getItemStock
+      summary: Get an item with its batches at every location
+      responses:
+        '200':
+          description: The item and its stock
+          content: { application/json: { schema: { $ref: '#/components/schemas/ItemStock' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /items/{id}/moves:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: listStockMoves
+      summary: List an item's moves at a location, latest first
+      parameters:
+        - {
+            name: location,
+            in: query,
+            description: Defaults to the caller's first pharmacy unit,
+            schema: { type: string, format: uuid },
+          }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/StockMoveList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /stock:
+    get:
+      operationId: listStock
+      summary: List the items that a location holds or has held, by name
+      parameters:
+        - {
+            name: location,
+            in: query,
+            description: Defaults to the caller's first pharmacy unit,
+            schema: { type: string, format: uuid },
+          }
+        - { name: search, in: query, schema: { type: string, maxLength: 100 } }
+        - { name: filter, in: query, schema: { $ref: '#/components/schemas/StockFilter' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/StockList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /stock-adjustments:
+    post:
+      operationId: adjustStock
+      summary: Set a batch to its counted quantity
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/StockAdjustmentInput' } } }
+      responses:
+        '201':
+          description: The move
+          content: { application/json: { schema: { $ref: '#/components/schemas/StockMove' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /goods-receipts:
+    get:
+      operationId: listGoodsReceipts
+      summary: List goods receipts, latest first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/GoodsReceiptList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createGoodsReceipt
+      summary: Add a delivery to stock
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/GoodsReceiptInput' } } }
+      responses:
+        '201':
+          description: The receipt
+          content: { application/json: { schema: { $ref: '#/components/schemas/GoodsReceipt' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /transfers:
+    get:
+      operationId: listTransfers
+      summary: List transfers, latest first; a nurse gets those sent to their units
+      parameters:
+        - {
+            name: status,
+            in: query,
+            description: Defaults to `sent`,
+            schema: { $ref: '#/components/schemas/TransferStatus' },
+          }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/TransferList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: sendTransfer
+      summary: Take stock out of a location, earliest expiry first
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/TransferInput' } } }
+      responses:
+        '201':
+          description: The transfer
+          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /transfers/{id}/receive:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: receiveTransfer
+      summary: Add a transfer's batches to its destination
+      responses:
+        '200':
+          description: The transfer
+          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
         default: { $ref: '#/components/responses/Error' }
 
   # --- Billing ---
@@ -637,6 +903,7 @@ components:
         unreviewedResults: { type: integer }
         visitsToday: { type: integer }
         pendingPrescriptions: { type: integer }
+        returnedPrescriptions: { type: integer }
         lowStockItems: { type: integer }
         incomingTransfers: { type: integer }
         openBills: { type: integer }
@@ -1115,6 +1382,284 @@ components:
         unitName: { type: string }
         weightKg: { type: number, format: double }
         weighedAt: { type: string, format: date-time }
+    PrescriptionQueueFilter: { type: string, enum: [submitted, dispensed] }
+    PrescriptionQueueItem:
+      type: object
+      required: [prescription, patient, unitName, unitKind]
+      properties:
+        prescription: { $ref: '#/components/schemas/Prescription' }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        unitName: { type: string }
+        unitKind: { $ref: '#/components/schemas/UnitKind' }
+    PrescriptionQueue:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PrescriptionQueueItem' } }
+        nextCursor: { type: string, nullable: true }
+    BatchQuantity:
+      type: object
+      required: [batch, expiry, qty]
+      properties:
+        batch: { type: string }
+        expiry: { type: string, format: date }
+        qty: { type: integer }
+    LocationQuantity:
+      type: object
+      required: [locationId, qty]
+      properties:
+        locationId: { type: string, format: uuid }
+        qty: { type: integer }
+    DispensingLine:
+      type: object
+      description: The stock of one prescription line. A free-text line has no batches and no shortfall.
+      required: [batches, availableQty, missingQty, expiredQty, elsewhere]
+      properties:
+        batches: { type: array, items: { $ref: '#/components/schemas/BatchQuantity' } }
+        availableQty: { type: integer, description: Unexpired stock that earlier lines leave }
+        missingQty: { type: integer }
+        expiredQty: { type: integer }
+        elsewhere: { type: array, items: { $ref: '#/components/schemas/LocationQuantity' } }
+    Dispensing:
+      type: object
+      required: [detail, locationId, lines]
+      properties:
+        detail: { $ref: '#/components/schemas/PrescriptionDetail' }
+        locationId: { type: string, format: uuid }
+        lines:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/DispensingLine' },
+            description: One for each prescription line,
+          }
+    DispenseInput:
+      type: object
+      properties:
+        locationId: { type: string, format: uuid, description: Defaults to the caller's first pharmacy unit }
+        acknowledgedAllergyIds:
+          { type: array, maxItems: 100, items: { type: string, format: uuid }, x-go-type-skip-optional-pointer: true }
+    OutsidePrescriptionInput:
+      type: object
+      required: [id, patientId, prescriberName, items]
+      properties:
+        id: { type: string, format: uuid }
+        patientId: { type: string, format: uuid }
+        locationId: { type: string, format: uuid, description: Defaults to the caller's first pharmacy unit }
+        prescriberName: { type: string, pattern: '\S', maxLength: 120 }
+        reportedAllergy: { type: string, maxLength: 120 }
+        items: { type: array, minItems: 1, maxItems: 30, items: { $ref: '#/components/schemas/PrescriptionLineInput' } }
+    PharmacyPatientInput:
+      type: object
+      required: [id, name, birthDate, sex]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string, pattern: '\S', maxLength: 120 }
+        birthDate: { type: string, format: date }
+        sex: { $ref: '#/components/schemas/Sex' }
+    PharmacyPatientList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PatientIdentity' } }
+    Medicine:
+      type: object
+      required: [id, name, ingredients, form, unit, inStock, allergyWarnings]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        ingredients: { type: string }
+        form: { type: string }
+        unit: { type: string }
+        inStock: { type: boolean, description: A pharmacy unit has an unexpired batch }
+        allergyWarnings: { type: array, items: { $ref: '#/components/schemas/AllergyWarning' } }
+    MedicineList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Medicine' } }
+    ItemInput:
+      type: object
+      required: [id, name, form, unit, minStock, price]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string, pattern: '\S', maxLength: 120 }
+        ingredients: { type: string, maxLength: 300, x-go-type-skip-optional-pointer: true }
+        form: { type: string, pattern: '\S', maxLength: 40 }
+        unit: { type: string, pattern: '\S', maxLength: 20 }
+        minStock: { type: integer, minimum: 0, maximum: 1000000 }
+        price: { type: integer, format: int64, minimum: 0, maximum: 1000000000, description: Rupiah per unit }
+        active: { type: boolean, description: Defaults to true }
+    Item:
+      type: object
+      required: [id, name, ingredients, form, unit, minStock, price, active]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        ingredients: { type: string }
+        form: { type: string }
+        unit: { type: string }
+        minStock: { type: integer }
+        price: { type: integer, format: int64 }
+        active: { type: boolean }
+    ItemList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Item' } }
+        nextCursor: { type: string, nullable: true }
+    StockFilter: { type: string, enum: [all, belowMinimum, expiring, expired] }
+    BatchState: { type: string, enum: [usable, expiring, expired] }
+    StockBatch:
+      type: object
+      required: [id, batch, expiry, qty, state]
+      properties:
+        id: { type: string, format: uuid }
+        batch: { type: string }
+        expiry: { type: string, format: date }
+        qty: { type: integer }
+        state: { $ref: '#/components/schemas/BatchState' }
+    StockLevel:
+      type: object
+      required: [item, locationId, qty, expiredQty, incomingQty, outgoingQty, belowMinimum, batches]
+      properties:
+        item: { $ref: '#/components/schemas/Item' }
+        locationId: { type: string, format: uuid }
+        qty: { type: integer, description: In unexpired batches }
+        expiredQty: { type: integer }
+        incomingQty: { type: integer }
+        outgoingQty: { type: integer }
+        belowMinimum: { type: boolean }
+        batches: { type: array, items: { $ref: '#/components/schemas/StockBatch' } }
+    StockList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/StockLevel' } }
+        nextCursor: { type: string, nullable: true }
+    ItemStock:
+      type: object
+      required: [item, levels]
+      properties:
+        item: { $ref: '#/components/schemas/Item' }
+        levels: { type: array, items: { $ref: '#/components/schemas/StockLevel' } }
+    StockMoveType: { type: string, enum: [receipt, dispense, transferOut, transferIn, adjust] }
+    StockMove:
+      type: object
+      required: [id, type, itemId, batchId, batch, qty, balance, refId, at, byUserId, byName]
+      properties:
+        id: { type: integer, format: int64 }
+        type: { $ref: '#/components/schemas/StockMoveType' }
+        itemId: { type: string, format: uuid }
+        batchId: { type: string, format: uuid }
+        batch: { type: string }
+        qty: { type: integer, description: Negative for stock that left }
+        balance: { type: integer, description: 'After the move, expired batches included' }
+        refId: { type: string, format: uuid }
+        note: { type: string, description: 'The supplier and invoice, the other unit, or the reason' }
+        at: { type: string, format: date-time }
+        byUserId: { type: string, format: uuid }
+        byName: { type: string }
+    StockMoveList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/StockMove' } }
+        nextCursor: { type: string, nullable: true }
+    StockAdjustmentInput:
+      type: object
+      required: [id, batchId, expectedQty, countedQty, reason]
+      properties:
+        id: { type: string, format: uuid }
+        batchId: { type: string, format: uuid }
+        expectedQty: { type: integer, minimum: 0, maximum: 100000000, description: 409 `stockChanged` if stale }
+        countedQty: { type: integer, minimum: 0, maximum: 100000000 }
+        reason: { type: string, pattern: '\S', maxLength: 500 }
+    StockDocumentLine:
+      type: object
+      required: [itemId, itemName, unit, batch, expiry, qty]
+      properties:
+        itemId: { type: string, format: uuid }
+        itemName: { type: string }
+        unit: { type: string }
+        batch: { type: string }
+        expiry: { type: string, format: date }
+        qty: { type: integer }
+        unitCost: { type: integer, format: int64 }
+    GoodsReceiptLineInput:
+      type: object
+      required: [itemId, batch, expiry, qty, unitCost]
+      properties:
+        itemId: { type: string, format: uuid }
+        batch: { type: string, pattern: '\S', maxLength: 40 }
+        expiry: { type: string, maxLength: 10, description: 'YYYY-MM-DD, or YYYY-MM for the last day of that month' }
+        qty: { type: integer, minimum: 1, maximum: 1000000 }
+        unitCost: { type: integer, format: int64, minimum: 0, maximum: 1000000000 }
+    GoodsReceiptInput:
+      type: object
+      required: [id, supplier, invoiceNo, lines]
+      properties:
+        id: { type: string, format: uuid }
+        locationId: { type: string, format: uuid, description: Defaults to the caller's first pharmacy unit }
+        supplier: { type: string, pattern: '\S', maxLength: 120 }
+        invoiceNo: { type: string, pattern: '\S', maxLength: 60 }
+        allowRepeatedInvoice:
+          { type: boolean, description: Overrides 409 `invoiceRepeated`, x-go-type-skip-optional-pointer: true }
+        lines:
+          { type: array, minItems: 1, maxItems: 100, items: { $ref: '#/components/schemas/GoodsReceiptLineInput' } }
+    GoodsReceipt:
+      type: object
+      required: [id, locationId, locationName, supplier, invoiceNo, receivedByName, receivedAt, lines]
+      properties:
+        id: { type: string, format: uuid }
+        locationId: { type: string, format: uuid }
+        locationName: { type: string }
+        supplier: { type: string }
+        invoiceNo: { type: string }
+        receivedByName: { type: string }
+        receivedAt: { type: string, format: date-time }
+        lines: { type: array, items: { $ref: '#/components/schemas/StockDocumentLine' } }
+    GoodsReceiptList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/GoodsReceipt' } }
+        nextCursor: { type: string, nullable: true }
+    TransferStatus: { type: string, enum: [sent, received] }
+    TransferLineInput:
+      type: object
+      required: [itemId, qty]
+      properties:
+        itemId: { type: string, format: uuid }
+        qty: { type: integer, minimum: 1, maximum: 1000000 }
+    TransferInput:
+      type: object
+      required: [id, fromUnitId, toUnitId, lines]
+      properties:
+        id: { type: string, format: uuid }
+        fromUnitId: { type: string, format: uuid }
+        toUnitId: { type: string, format: uuid }
+        lines: { type: array, minItems: 1, maxItems: 100, items: { $ref: '#/components/schemas/TransferLineInput' } }
+    Transfer:
+      type: object
+      required: [id, fromUnitId, fromUnitName, toUnitId, toUnitName, status, sentByName, sentAt, lines]
+      properties:
+        id: { type: string, format: uuid }
+        fromUnitId: { type: string, format: uuid }
+        fromUnitName: { type: string }
+        toUnitId: { type: string, format: uuid }
+        toUnitName: { type: string }
+        status: { $ref: '#/components/schemas/TransferStatus' }
+        sentByName: { type: string }
+        sentAt: { type: string, format: date-time }
+        receivedByName: { type: string }
+        receivedAt: { type: string, format: date-time }
+        lines: { type: array, items: { $ref: '#/components/schemas/StockDocumentLine' } }
+    TransferList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Transfer' } }
+        nextCursor: { type: string, nullable: true }
 
     # --- Billing ---
 

@@ -16,7 +16,9 @@ import (
 	"selasar.id/server/internal/httpapi"
 	"selasar.id/server/internal/mail"
 	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/pharmacy"
 	"selasar.id/server/internal/prescription"
+	"selasar.id/server/internal/stock"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
 	"selasar.id/server/internal/worklist"
@@ -43,6 +45,8 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	server.Visits = visit.NewService(pool, now)
 	server.Charts = chart.NewService(pool, now)
 	server.Prescriptions = prescription.NewService(pool, now)
+	server.Pharmacy = pharmacy.NewService(pool, server.Patients, server.Visits, now)
+	server.Stock = stock.NewService(pool, now)
 	server.Vitals = vitals.NewService(pool, now)
 	server.Alerts = alert.NewService(pool, now)
 	server.Encounters = encounter.NewService(pool, now)

@@ -14,6 +14,7 @@ import (
 	"selasar.id/server/internal/alert"
 	"selasar.id/server/internal/apperr"
 	"selasar.id/server/internal/facility"
+	"selasar.id/server/internal/pharmacy"
 	"selasar.id/server/internal/store"
 )
 
@@ -22,6 +23,7 @@ type countAdder func(ctx context.Context, queries *store.Queries, actor access.A
 
 var countAdders = []countAdder{
 	addCareCounts,
+	pharmacy.AddHomeCounts,
 }
 
 // Service reads the Home screen's data.

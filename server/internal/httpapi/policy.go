@@ -30,6 +30,9 @@ var (
 	public   = policy{level: levelPublic}
 	signedIn = policy{level: levelSignedIn}
 
+	pharmacists       = allowRoles(api.RolePharmacist).requireModule(api.ModulePharmacy)
+	transferReceivers = allowRoles(api.RolePharmacist, api.RoleNurse).requireModule(api.ModulePharmacy)
+
 	allMembers          = allowRoles(api.RoleDoctor, api.RoleNurse, api.RoleClerk, api.RolePharmacist, api.RoleLabStaff, api.RoleCashier, api.RoleAdmin)
 	clinicians          = allowRoles(api.RoleDoctor, api.RoleNurse)
 	cliniciansAndClerks = allowRoles(api.RoleDoctor, api.RoleNurse, api.RoleClerk)
@@ -94,11 +97,32 @@ var policies = map[string]policy{
 	// Registration desk
 
 	// Pharmacy
-	"submitPrescription":       doctors,
-	"savePrescriptionDraft":    doctors,
-	"discardPrescriptionDraft": doctors,
-	"cancelPrescription":       doctors,
-	"getPrescription":          allowRoles(api.RoleDoctor, api.RoleNurse, api.RolePharmacist),
+	"submitPrescription":        doctors,
+	"savePrescriptionDraft":     doctors,
+	"discardPrescriptionDraft":  doctors,
+	"cancelPrescription":        doctors,
+	"getPrescription":           allowRoles(api.RoleDoctor, api.RoleNurse, api.RolePharmacist),
+	"listPrescriptions":         pharmacists,
+	"getDispensing":             pharmacists,
+	"dispensePrescription":      pharmacists,
+	"returnPrescription":        pharmacists,
+	"recordOutsidePrescription": pharmacists,
+	"searchPharmacyPatients":    pharmacists,
+	"createPharmacyPatient":     pharmacists,
+	"listItems":                 pharmacists,
+	"createItem":                pharmacists,
+	"updateItem":                pharmacists,
+	"getItemStock":              pharmacists,
+	"listStockMoves":            pharmacists,
+	"listStock":                 pharmacists,
+	"adjustStock":               pharmacists,
+	"listGoodsReceipts":         pharmacists,
+	"createGoodsReceipt":        pharmacists,
+	"sendTransfer":              pharmacists,
+	"listTransfers":             transferReceivers,
+	"receiveTransfer":           transferReceivers,
+	"searchMedicines":           doctors.requireModule(api.ModulePharmacy),
+	"listReturnedPrescriptions": doctors.requireModule(api.ModulePharmacy),
 
 	// Billing
 

@@ -14,7 +14,9 @@ import (
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
 	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/pharmacy"
 	"selasar.id/server/internal/prescription"
+	"selasar.id/server/internal/stock"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
 	"selasar.id/server/internal/worklist"
@@ -29,6 +31,8 @@ type Server struct {
 	Patients   *patient.Service
 
 	Prescriptions *prescription.Service
+	Pharmacy      *pharmacy.Service
+	Stock         *stock.Service
 
 	Worklist   *worklist.Service
 	Visits     *visit.Service

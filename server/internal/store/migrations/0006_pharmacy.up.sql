@@ -15,7 +15,6 @@ CREATE TABLE items (
 );
 CREATE INDEX ON items (facility_id, sort_name, id);
 CREATE UNIQUE INDEX items_name_form ON items (facility_id, sort_name, lower(form));
-CREATE INDEX ON items USING gin (search_words gin_trgm_ops);
 
 CREATE TABLE prescriptions (
   facility_id uuid NOT NULL,
