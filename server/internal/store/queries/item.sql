@@ -12,27 +12,12 @@ SELECT * FROM items WHERE facility_id = $1 AND id = $2;
 -- name: LockItems :many
 SELECT * FROM items WHERE facility_id = @facility_id AND id = ANY (@ids::uuid[]) ORDER BY id FOR NO KEY UPDATE;
 
--- name: ListItemsByID :many
-SELECT * FROM items WHERE facility_id = @facility_id AND id = ANY (@ids::uuid[]);
-
 -- name: ListItems :many
 SELECT * FROM items
 WHERE facility_id = @facility_id AND (active OR @include_inactive::boolean)
+  AND (search_words LIKE ALL (@typed_patterns::text[]) OR search_words LIKE ALL (@canonical_patterns::text[]))
   AND (sort_name, id) > (@after_name::text, @after_id::uuid)
 ORDER BY sort_name, id
-LIMIT @row_limit::int;
-
--- name: SearchItems :many
--- LIKE ALL cannot use the trigram index, so the first pattern of each spelling is repeated.
-WITH matches AS MATERIALIZED (
-  SELECT m.facility_id, m.id FROM items m
-  WHERE m.search_words LIKE (@typed_patterns::text[])[1] OR m.search_words LIKE (@canonical_patterns::text[])[1]
-)
-SELECT i.* FROM matches JOIN items i ON i.facility_id = matches.facility_id AND i.id = matches.id
-WHERE matches.facility_id = @facility_id::uuid AND (i.active OR @include_inactive::boolean)
-  AND (i.search_words LIKE ALL (@typed_patterns::text[]) OR i.search_words LIKE ALL (@canonical_patterns::text[]))
-  AND (i.sort_name, i.id) > (@after_name::text, @after_id::uuid)
-ORDER BY i.sort_name, i.id
 LIMIT @row_limit::int;
 
 -- name: ListItemsInStock :many

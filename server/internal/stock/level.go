@@ -1,0 +1,141 @@
+package stock
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/oapi-codegen/runtime/types"
+
+	"selasar.id/server/api"
+	"selasar.id/server/internal/access"
+	"selasar.id/server/internal/cursor"
+	"selasar.id/server/internal/store"
+)
+
+const expiryWarningDays = 90
+
+// ListStock returns one page of the items that a location holds or has held, by name.
+func (s *Service) ListStock(ctx context.Context, actor access.Actor, params api.ListStockParams) (api.StockList, error) {
+	position, err := cursor.Decode(params.Cursor, cursor.Position{})
+	if err != nil {
+		return api.StockList{}, err
+	}
+	queries := store.New(s.pool)
+	location, err := ResolveLocation(ctx, queries, actor, params.Location)
+	if err != nil {
+		return api.StockList{}, err
+	}
+	filter := api.StockFilterAll
+	if params.Filter != nil {
+		filter = *params.Filter
+	}
+	today := actor.LocalDate(s.now())
+	typedPatterns, canonicalPatterns := buildSearchPatterns(params.Search)
+	rows, err := queries.ListStockLevels(ctx, store.ListStockLevelsParams{
+		FacilityID:        actor.FacilityID,
+		LocationID:        location.ID,
+		TypedPatterns:     typedPatterns,
+		CanonicalPatterns: canonicalPatterns,
+		Filter:            string(filter),
+		Today:             today,
+		ExpiringUntil:     today.AddDate(0, 0, expiryWarningDays),
+		AfterName:         position.Text,
+		AfterID:           position.ID,
+		RowLimit:          pageSize + 1,
+	})
+	if err != nil {
+		return api.StockList{}, fmt.Errorf("list stock of unit %s: %w", location.ID, err)
+	}
+	rows, nextCursor := cursor.CutPage(rows, pageSize, func(row store.ListStockLevelsRow) cursor.Position { return getItemPosition(row.Item) })
+
+	itemIDs := store.ConvertRows(rows, func(row store.ListStockLevelsRow) uuid.UUID { return row.Item.ID })
+	batches, err := ListBatches(ctx, queries, actor, itemIDs, &location.ID)
+	if err != nil {
+		return api.StockList{}, err
+	}
+	transits, err := listQuantitiesInTransit(ctx, queries, actor, itemIDs)
+	if err != nil {
+		return api.StockList{}, err
+	}
+	levels := store.ConvertRows(rows, func(row store.ListStockLevelsRow) api.StockLevel {
+		return buildLevel(convertItem(row.Item), row.StockLevel, batches, transits, today)
+	})
+	return api.StockList{Items: levels, NextCursor: nextCursor}, nil
+}
+
+// GetItemStock returns an item with its stock at every location that holds or has held it.
+func (s *Service) GetItemStock(ctx context.Context, actor access.Actor, itemID uuid.UUID) (api.ItemStock, error) {
+	queries := store.New(s.pool)
+	item, err := getItem(ctx, queries, actor, itemID)
+	if err != nil {
+		return api.ItemStock{}, err
+	}
+	rows, err := queries.ListItemStockLevels(ctx, store.ListItemStockLevelsParams{FacilityID: actor.FacilityID, ItemID: itemID})
+	if err != nil {
+		return api.ItemStock{}, fmt.Errorf("list stock levels of item %s: %w", itemID, err)
+	}
+	today := actor.LocalDate(s.now())
+	batches, err := queries.ListItemBatches(ctx, store.ListItemBatchesParams{FacilityID: actor.FacilityID, ItemID: itemID, Today: today})
+	if err != nil {
+		return api.ItemStock{}, fmt.Errorf("list batches of item %s: %w", itemID, err)
+	}
+	transits, err := listQuantitiesInTransit(ctx, queries, actor, []uuid.UUID{itemID})
+	if err != nil {
+		return api.ItemStock{}, err
+	}
+	levels := store.ConvertRows(rows, func(row store.StockLevel) api.StockLevel { return buildLevel(item, row, batches, transits, today) })
+	return api.ItemStock{Item: item, Levels: levels}, nil
+}
+
+func listQuantitiesInTransit(ctx context.Context, queries *store.Queries, actor access.Actor, itemIDs []uuid.UUID) ([]store.ListQuantitiesInTransitRow, error) {
+	rows, err := queries.ListQuantitiesInTransit(ctx, store.ListQuantitiesInTransitParams{FacilityID: actor.FacilityID, ItemIds: itemIDs})
+	if err != nil {
+		return nil, fmt.Errorf("list quantities in transit: %w", err)
+	}
+	return rows, nil
+}
+
+// buildLevel totals those of batches and transits that belong to the item and location of row.
+func buildLevel(item api.Item, row store.StockLevel, batches []store.StockBatch, transits []store.ListQuantitiesInTransitRow, today time.Time) api.StockLevel {
+	level := api.StockLevel{
+		Item:         item,
+		LocationID:   row.LocationID,
+		BelowMinimum: row.BelowMinimumFrom != nil && !row.BelowMinimumFrom.After(today),
+		Batches:      []api.StockBatch{},
+	}
+	for _, batch := range batches {
+		if batch.ItemID != row.ItemID || batch.LocationID != row.LocationID {
+			continue
+		}
+		if IsExpired(batch, today) {
+			level.ExpiredQty += batch.Qty
+		} else {
+			level.Qty += batch.Qty
+		}
+		level.Batches = append(level.Batches, api.StockBatch{
+			ID: batch.ID, Batch: batch.Batch, Expiry: types.Date{Time: batch.Expiry}, Qty: batch.Qty, State: getBatchState(batch, today),
+		})
+	}
+	for _, transit := range transits {
+		if transit.ItemID == row.ItemID && transit.ToUnitID == row.LocationID {
+			level.IncomingQty += transit.Qty
+		}
+		if transit.ItemID == row.ItemID && transit.FromUnitID == row.LocationID {
+			level.OutgoingQty += transit.Qty
+		}
+	}
+	return level
+}
+
+func getBatchState(batch store.StockBatch, today time.Time) api.BatchState {
+	switch {
+	case IsExpired(batch, today):
+		return api.BatchStateExpired
+	case batch.Expiry.After(today.AddDate(0, 0, expiryWarningDays)):
+		return api.BatchStateUsable
+	default:
+		return api.BatchStateExpiring
+	}
+}
