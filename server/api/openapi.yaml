@@ -379,6 +379,19 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   # --- Code lists ---
+  /codes:
+    get:
+      operationId: searchCodes
+      summary: Search ICD-10 or ICD-9-CM by code, words or synonym; without `search`, list the caller's recent codes
+      parameters:
+        - { name: system, in: query, required: true, schema: { $ref: '#/components/schemas/CodeSystem' } }
+        - { name: search, in: query, schema: { type: string, maxLength: 100 }, x-go-type-skip-optional-pointer: true }
+        - { name: language, in: query, schema: { $ref: '#/components/schemas/Language' } }
+      responses:
+        '200':
+          description: The best 30 matches
+          content: { application/json: { schema: { $ref: '#/components/schemas/CodeMatchList' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Price list, orders and results ---
 
@@ -1290,10 +1303,64 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/EncounterDraft' } }
 
     # --- Code lists ---
+    CodeSystem: { type: string, enum: [icd10, icd9cm] }
+    CodeMatch:
+      type: object
+      required: [code, text, recent]
+      properties:
+        code: { type: string }
+        text: { type: string, description: 'The imported title, or the everyday name if no list is imported' }
+        everydayName: { type: string, description: 'From the synonym table, if it differs from `text`' }
+        recent: { type: boolean, description: The caller used it in a recent note }
+    CodeMatchList:
+      type: object
+      required: [items, listImported]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/CodeMatch' } }
+        listImported: { type: boolean, description: False if only the synonym table and recent codes were searched }
 
     # --- Price list, orders and results ---
+    Analyte:
+      type: object
+      required: [name]
+      properties:
+        name: { type: string, pattern: '\S', maxLength: 80 }
+        unit: { type: string, maxLength: 30 }
+        range: { type: string, maxLength: 60, description: 'Such as `12,0-16,0`, `<14` or `negative`' }
+        maleRange: { type: string, maxLength: 60, description: Replaces `range` for a male patient }
+    ResultFlag: { type: string, enum: [low, high, abnormal] }
+    ResultValue:
+      type: object
+      required: [name, value, critical]
+      properties:
+        name: { type: string }
+        value: { type: string, description: As typed }
+        unit: { type: string }
+        range: { type: string, description: As typed }
+        critical: { type: boolean }
+        flag: { $ref: '#/components/schemas/ResultFlag' }
+        number: { type: number, format: double, description: Present only if `value` is a plain number }
+        rangeLow: { type: number, format: double }
+        rangeHigh: { type: number, format: double }
 
     # --- Attachments ---
+    AttachmentInput:
+      type: object
+      description: A multipart body, with `id` before `file`. The file's type is judged by its content. At most 15 MB.
+      required: [id, file]
+      properties:
+        id: { type: string, format: uuid }
+        file: { type: string, format: binary }
+    Attachment:
+      type: object
+      required: [id, fileName, contentType, byteCount]
+      properties:
+        id: { type: string, format: uuid }
+        fileName: { type: string }
+        contentType: { type: string }
+        byteCount: { type: integer }
+        width: { type: integer, description: Images only }
+        height: { type: integer, description: Images only }
 
     # --- Administration ---
 
@@ -1666,6 +1733,42 @@ components:
     # --- Insurance ---
 
     # --- National platform and sync jobs ---
+    SyncTarget: { type: string, enum: [national, insurance] }
+    SyncResourceType:
+      type: string
+      enum:
+        - eligibilityCheck
+        - sepVerification
+        - dischargeUpdate
+        - encounter
+        - condition
+        - procedure
+        - observation
+        - clinicalImpression
+        - carePlan
+        - encounterFinish
+    SyncFailureReason:
+      type: string
+      enum:
+        - notConnected
+        - credentialsRejected
+        - unreachable
+        - rateLimited
+        - rejected
+        - internalError
+        - insuranceNoMissing
+        - participantNotFound
+        - sepNotFound
+        - sepMismatch
+        - patientNationalIdMissing
+        - patientNotFound
+        - patientAmbiguous
+        - practitionerNationalIdMissing
+        - practitionerNotFound
+        - diagnosisMissing
+        - codeRejected
+        - consentRequired
+        - confirmationPending
 
     # --- Teleconsultation ---
 

@@ -8,8 +8,11 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"selasar.id/server/internal/alert"
+	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
+	"selasar.id/server/internal/codelist"
+	"selasar.id/server/internal/credential"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
@@ -19,6 +22,8 @@ import (
 	"selasar.id/server/internal/pharmacy"
 	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/stock"
+||||||| d885fea
+	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
 	"selasar.id/server/internal/worklist"
@@ -27,7 +32,8 @@ import (
 // App holds the services and the HTTP handler that serves them.
 type App struct {
 	*httpapi.Server
-	Handler http.Handler
+	Handler     http.Handler
+	Credentials *credential.Store
 }
 
 // New constructs every service on pool. now is the clock of all business rules.
@@ -36,14 +42,23 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	if err != nil {
 		return nil, err
 	}
+	credentials, err := credential.NewStore(config.EncryptionKey)
+	if err != nil {
+		return nil, err
+	}
 
 	server := &httpapi.Server{Pool: pool}
+	if server.Attachments, err = attachment.NewStore(config.AttachmentDirectory, now); err != nil {
+		return nil, err
+	}
+	server.SyncJobs = syncjob.NewService(pool, config.SyncJobs, now)
 	server.Auth = auth.NewService(pool, mailSender, config.SecretKey, now)
 	server.Facilities = facility.NewService(pool, now)
 	server.Patients = patient.NewService(pool, now)
 	server.Worklist = worklist.NewService(pool)
 	server.Visits = visit.NewService(pool, now)
 	server.Charts = chart.NewService(pool, now)
+	server.CodeLists = codelist.NewService(pool)
 	server.Prescriptions = prescription.NewService(pool, now)
 	server.Pharmacy = pharmacy.NewService(pool, server.Patients, server.Visits, now)
 	server.Stock = stock.NewService(pool, now)
@@ -56,5 +71,5 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	if err != nil {
 		return nil, err
 	}
-	return &App{Server: server, Handler: handler}, nil
+	return &App{Server: server, Handler: handler, Credentials: credentials}, nil
 }

@@ -8,8 +8,10 @@ import (
 
 	"selasar.id/server/api"
 	"selasar.id/server/internal/alert"
+	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/chart"
+	"selasar.id/server/internal/codelist"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
@@ -17,6 +19,8 @@ import (
 	"selasar.id/server/internal/pharmacy"
 	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/stock"
+||||||| d885fea
+	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
 	"selasar.id/server/internal/worklist"
@@ -24,6 +28,10 @@ import (
 
 // Server implements the generated interface. The generated code ignores a handler's response if its error is not nil.
 type Server struct {
+	Attachments *attachment.Store
+
+	SyncJobs *syncjob.Service
+
 	Pool       *pgxpool.Pool
 	Auth       *auth.Service
 	Facilities *facility.Service
@@ -37,6 +45,7 @@ type Server struct {
 	Worklist   *worklist.Service
 	Visits     *visit.Service
 	Charts     *chart.Service
+	CodeLists  *codelist.Service
 	Vitals     *vitals.Service
 	Alerts     *alert.Service
 	Encounters *encounter.Service
