@@ -32,6 +32,7 @@ var steps = []func(*loader, context.Context) error{
 	// Orders and results
 
 	// Prescriptions
+	(*loader).loadPharmacy,
 
 	(*loader).finishVisits,
 

@@ -46,18 +46,16 @@ func ListForVisits(ctx context.Context, queries *store.Queries, actor access.Act
 	return store.GroupRows(prescriptions, func(listed api.Prescription) uuid.UUID { return listed.VisitID }), nil
 }
 
-// ListForPatient returns the submitted and dispensed prescriptions of visitID, newest first, without allergy warnings.
+// ListForPatient returns the prescriptions of visitID, newest first, without drafts, reasons and allergy warnings.
 func ListForPatient(ctx context.Context, queries *store.Queries, facilityID, visitID uuid.UUID) ([]api.Prescription, error) {
 	groups, err := ListForVisits(ctx, queries, access.Actor{FacilityID: facilityID}, []uuid.UUID{visitID})
-	prescriptions := slices.DeleteFunc(groups.Get(visitID), func(listed api.Prescription) bool {
-		return listed.Status != api.PrescriptionStatusSubmitted && listed.Status != api.PrescriptionStatusDispensed
-	})
-	for _, listed := range prescriptions {
+	return store.ConvertRows(groups[visitID], func(listed api.Prescription) api.Prescription {
+		listed.Reason = nil
 		for index := range listed.Items {
 			listed.Items[index].AllergyWarnings = []api.AllergyWarning{}
 		}
-	}
-	return prescriptions, err
+		return listed
+	}), err
 }
 
 // Get returns one prescription of visitID. Another prescriber's draft is forbidden.

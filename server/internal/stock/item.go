@@ -111,7 +111,7 @@ func (s *Service) ListItems(ctx context.Context, actor access.Actor, params api.
 // ListItems returns one page of the items whose name or ingredients have a word that starts with each word of
 // params.Search, in English or Indonesian spelling.
 func ListItems(ctx context.Context, queries *store.Queries, actor access.Actor, params api.ListItemsParams) (api.ItemList, error) {
-	position, err := cursor.Decode(params.Cursor, cursor.Position{})
+	position, err := decodeItemCursor(ctx, queries, actor, params.Cursor)
 	if err != nil {
 		return api.ItemList{}, err
 	}
@@ -144,8 +144,21 @@ func buildSearchPatterns(search *string) (typed, canonical []string) {
 	return typed, canonical
 }
 
+// getItemPosition leaves out the item's name, which can exceed a cursor's length. decodeItemCursor looks it up.
 func getItemPosition(row store.Item) cursor.Position {
-	return cursor.Position{Text: row.SortName, ID: row.ID}
+	return cursor.Position{ID: row.ID}
+}
+
+func decodeItemCursor(ctx context.Context, queries *store.Queries, actor access.Actor, encoded *string) (cursor.Position, error) {
+	position, err := cursor.Decode(encoded, cursor.Position{})
+	if err != nil || encoded == nil {
+		return position, err
+	}
+	row, err := queries.GetItem(ctx, store.GetItemParams{FacilityID: actor.FacilityID, ID: position.ID})
+	if err != nil {
+		return position, fmt.Errorf("get item %s of the cursor: %w", position.ID, err)
+	}
+	return cursor.Position{Text: row.SortName, ID: row.ID}, nil
 }
 
 func getItem(ctx context.Context, queries *store.Queries, actor access.Actor, itemID uuid.UUID) (api.Item, error) {

@@ -18,11 +18,11 @@ const expiryWarningDays = 90
 
 // ListStock returns one page of the items that a location holds or has held, by name.
 func (s *Service) ListStock(ctx context.Context, actor access.Actor, params api.ListStockParams) (api.StockList, error) {
-	position, err := cursor.Decode(params.Cursor, cursor.Position{})
+	queries := store.New(s.pool)
+	position, err := decodeItemCursor(ctx, queries, actor, params.Cursor)
 	if err != nil {
 		return api.StockList{}, err
 	}
-	queries := store.New(s.pool)
 	location, err := ResolveLocation(ctx, queries, actor, params.Location)
 	if err != nil {
 		return api.StockList{}, err
