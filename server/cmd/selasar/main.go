@@ -26,6 +26,8 @@ var commands = []command{
 	{name: "serve", description: "serve the API", run: runServe},
 	{name: "import-codes", arguments: "FILE", description: "load an ICD-10 or ICD-9-CM list from XLSX or CSV", run: runImportCodes},
 	{name: "migrate", description: "apply pending database migrations", run: runMigrate},
+	{name: "list-facilities", description: "print each facility's ID, name and subscription", run: runListFacilities},
+	{name: "set-subscription", arguments: "FACILITY_ID all|none|MODULE,...", description: "set the modules that a facility may enable", run: runSetSubscription},
 }
 
 func main() {
