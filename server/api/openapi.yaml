@@ -1954,6 +1954,10 @@ components:
         name: { type: string, pattern: '\S', maxLength: 120 }
         birthDate: { type: string, format: date }
         sex: { $ref: '#/components/schemas/Sex' }
+        allowDuplicate:
+          type: boolean
+          description: Overrides 409 `possibleDuplicate`
+          x-go-type-skip-optional-pointer: true
     PharmacyPatientList:
       type: object
       required: [items]

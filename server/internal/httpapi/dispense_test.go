@@ -22,6 +22,16 @@ func TestQueueListsOldestFirstAndHomeCountsIt(t *testing.T) {
 	require.Equal(t, new(2), getPharmacyCounts(t, f.Pharmacist).PendingPrescriptions)
 }
 
+func TestNurseCountsOnlyWaitingPrescriptionsOfTheirUnits(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	line := apptest.BuildItemLine(stockParacetamol(t, f, 20), 6)
+	f.SubmitPrescription(t, createWardVisit(t, f).ID, line)
+	queuePrescription(t, f, line)
+
+	require.Equal(t, new(1), getPharmacyCounts(t, f.Nurse).PendingPrescriptions)
+}
+
 func TestDispensingReducesOnlyTheEarliestBatch(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)

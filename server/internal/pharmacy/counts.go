@@ -18,15 +18,17 @@ func AddHomeCounts(ctx context.Context, queries *store.Queries, actor access.Act
 	if !actor.HasModule(api.ModulePharmacy) {
 		return nil
 	}
-	if actor.HasRole(api.RoleDoctor, api.RolePharmacist) {
-		waiting, err := queries.CountWaitingPrescriptions(ctx, store.CountWaitingPrescriptionsParams{FacilityID: actor.FacilityID, PrescriberID: actor.UserID})
+	if actor.IsClinician() || actor.HasRole(api.RolePharmacist) {
+		// A clinician counts the prescriptions of their own units; a pharmacist counts the whole queue.
+		filter := store.CountWaitingPrescriptionsParams{FacilityID: actor.FacilityID, UnitIds: actor.UnitIDs}
+		if actor.HasRole(api.RolePharmacist) {
+			filter.UnitIds = []uuid.UUID{}
+		}
+		waitingCount, err := queries.CountWaitingPrescriptions(ctx, filter)
 		if err != nil {
 			return fmt.Errorf("count waiting prescriptions: %w", err)
 		}
-		counts.PendingPrescriptions = &waiting.Own
-		if actor.HasRole(api.RolePharmacist) {
-			counts.PendingPrescriptions = &waiting.Total
-		}
+		counts.PendingPrescriptions = &waitingCount
 	}
 	if actor.HasRole(api.RoleDoctor) {
 		returnedCount, err := queries.CountReturnedPrescriptions(ctx, store.CountReturnedPrescriptionsParams{FacilityID: actor.FacilityID, PrescriberID: actor.UserID})

@@ -27,7 +27,9 @@ func (s *Service) SearchPatients(ctx context.Context, actor access.Actor, text s
 
 // CreatePatient registers a patient with identity fields only, so that a pharmacy without a clerk can serve them.
 func (s *Service) CreatePatient(ctx context.Context, actor access.Actor, input api.PharmacyPatientInput) (api.PatientIdentity, error) {
-	created, err := s.patients.CreatePatient(ctx, actor, api.PatientInput{ID: input.ID, Name: input.Name, BirthDate: input.BirthDate, Sex: input.Sex})
+	created, err := s.patients.CreatePatient(ctx, actor, api.PatientInput{
+		ID: input.ID, Name: input.Name, BirthDate: input.BirthDate, Sex: input.Sex, AllowDuplicate: input.AllowDuplicate,
+	})
 	return api.PatientIdentity{ID: created.ID, Mrn: created.Mrn, Name: created.Name, BirthDate: created.BirthDate, Sex: created.Sex}, err
 }
 

@@ -81,8 +81,11 @@ JOIN patients p ON p.facility_id = v.facility_id AND p.id = v.patient_id
 WHERE v.facility_id = @facility_id AND v.id = ANY (@visit_ids::uuid[]);
 
 -- name: CountWaitingPrescriptions :one
-SELECT count(*)::int AS total, count(*) FILTER (WHERE prescriber_id = $2)::int AS own
-FROM prescriptions WHERE facility_id = $1 AND status = 'submitted' AND for_pharmacy;
+SELECT count(*)::int FROM prescriptions p
+WHERE p.facility_id = @facility_id AND p.status = 'submitted' AND p.for_pharmacy
+  AND (cardinality(@unit_ids::uuid[]) = 0 OR (
+    SELECT v.unit_id FROM visits v WHERE v.facility_id = p.facility_id AND v.id = p.visit_id
+  ) = ANY (@unit_ids::uuid[]));
 
 -- name: CountReturnedPrescriptions :one
 SELECT count(*)::int FROM prescriptions WHERE facility_id = $1 AND prescriber_id = $2 AND status = 'returned';
