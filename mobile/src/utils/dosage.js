@@ -1,0 +1,40 @@
+import { parseDecimal } from './parse';
+
+const FRACTIONS = { '¼': '1/4', '½': '1/2', '¾': '3/4' };
+const COUNT_WORDS = { once: 1, twice: 2, sekali: 1, satu: 1, dua: 2, tiga: 3, empat: 4, three: 3, four: 4 };
+const MEASURED_UNITS = ['ml', 'mg', 'g', 'gram', 'iu', 'unit'];
+
+/** Maps the English and Indonesian spellings of a unit to one stem: `Capsules`, `kapsul` and `cap` give `kap`. */
+function getUnitStem(unit) {
+  return unit.toLowerCase().replace(/^c/, 'k').slice(0, 3);
+}
+
+/** Returns how many of `unit` one dose takes (`2`, `1,5 tablet`, `1½`, `1/2 tab`), or NaN if `dose` is in another unit. */
+export function parseDoseCount(dose, unit) {
+  const text = dose.replace(/[¼½¾]/, (character) => ` ${FRACTIONS[character]}`).trim();
+  const match = text.match(/^(?:(?:(\d+)\s+)?(\d)\/([1-9])|([\d.,]+))\s*([a-z]*)\.?$/i);
+  if (!match) return NaN;
+  const [, whole = 0, numerator, denominator, decimal, doseUnit] = match;
+  const isCounted = unit ? getUnitStem(doseUnit) === getUnitStem(unit) : !MEASURED_UNITS.includes(doseUnit.toLowerCase());
+  // `1.000` is a thousand in Indonesian and one in English.
+  if ((doseUnit && !isCounted) || /[.,]\d{3}/.test(decimal ?? '')) return NaN;
+  return decimal ? parseDecimal(decimal) : Number(whole) + numerator / denominator;
+}
+
+/** Returns the doses a day in `3 times a day`, `twice daily`, `2 kali sehari`, `3x1` or `tiap 8 jam`, or NaN. */
+export function parseDailyCount(frequency) {
+  const text = frequency
+    .trim()
+    .toLowerCase()
+    .replace(/^[a-z]+/, (word) => COUNT_WORDS[word] ?? word);
+  const interval = text.match(/^(?:every|tiap|setiap)\s*([1-9]\d?)\s*(?:h|hours?|jam)$/);
+  if (interval) return 24 / interval[1];
+  return Number(text.match(/^(\d+)\s*(?:[x×]\s*1|(?:[x×]|times|kali)?\s*(?:a day|daily|per day|sehari|per hari|\/hari)?)$/)?.[1]);
+}
+
+/** Returns the whole units that a course takes, or null if the texts do not determine it. */
+export function suggestQuantity({ dose, frequency, days, unit }) {
+  // toFixed removes floating-point error, which would round 0.1 × 3 × 10 up to 4.
+  const quantity = Math.ceil((parseDoseCount(dose, unit) * parseDailyCount(frequency) * days).toFixed(6));
+  return quantity > 0 ? quantity : null;
+}
