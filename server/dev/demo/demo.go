@@ -34,6 +34,7 @@ var steps = []func(*loader, context.Context) error{
 	(*loader).loadOrders,
 
 	// Prescriptions
+	(*loader).loadPharmacy,
 
 	(*loader).loadRecentVisits,
 	(*loader).finishVisits,

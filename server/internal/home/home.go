@@ -15,6 +15,8 @@ import (
 	"selasar.id/server/internal/apperr"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/order"
+||||||| b88a35f
+	"selasar.id/server/internal/pharmacy"
 	"selasar.id/server/internal/store"
 )
 
@@ -25,6 +27,8 @@ var countAdders = []countAdder{
 	addBillingCounts,
 	addCareCounts,
 	order.AddHomeCounts,
+||||||| b88a35f
+	pharmacy.AddHomeCounts,
 	addRegistrationCounts,
 }
 

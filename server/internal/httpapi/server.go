@@ -20,9 +20,11 @@ import (
 	"selasar.id/server/internal/insurance"
 	"selasar.id/server/internal/order"
 	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/pharmacy"
 	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/pricelist"
 	"selasar.id/server/internal/registration"
+	"selasar.id/server/internal/stock"
 	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
@@ -50,6 +52,8 @@ type Server struct {
 	Patients   *patient.Service
 
 	Prescriptions *prescription.Service
+	Pharmacy      *pharmacy.Service
+	Stock         *stock.Service
 
 	Worklist   *worklist.Service
 	Visits     *visit.Service
