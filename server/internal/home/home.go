@@ -15,7 +15,6 @@ import (
 	"selasar.id/server/internal/apperr"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/order"
-||||||| b88a35f
 	"selasar.id/server/internal/pharmacy"
 	"selasar.id/server/internal/store"
 )
@@ -27,7 +26,6 @@ var countAdders = []countAdder{
 	addBillingCounts,
 	addCareCounts,
 	order.AddHomeCounts,
-||||||| b88a35f
 	pharmacy.AddHomeCounts,
 	addRegistrationCounts,
 }
