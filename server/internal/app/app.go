@@ -23,9 +23,11 @@ import (
 	"selasar.id/server/internal/mail"
 	"selasar.id/server/internal/order"
 	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/pharmacy"
 	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/pricelist"
 	"selasar.id/server/internal/registration"
+	"selasar.id/server/internal/stock"
 	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
@@ -69,6 +71,8 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	server.Charts = chart.NewService(pool, now)
 	server.CodeLists = codelist.NewService(pool)
 	server.Prescriptions = prescription.NewService(pool, now)
+	server.Pharmacy = pharmacy.NewService(pool, server.Patients, server.Visits, now)
+	server.Stock = stock.NewService(pool, now)
 	server.Vitals = vitals.NewService(pool, now)
 	server.Alerts = alert.NewService(pool, now)
 	server.Encounters = encounter.NewService(pool, now)

@@ -15,6 +15,7 @@ import (
 	"selasar.id/server/internal/apperr"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/order"
+	"selasar.id/server/internal/pharmacy"
 	"selasar.id/server/internal/store"
 )
 
@@ -25,6 +26,7 @@ var countAdders = []countAdder{
 	addBillingCounts,
 	addCareCounts,
 	order.AddHomeCounts,
+	pharmacy.AddHomeCounts,
 	addRegistrationCounts,
 }
 
