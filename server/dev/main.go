@@ -69,6 +69,9 @@ func runServer(databaseName string, reset bool) error {
 		return err
 	}
 	config.SyncJobs = syncJobConfig
+	if err := demo.SeedInsurer(ctx, pool, services.BPJS); err != nil {
+		return err
+	}
 	application, err := app.New(config, pool, time.Now)
 	if err != nil {
 		return err

@@ -26,6 +26,7 @@ func newRouter(application *app.App, services *fake.Services) http.Handler {
 		writeResult(c, gin.H{}, services.AI.SetMode(fake.AIMode(c.Query("mode"))))
 	})
 	addNationalRoutes(router, services.National)
+	addBPJSRoutes(router, services.BPJS)
 	router.GET("/dev/mailbox", func(c *gin.Context) {
 		c.JSON(http.StatusOK, services.Mailbox.ListEmails(c.Query("to")))
 	})

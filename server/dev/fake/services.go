@@ -5,7 +5,10 @@ import (
 	"time"
 
 	"selasar.id/server/dev/fake/satusehat"
+	"time"
+
 	"selasar.id/server/internal/app"
+	"selasar.id/server/internal/insurance"
 	"selasar.id/server/internal/mail"
 	"selasar.id/server/internal/national"
 )
@@ -16,6 +19,8 @@ type Services struct {
 
 	National *satusehat.Platform
 
+	BPJS *BPJS
+
 	Mailbox *Mailbox
 }
 
@@ -25,7 +30,7 @@ func StartServices(onEmail func(Email)) (*Services, error) {
 	if err != nil {
 		return nil, err
 	}
-	services := &Services{AI: StartAI(), National: satusehat.Start(), Mailbox: mailbox}
+	services := &Services{AI: StartAI(), BPJS: StartBPJS(), National: satusehat.Start(), Mailbox: mailbox}
 	return services, nil
 }
 
@@ -33,6 +38,7 @@ func StartServices(onEmail func(Email)) (*Services, error) {
 func (s *Services) Close() {
 	s.AI.Close()
 	s.National.Close()
+	s.BPJS.Close()
 	s.Mailbox.Close()
 }
 
@@ -40,6 +46,8 @@ func (s *Services) Close() {
 func (s *Services) BuildConfig() app.Config {
 	return app.Config{
 		AI: s.AI.BuildConfig(),
+
+		BPJS: insurance.Config{VClaimURL: s.BPJS.VClaimURL, PCareURL: s.BPJS.PCareURL, Timeout: 8 * time.Second},
 
 		SecretKey: "development-only-secret-key-0123456789",
 		SMTP:      mail.Config{Host: "127.0.0.1", Port: s.Mailbox.Port, From: "Selasar <no-reply@selasar.example>", AllowPlaintext: true},

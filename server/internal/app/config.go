@@ -8,6 +8,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"selasar.id/server/internal/ai"
+	"selasar.id/server/internal/insurance"
 	"selasar.id/server/internal/mail"
 	"selasar.id/server/internal/national"
 	"selasar.id/server/internal/syncjob"
@@ -31,6 +32,8 @@ type Config struct {
 	AI ai.Config `envPrefix:"AI_"`
 
 	AttachmentDirectory string `env:"ATTACHMENT_DIRECTORY,notEmpty"`
+
+	BPJS insurance.Config `envPrefix:"BPJS_"`
 
 	EncryptionKey string `env:"ENCRYPTION_KEY,notEmpty"`
 	SyncJobs      syncjob.Config

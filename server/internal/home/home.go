@@ -15,6 +15,8 @@ import (
 	"selasar.id/server/internal/apperr"
 	"selasar.id/server/internal/consult"
 	"selasar.id/server/internal/facility"
+	"selasar.id/server/internal/order"
+	"selasar.id/server/internal/pharmacy"
 	"selasar.id/server/internal/store"
 )
 
@@ -22,9 +24,12 @@ import (
 type countAdder func(ctx context.Context, queries *store.Queries, actor access.Actor, now time.Time, counts *api.HomeCounts) error
 
 var countAdders = []countAdder{
+	addBillingCounts,
 	addCareCounts,
 	consult.AddHomeCounts,
 	addSyncJobCounts,
+	order.AddHomeCounts,
+	pharmacy.AddHomeCounts,
 	addRegistrationCounts,
 }
 
