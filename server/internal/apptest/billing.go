@@ -85,7 +85,7 @@ func (f *Facility) ConnectInsurer(t *testing.T) {
 func (f *Facility) BuildInsuredVisitInput(t *testing.T, cardNo string, kind api.UnitKind) api.VisitInput {
 	t.Helper()
 	patient := BuildPatientInput("Sari Lestari")
-	patient.InsuranceNo, patient.AllowDuplicate = &cardNo, new(true)
+	patient.InsuranceNo, patient.AllowDuplicate = &cardNo, true
 	input := f.BuildVisitInput(Post[api.Patient](t, f.Clerk, "/patients", patient).ID, kind)
 	input.Payer = api.PayerInsurance
 	return input
