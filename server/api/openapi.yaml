@@ -201,7 +201,12 @@ paths:
       operationId: listVisits
       summary: List the visits opened on one day, latest first
       parameters:
-        - { name: date, in: query, description: Defaults to the facility's today, schema: { type: string, format: date } }
+        - {
+            name: date,
+            in: query,
+            description: Defaults to the facility's today,
+            schema: { type: string, format: date },
+          }
         - { name: status, in: query, schema: { $ref: '#/components/schemas/VisitStatus' } }
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -739,7 +744,12 @@ paths:
       operationId: listAuditEntries
       summary: List the audit log, latest first
       parameters:
-        - { name: mrn, in: query, description: Includes the records merged with it, schema: { type: string, maxLength: 20 } }
+        - {
+            name: mrn,
+            in: query,
+            description: Includes the records merged with it,
+            schema: { type: string, maxLength: 20 },
+          }
         - { name: user, in: query, schema: { type: string, format: uuid } }
         - { name: from, in: query, description: The first local date, schema: { type: string, format: date } }
         - { name: to, in: query, description: The last local date, schema: { type: string, format: date } }
@@ -2356,7 +2366,8 @@ components:
 
     # --- Registration desk ---
     Religion: { type: string, enum: [islam, protestant, catholic, hindu, buddhist, confucian, belief, other] }
-    Education: { type: string, enum: [none, primary, juniorSecondary, seniorSecondary, diploma, bachelor, postgraduate] }
+    Education:
+      { type: string, enum: [none, primary, juniorSecondary, seniorSecondary, diploma, bachelor, postgraduate] }
     MaritalStatus: { type: string, enum: [single, married, divorced, widowed] }
     UnidentifiedPatientInput:
       type: object
@@ -2991,7 +3002,8 @@ components:
         needsDeathCertificate: { type: boolean }
         deathCertificateNo: { type: string }
         dischargeReportedAt: { type: string, format: date-time }
-        insurerMessage: { type: string, description: The insurer's text for the last rejected SEP lookup or discharge update }
+        insurerMessage:
+          { type: string, description: The insurer's text for the last rejected SEP lookup or discharge update }
     SepInput:
       type: object
       required: [sepNo]
