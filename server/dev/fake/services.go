@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"selasar.id/server/dev/fake/satusehat"
-	"time"
 
 	"selasar.id/server/internal/app"
 	"selasar.id/server/internal/insurance"
