@@ -53,7 +53,7 @@ func sendSessionRequest(t *testing.T, server *apptest.Server, token string) appt
 	return server.NewClient(token).Send(t, http.MethodGet, "/auth/session", nil)
 }
 
-func createClinic(t *testing.T, client *apptest.Client) api.Facility {
+func createSecondClinic(t *testing.T, client *apptest.Client) api.Facility {
 	return apptest.Post[api.Facility](t, client, "/facilities", api.FacilityInput{
 		ID: uuid.New(), Name: "Klinik Sehat", Type: api.FacilityTypeClinic, TimeZone: api.TimeZoneWITA, AdminName: "Dewi",
 	})
@@ -226,7 +226,7 @@ func TestSignOutRevokesEveryTokenOfThatSessionOnly(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
 	otherSession := signInWithCode(t, f.Server, f.Nurse.Email)
-	clinicSession := apptest.Post[api.Session](t, f.Nurse, "/auth/select-facility", api.FacilitySelectionInput{FacilityID: createClinic(t, f.Nurse).ID})
+	clinicSession := apptest.Post[api.Session](t, f.Nurse, "/auth/select-facility", api.FacilitySelectionInput{FacilityID: createSecondClinic(t, f.Nurse).ID})
 
 	f.Nurse.Send(t, http.MethodPost, "/auth/sign-out", nil).RequireSuccess(t)
 
@@ -253,7 +253,7 @@ func TestTokenNeedsTheServersSignature(t *testing.T) {
 func TestMemberOfSeveralFacilitiesSelectsOne(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
-	clinic := createClinic(t, f.Nurse)
+	clinic := createSecondClinic(t, f.Nurse)
 
 	session := signInWithCode(t, f.Server, f.Nurse.Email)
 
