@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData, randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as Print from 'expo-print';
@@ -79,6 +80,7 @@ export function createDeviceAdapters() {
       Platform.OS === 'ios'
         ? ScreenCapture.enableAppSwitcherProtectionAsync(1)
         : ScreenCapture.preventScreenCaptureAsync(),
+    launchPdfPicker: async () => (await getDocumentAsync({ type: 'application/pdf' })).assets?.[0],
     shareFile,
     sharePdf,
     printPdf: ({ html }) => Print.printAsync({ html, ...A4_PAGE }),

@@ -7,6 +7,7 @@ import { usePalette } from '../constants/theme';
 import { recordNavigation } from '../lib/crashReporting';
 import { useThemeName } from '../store/preferences';
 import { selectCacheScope, useSession, useSessionStore } from '../store/session';
+import { isPatientOnly } from '../utils/consult';
 import { BackgroundSync } from './BackgroundSync';
 import { CacheScope } from './CacheScope';
 import { MainTabs } from './MainTabs';
@@ -48,6 +49,8 @@ export function RootNavigator() {
             onReady={() => setHasEnteredFacility(true)}
           />
         </>
+      ) : session && isPatientOnly(session) ? (
+        <StackNavigator key="patient" routes={nonMemberRoutes} initialState={{ routes: [{ name: 'MyConsults' }] }} />
       ) : (
         <StackNavigator routes={session ? nonMemberRoutes : signInRoutes} />
       )}

@@ -25,6 +25,7 @@ import { LANGUAGE_OPTIONS } from '../../locales';
 import { useOwnEntries } from '../../offline/uploads';
 import { savePreferences, usePreferencesStore } from '../../store/preferences';
 import { useMembership, useSession } from '../../store/session';
+import { PatientAccountRow } from '../consults/MyConsultsScreen';
 
 export function AccountScreen({ navigation }) {
   const { t } = useTranslation();
@@ -72,6 +73,7 @@ export function AccountScreen({ navigation }) {
               onPress={() => navigation.navigate('FacilityPicker')}
             />
           )}
+          <PatientAccountRow />
           {(hasRole(...CLINICIANS) || pendingCount > 0) && (
             <ListRow
               icon={CloudUploadIcon}

@@ -1,6 +1,8 @@
+import AtSignIcon from 'lucide-react-native/icons/at-sign';
 import ContactIcon from 'lucide-react-native/icons/contact';
 import DoorOpenIcon from 'lucide-react-native/icons/door-open';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
+import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 
 /**
@@ -16,7 +18,8 @@ export const chartActions = [
 
   // Moves
 
-  // Teleconsultation
+  { labelKey: 'consults.book.title', icon: MessagesSquareIcon, route: 'BookConsult', roles: ['doctor'], modules: ['telemedicine'] },
+  { labelKey: 'consults.account.title', icon: AtSignIcon, route: 'ConsultAccount', roles: ['doctor', 'clerk'], modules: ['telemedicine'] },
 
   { labelKey: 'chart.visitRecord', icon: FileTextIcon, route: 'VisitRecord', needsActiveVisit: true },
   { labelKey: 'patient.details', icon: ContactIcon, route: 'PatientDetails' },

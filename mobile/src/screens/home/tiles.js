@@ -1,6 +1,7 @@
 import ActivityIcon from 'lucide-react-native/icons/activity';
 import AmbulanceIcon from 'lucide-react-native/icons/ambulance';
 import BedDoubleIcon from 'lucide-react-native/icons/bed-double';
+import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
 import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
@@ -64,7 +65,14 @@ export const tiles = [
 
   // Billing
 
-  // Teleconsultation
+  {
+    key: 'consults',
+    icon: MessagesSquareIcon,
+    route: 'Consults',
+    roles: ['doctor'],
+    modules: ['telemedicine'],
+    countKey: 'consultsToday',
+  },
 
   // Administration
 
