@@ -6,6 +6,7 @@ export const Text = styled(TamaguiText, {
   fontFamily: '$body',
   fontSize: 15,
   lineHeight: 21,
+  textAlign: 'left',
 
   variants: {
     variant: {

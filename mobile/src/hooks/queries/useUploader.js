@@ -5,7 +5,7 @@ import { invalidateScreenQueries } from '../../lib/queryClient';
 import { subscribeToUploads, uploadEntries } from '../../offline/uploads';
 import { useIsOffline } from '../../store/connection';
 import { addEntryToRecord, addReadingToListItem } from '../../utils/chart';
-import { updateCachedItems, updateCachedRecord } from './useChart';
+import { chartKeys, updateCachedItems, updateCachedRecord } from './useChart';
 import { patientKeys } from './usePatients';
 
 const RETRY_INTERVAL_MS = 10_000;
@@ -21,6 +21,9 @@ function cacheUploadedRecord(queryClient, { kind, patient }, stored) {
       updateCachedItems(queryClient, queryKey, (item) => addReadingToListItem(item, stored));
     }
     invalidateScreenQueries(queryClient);
+  } else {
+    // A response that is on its way may predate this upload.
+    queryClient.invalidateQueries({ queryKey: chartKeys.all, fetchStatus: 'fetching' });
   }
 }
 

@@ -4,6 +4,9 @@ import { ChartScreen } from '../../screens/chart/ChartScreen';
 import { FinishVisitScreen } from '../../screens/chart/FinishVisitScreen';
 import { VisitRecordScreen } from '../../screens/chart/VisitRecordScreen';
 import { VisitVitalsScreen } from '../../screens/chart/VitalsTab';
+import { DraftsScreen } from '../../screens/encounter/DraftsScreen';
+import { EncounterEditorScreen } from '../../screens/encounter/EncounterEditorScreen';
+import { NoteScreen } from '../../screens/encounter/NoteScreen';
 import { AlertsScreen } from '../../screens/home/AlertsScreen';
 import { PatientListScreen } from '../../screens/patients/PatientListScreen';
 import { PatientSearchScreen } from '../../screens/patients/PatientSearchScreen';
@@ -19,6 +22,9 @@ export const chartRoutes = [
   { name: 'Chart', component: ChartScreen, path: 'patients/:patientId', roles: CLINICIANS_AND_CLERKS },
   { name: 'Allergies', component: AllergiesScreen, path: 'patients/:patientId/allergies', roles: CLINICIANS },
   { name: 'VisitRecord', component: VisitRecordScreen, path: VISIT_PATH, roles: CLINICIANS },
+  { name: 'Drafts', component: DraftsScreen, path: 'drafts', roles: CLINICIANS },
+  { name: 'EncounterEditor', component: EncounterEditorScreen, path: `${VISIT_PATH}/editor`, roles: CLINICIANS },
+  { name: 'Note', component: NoteScreen, path: `${VISIT_PATH}/notes/:encounterId`, roles: CLINICIANS },
   { name: 'VisitVitals', component: VisitVitalsScreen, path: `${VISIT_PATH}/vitals`, roles: CLINICIANS },
   { name: 'FinishVisit', component: FinishVisitScreen, path: `${VISIT_PATH}/finish`, roles: ['doctor'], isModal: true },
   {

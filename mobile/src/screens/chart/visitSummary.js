@@ -14,7 +14,7 @@ import {
   joinDetails,
 } from '../../utils/format';
 import { describeScore, describeValues } from '../../utils/vitalsText';
-import { listFilledSections } from '../encounter/noteSections';
+import { listFilledSections } from '../../utils/note';
 
 const t = (...parameters) => i18n.t(...parameters);
 

@@ -7,11 +7,14 @@ import { Text } from '../../components';
 import { listAddenda } from '../../utils/chart';
 import { formatRecentTime, joinDetails } from '../../utils/format';
 import { TimelineEntry } from '../chart/TimelineEntry';
-import { listFilledSections } from './noteSections';
+import { listFilledSections } from '../../utils/note';
 
 function getExcerpt(note) {
   const fields = note.assessment || note.plan ? ['assessment', 'plan'] : listFilledSections(note);
-  return joinDetails(...fields.map((field) => note[field].trim()));
+  return fields
+    .map((field) => note[field].trim())
+    .filter(Boolean)
+    .join('\n');
 }
 
 /** A note in the timeline, with its addenda under it. A draft opens in the editor. */
