@@ -21,7 +21,10 @@ httpClient.interceptors.request.use((config) => {
 
 httpClient.interceptors.response.use(
   (response) => {
-    useConnectionStore.setState({ isServerReachable: true });
+    // A Wi-Fi sign-in page answers any request with 200 and HTML.
+    const isFromServer = !(typeof response.data === 'string' && response.data.trimStart().startsWith('<'));
+    useConnectionStore.setState({ isServerReachable: isFromServer });
+    if (!isFromServer) throw new ApiError({ code: 'unreachable' });
     return response;
   },
   (error) => {

@@ -1,0 +1,110 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { buildChart, buildPatient, buildReading, buildRecord, buildVisit, getMinutesAgo } from '../../../test/fixtures';
+import { fill, listRequestBodies, mockServer, press, renderApp } from '../../../test/renderApp';
+
+function openChart(chart, options) {
+  mockServer.onGet('/patients/patient-1/history').reply(200, chart);
+  return renderApp({ path: 'patients/patient-1', ...options });
+}
+
+const buildChartWithReadings = (vitals) => buildChart({ items: [buildRecord({ vitals })] });
+
+test('one request paints Summary, History and Vitals', async () => {
+  await openChart(buildChartWithReadings([buildReading()]));
+  await press('History', 'tab');
+  await press('Vitals', 'tab');
+  await screen.findByText('Respiratory rate, /min');
+  expect(mockServer.history.get.filter(({ url }) => url.startsWith('/patients/'))).toHaveLength(1);
+});
+
+test('an empty allergy list does not read as none', async () => {
+  await openChart(buildChart({ allergies: { status: 'notAsked', items: [] } }));
+  expect(await screen.findByText('Allergies not asked')).toBeOnTheScreen();
+});
+
+test('an overdue low score is marked as old', async () => {
+  await openChart(buildChartWithReadings([buildReading({ takenAt: getMinutesAgo(800), dueAt: getMinutesAgo(80) })]));
+  expect(await screen.findByText('Old')).toBeOnTheScreen();
+  expect(screen.getByText(/overdue by 80 min/)).toBeOnTheScreen();
+});
+
+test('a voided reading is not the latest score', async () => {
+  const voided = buildReading({
+    id: 'voided',
+    ews: 8,
+    ewsBand: 'high',
+    voidedAt: getMinutesAgo(1),
+    voidReason: 'Wrong patient',
+  });
+  await openChart(buildChartWithReadings([voided, buildReading({ takenAt: getMinutesAgo(90) })]));
+  expect(await screen.findByLabelText('Score 0, low')).toBeOnTheScreen();
+});
+
+test('a value that was not measured has no graph point', async () => {
+  await openChart(buildChartWithReadings([buildReading({ rr: undefined, incomplete: true, ewsBand: undefined })]));
+  await press('Vitals', 'tab');
+  const column = await screen.findByRole('button', { name: /At least 0, incomplete/ });
+  expect(column.findAllByType('RNSVGCircle')).toHaveLength(4);
+});
+
+test('voids a reading with its reason', async () => {
+  mockServer.onPost('/vitals/reading-1/void').reply(200, buildReading());
+  await openChart(buildChartWithReadings([buildReading()]));
+  await press('Vitals', 'tab');
+  await press(/Score 0, low/);
+  await press('Void this reading');
+  await press('Wrong patient');
+  await press('Void reading');
+  expect(listRequestBodies('post', '/vitals/reading-1/void')).toEqual([{ reason: 'Wrong patient' }]);
+});
+
+test('a stay of 2,000 readings mounts only the columns near the screen', async () => {
+  await openChart(
+    buildChartWithReadings(
+      Array.from({ length: 2000 }, (_, index) =>
+        buildReading({ id: `reading-${index}`, takenAt: getMinutesAgo(index / 2) }),
+      ),
+    ),
+  );
+  await press('Vitals', 'tab');
+  expect((await screen.findAllByRole('button', { name: /Score 0, low/ })).length).toBeLessThan(30);
+});
+
+test('a history of 200 visits mounts only the rows near the screen', async () => {
+  const items = Array.from({ length: 200 }, (_, index) =>
+    buildRecord({ visit: buildVisit({ id: `visit-${index}`, unitName: 'Poli Umum', status: 'closed' }) }),
+  );
+  await openChart(buildChart({ items, visitCount: 200 }));
+  await press('History', 'tab');
+  expect((await screen.findAllByText('Poli Umum')).length).toBeLessThan(30);
+});
+
+test("a slow response for one patient never reaches the next patient's screens", async () => {
+  const [salim, halim] = ['Salim', 'Halim'].map((name) => ({
+    patient: buildPatient({ id: name, name: `Agus ${name}` }),
+    visit: buildVisit({ id: `visit-of-${name}`, patientId: name }),
+    clinical: { hasOpenAlert: false },
+  }));
+  const buildChartOf = ({ patient, visit }) => buildChart({ patient, items: [buildRecord({ visit })] });
+  let releaseResponse;
+  const delayedResponse = new Promise((resolve) => (releaseResponse = () => resolve([200, buildChartOf(salim)])));
+  mockServer.onGet('/patients').reply(200, { items: [salim, halim], nextCursor: null, facilityHasPatients: true });
+  mockServer.onGet('/patients/Salim/history').reply(() => delayedResponse);
+  mockServer.onGet('/patients/Halim/history').reply(200, buildChartOf(halim));
+  mockServer.onPost('/vitals').reply(({ data }) => [201, buildReading(JSON.parse(data))]);
+  await renderApp({ path: 'patients' });
+
+  await press(/Agus Salim/);
+  await press('Back');
+  await press(/Agus Halim/);
+  await press('Record vitals');
+  await act(async () => releaseResponse());
+  await fill({ 'Resp. rate': '16', 'SpO₂': '98', Systolic: '120', Pulse: '70', Temperature: '37' });
+  await press('No', 'radio');
+  await press('Alert', 'radio');
+  expect(screen.queryByText(/Salim/)).toBeNull();
+  await press('Save vitals');
+
+  await waitFor(() => expect(listRequestBodies('post', '/vitals')).toMatchObject([{ visitId: 'visit-of-Halim' }]));
+});
