@@ -55,7 +55,7 @@ func listOpenRows(ctx context.Context, queries *store.Queries, actor access.Acto
 	}
 	rows, err := queries.ListOpenOrders(ctx, store.ListOpenOrdersParams{
 		FacilityID: actor.FacilityID, UserID: actor.UserID, Kinds: actorScope.kinds, UnitIds: actorScope.unitIDs,
-		AfterRank: position.Number, AfterTime: position.Time, AfterID: position.ID, RowLimit: pageSize + 1,
+		AfterRank: int64(position.Number), AfterTime: position.Time, AfterID: position.ID, RowLimit: pageSize + 1,
 	})
 	if err != nil {
 		return nil, nil, fmt.Errorf("list open orders: %w", err)

@@ -52,7 +52,7 @@ SELECT sqlc.embed(d), v.patient_id, v.unit_name, v.bed_name
 FROM order_details d JOIN visit_details v ON v.facility_id = d.facility_id AND v.id = d.visit_id
 WHERE d.facility_id = @facility_id AND d.status IN ('ordered', 'inProgress') AND d.kind = ANY (@kinds::text[])
   AND (cardinality(@unit_ids::uuid[]) = 0 OR v.unit_id = ANY (@unit_ids::uuid[]) OR @user_id::uuid IN (d.ordered_by, v.doctor_id))
-  AND ((NOT d.urgent)::int, d.ordered_at, d.id) > (@after_rank::int, @after_time::timestamptz, @after_id::uuid)
+  AND ((NOT d.urgent)::int, d.ordered_at, d.id) > (@after_rank::bigint, @after_time::timestamptz, @after_id::uuid)
 ORDER BY (NOT d.urgent)::int, d.ordered_at, d.id
 LIMIT @row_limit::int;
 
