@@ -17,6 +17,9 @@ export function createBrowserAdapters() {
       setItem: async (key, value) => localStorage.setItem(key, value),
       removeItem: async (key) => localStorage.removeItem(key),
     },
+    createFormFile: async ({ uri, name, mimeType }) =>
+      new File([await (await fetch(uri)).blob()], name, { type: mimeType }),
+    deleteLocalFile: async (uri) => URL.revokeObjectURL(uri),
     hasScreenLock: async () => false,
     protectAppSwitcher: async () => {},
     shareFile: async (file) => downloadFile(file),

@@ -50,6 +50,11 @@ export function createTestAdapters(overrides) {
       isConnected = value;
       connectionListener?.(value);
     },
+    requestCameraPermission: jest.fn(async () => true),
+    launchImagePicker: jest.fn(async () => [{ uri: 'file:///cache/original.heic', width: 4032, height: 3024 }]),
+    convertImage: async () => ({ uri: 'file:///cache/converted.jpg', name: 'photo.jpg', mimeType: 'image/jpeg' }),
+    createFormFile: async ({ uri }) => uri,
+    deleteLocalFile: jest.fn(async () => {}),
     hasScreenLock: jest.fn(async () => false),
     authenticateOwner: jest.fn(async () => true),
     protectAppSwitcher: jest.fn(async () => {}),

@@ -9,6 +9,8 @@ import * as SecureStore from 'expo-secure-store';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { imageAdapters } from './imageAdapters';
+
 const SECURE_STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 const A4_PAGE = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
 
@@ -69,6 +71,7 @@ export function createDeviceAdapters() {
       removeItem: (key) => SecureStore.deleteItemAsync(key, SECURE_STORE_OPTIONS),
     },
     cipher,
+    ...imageAdapters,
     createId: randomUUID,
     subscribeToConnection: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
     hasScreenLock: async () =>
