@@ -1,0 +1,163 @@
+import { useNavigation } from '@react-navigation/native';
+import TrashIcon from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ChoiceField,
+  FormScreen,
+  Header,
+  IconButton,
+  QueryScreen,
+  requestConfirmation,
+  SelectField,
+  showError,
+  showToast,
+  Text,
+  TextField,
+} from '../../components';
+import { ORDER_KIND_MODULES } from '../../constants/orders';
+import { useCareUnits } from '../../hooks/queries/useHome';
+import { usePriceList, useRemovePriceListEntry, useSavePriceListEntry } from '../../hooks/queries/usePriceList';
+import { useAccess } from '../../hooks/useAccess';
+import { useApiForm } from '../../hooks/useApiForm';
+import { createId } from '../../lib/adapters';
+import { AnalyteFields } from './AnalyteFields';
+import { buildEntrySchema, buildEntryValues } from './entrySchema';
+
+/** Adds an entry of `kind`, or edits the entry `entryId`. */
+export function PriceListEntryScreen({ route }) {
+  const { kind, entryId } = route.params;
+  const { t } = useTranslation();
+  const query = usePriceList();
+  return (
+    <QueryScreen isModal query={query} title={t('priceList.title')}>
+      {(entries) => <EntryForm kind={kind} initialEntry={entries.find(({ id }) => id === entryId)} />}
+    </QueryScreen>
+  );
+}
+
+function EntryForm({ kind, initialEntry }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { hasModule } = useAccess();
+  const [entry] = useState(initialEntry);
+  const [entryId] = useState(() => entry?.id ?? createId());
+  const saveEntry = useSavePriceListEntry(entryId);
+  const removeEntry = useRemovePriceListEntry(entryId);
+  const orderKinds = Object.keys(ORDER_KIND_MODULES).filter(
+    (value) => hasModule(ORDER_KIND_MODULES[value]) || value === entry?.orderKind,
+  );
+
+  function closeWithToast(message) {
+    navigation.goBack();
+    showToast(message);
+  }
+  const form = useApiForm({
+    schema: buildEntrySchema(kind),
+    defaultValues: buildEntryValues(entry ?? { orderKind: orderKinds[0] }),
+    onSubmit: (values) => saveEntry.mutateAsync({ ...values, kind }),
+    onSuccess: () => closeWithToast(t('priceList.savedToast')),
+  });
+  const { isSavedRef } = form;
+
+  async function confirmAndRemove() {
+    const isConfirmed = await requestConfirmation({
+      title: t('priceList.removeTitle', { name: entry.name }),
+      message: t('priceList.removeMessage'),
+      confirmLabel: t('priceList.remove'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    removeEntry.mutate(undefined, {
+      onError: showError,
+      onSuccess() {
+        isSavedRef.current = true;
+        closeWithToast(t('priceList.removedToast'));
+      },
+    });
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={t('common.save')}
+      header={
+        <Header
+          isModal
+          title={entry?.name ?? t(`priceList.kinds.${kind}.add`)}
+          trailing={
+            entry && (
+              <IconButton
+                icon={TrashIcon}
+                color="$danger"
+                label={t('priceList.remove')}
+                marginRight={-10}
+                onPress={confirmAndRemove}
+              />
+            )
+          }
+        />
+      }
+    >
+      {kind !== 'test' && <Text variant="secondary">{t(`priceList.kinds.${kind}.hint`)}</Text>}
+      {['consultation', 'bedDay'].includes(kind) && <UnitField form={form} kind={kind} />}
+      {kind === 'procedure' && (
+        <TextField
+          form={form}
+          name="icd9cm"
+          label={t('priceList.procedureCode')}
+          placeholder="86.59"
+          inputMode="decimal"
+          next="name"
+        />
+      )}
+      <TextField
+        form={form}
+        name="name"
+        label={t(kind === 'test' ? 'priceList.testName' : 'priceList.billName')}
+        next="price"
+      />
+      <TextField
+        form={form}
+        name="price"
+        label={t('priceList.price')}
+        hint={t('priceList.priceHint')}
+        inputMode="numeric"
+        leading={<Text color="$textSecondary">Rp</Text>}
+      />
+      {kind === 'test' && (
+        <>
+          <ChoiceField
+            form={form}
+            name="orderKind"
+            label={t('priceList.performedBy')}
+            options={orderKinds.map((value) => ({ value, label: t(`orders.kind.${value}`) }))}
+          />
+          <TextField
+            form={form}
+            name="category"
+            label={t('priceList.category')}
+            placeholder={t('priceList.categoryPlaceholder')}
+            isOptional
+          />
+          <AnalyteFields form={form} />
+        </>
+      )}
+    </FormScreen>
+  );
+}
+
+function UnitField({ form, kind }) {
+  const { t } = useTranslation();
+  const units = useCareUnits().careUnits.filter((unit) => kind === 'consultation' || unit.kind === 'inpatient');
+  return (
+    <SelectField
+      form={form}
+      name="unitId"
+      label={t('priceList.unit')}
+      options={units.map((unit) => ({ value: unit.id, label: unit.name }))}
+      emptyMessage={t('priceList.noUnits')}
+    />
+  );
+}
