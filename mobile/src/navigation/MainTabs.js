@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import CircleUserIcon from 'lucide-react-native/icons/circle-user';
+import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
 import HouseIcon from 'lucide-react-native/icons/house';
 import SearchIcon from 'lucide-react-native/icons/search';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
@@ -7,10 +8,12 @@ import UsersIcon from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import { renderTabBar } from '../components';
+import { ORDER_MODULES } from '../constants/orders';
 import { CLINICIANS, CLINICIANS_AND_CLERKS } from '../constants/roles';
 import { useAccess } from '../hooks/useAccess';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { OrderQueueScreen } from '../screens/orders/OrderQueueScreen';
 import { PatientListScreen } from '../screens/patients/PatientListScreen';
 import { PatientSearchScreen } from '../screens/patients/PatientSearchScreen';
 import { RegistrationScreen } from '../screens/registration/RegistrationScreen';
@@ -39,7 +42,14 @@ const roleTabs = [
     roles: ['clerk'],
   },
 
-  // Orders
+  {
+    name: 'OrdersTab',
+    labelKey: 'tabs.orders',
+    icon: FlaskConicalIcon,
+    component: OrderQueueScreen,
+    roles: ['labStaff'],
+    modules: ORDER_MODULES,
+  },
 
   // Pharmacy
 

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import ActivityIcon from 'lucide-react-native/icons/activity';
 import ClipboardListIcon from 'lucide-react-native/icons/clipboard-list';
+import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
 import HistoryIcon from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,7 @@ import { useChart } from '../../hooks/queries/useChart';
 import { useAccess } from '../../hooks/useAccess';
 import { useOfflineOpenAudit } from '../../hooks/useOfflineOpenAudit';
 import { isVisitActive } from '../../utils/chart';
+import { ResultsTab } from '../orders/ResultsTab';
 import { PatientDetailsScreen } from '../registration/PatientDetailsScreen';
 import { ChartContext } from './ChartContext';
 import { HistoryTab } from './HistoryTab';
@@ -23,7 +25,7 @@ const chartTabs = [
   { name: 'History', labelKey: 'chart.tabs.history', icon: HistoryIcon, component: HistoryTab },
   { name: 'Vitals', labelKey: 'chart.tabs.vitals', icon: ActivityIcon, component: VitalsTab },
 
-  // Results
+  { name: 'Results', labelKey: 'results.tab', icon: FlaskConicalIcon, component: ResultsTab },
 
   // Medicines
 ];

@@ -27,6 +27,7 @@ import { listDiagnoses } from '../../utils/chart';
 import { formatDate, formatRecentTime, getLocalDate, joinDetails } from '../../utils/format';
 import { countDaysBetween } from '../../utils/time';
 import { NoteEntry } from '../encounter/NoteEntry';
+import { ResultHighlights } from '../orders/ResultHighlights';
 import { PendingUploadsNotice } from '../uploads/UploadNotices';
 import { LatestVitals } from '../vitals/LatestVitals';
 import { chartActions } from './chartActions';
@@ -52,7 +53,7 @@ export function SummaryTab() {
         {record && <VisitSection record={record} isActive={Boolean(activeRecord)} />}
         {record && <LatestVitals record={record} />}
 
-        {/* New results */}
+        <ResultHighlights chart={chart} />
 
         {latestNote && (
           <Section title={t('chart.latestNote')} gap={2}>

@@ -7,6 +7,7 @@ import { cardStyle, Row, Sparkline, Text, Touchable, View } from '../../componen
 import { listDiagnoses, listProcedures, listValidReadings } from '../../utils/chart';
 import { describeValues, formatScore } from '../../utils/vitalsText';
 import { NoteEntry } from '../encounter/NoteEntry';
+import { OrderEntries } from '../orders/OrderEntries';
 import { TimelineEntry } from './TimelineEntry';
 
 const BAND_COLORS = { low: '$success', medium: '$warning', high: '$danger' };
@@ -39,7 +40,7 @@ export function VisitEntries({ record, maxNoteCount }) {
         />
       )}
 
-      {/* Orders and results */}
+      <OrderEntries record={record} />
 
       {/* Prescriptions */}
 

@@ -1,14 +1,23 @@
 import ContactIcon from 'lucide-react-native/icons/contact';
 import DoorOpenIcon from 'lucide-react-native/icons/door-open';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
+import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
+
+import { ORDERING_ACCESS } from '../../constants/orders';
 
 /**
  * The chart's "More" menu. Each entry opens `route` with `{ patientId, visitId }`.
  * @type {{ labelKey: string, icon: import('react').ComponentType, route: string, roles?: string[], modules?: string[], needsActiveVisit?: boolean }[]}
  */
 export const chartActions = [
-  // Orders
+  {
+    labelKey: 'orders.orderTests',
+    icon: FlaskConicalIcon,
+    route: 'OrderTests',
+    ...ORDERING_ACCESS,
+    needsActiveVisit: true,
+  },
 
   // Prescriptions
 

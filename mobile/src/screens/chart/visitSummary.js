@@ -15,6 +15,7 @@ import {
 } from '../../utils/format';
 import { describeScore, describeValues } from '../../utils/vitalsText';
 import { listFilledSections } from '../encounter/noteSections';
+import { buildOrderRows } from '../orders/ordersDocument';
 
 const t = (...parameters) => i18n.t(...parameters);
 
@@ -71,6 +72,7 @@ export function buildVisitSummary({ patient, allergies, items: [record] }) {
             markup`<p>${joinDetails(formatDateTime(reading.takenAt), describeValues(reading), describeScore(reading))}</p>`,
         ),
       )}
+      ${buildSection(t('orders.ofThisVisit'), buildOrderRows(record))}
       ${buildSection(t('chart.notes'), notes.flatMap((note) => [note, ...listAddenda(record, note).filter(isSigned)]).map(buildNote))}
     `,
   });

@@ -1,10 +1,13 @@
 import ActivityIcon from 'lucide-react-native/icons/activity';
 import AmbulanceIcon from 'lucide-react-native/icons/ambulance';
 import BedDoubleIcon from 'lucide-react-native/icons/bed-double';
+import FileChartIcon from 'lucide-react-native/icons/file-chart-line';
+import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
 import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 
+import { ORDER_MODULES, ORDER_READERS } from '../../constants/orders';
 import { CLINICIANS, CLINICIANS_AND_CLERKS, MONITORED_UNIT_KINDS } from '../../constants/roles';
 
 /**
@@ -58,7 +61,24 @@ export const tiles = [
     isHiddenAtZero: true,
   },
 
-  // Orders and results
+  {
+    key: 'newResults',
+    icon: FileChartIcon,
+    route: 'OrderQueue',
+    params: { status: 'unreviewed' },
+    roles: ['doctor'],
+    modules: ORDER_MODULES,
+    countKey: 'unreviewedResults',
+    isUrgent: true,
+  },
+  {
+    key: 'openOrders',
+    icon: FlaskConicalIcon,
+    route: 'OrderQueue',
+    roles: ORDER_READERS,
+    modules: ORDER_MODULES,
+    countKey: 'openOrders',
+  },
 
   // Pharmacy
 
