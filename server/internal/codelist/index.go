@@ -9,7 +9,10 @@ import (
 	"selasar.id/server/internal/store"
 )
 
-const maxMatchCount = 30
+const (
+	maxMatchCount = 30
+	maxKeyBytes   = 3
+)
 
 // The ranks of a match, best first.
 const (
@@ -37,21 +40,47 @@ type index struct {
 	// revision is 0 if the system was never imported. The entries then come from the synonym table.
 	revision int
 	entries  []indexEntry
+	// positionsByKey maps the first 1 to maxKeyBytes bytes of each word to the ascending positions of its entries.
+	positionsByKey map[string][]int32
 }
 
 func buildIndex(system api.CodeSystem, revision int, rows []store.ListActiveCodesRow) *index {
-	built := &index{revision: revision}
+	built := &index{revision: revision, positionsByKey: map[string][]int32{}}
 	for _, row := range rows {
-		built.entries = append(built.entries, buildIndexEntry(row.Code, row.Title))
+		built.addEntry(buildIndexEntry(row.Code, row.Title))
 	}
 	if revision == 0 {
 		for _, code := range slices.Sorted(maps.Keys(synonymsByCode)) {
 			if findSystem(code) == system {
-				built.entries = append(built.entries, buildIndexEntry(code, ""))
+				built.addEntry(buildIndexEntry(code, ""))
 			}
 		}
 	}
 	return built
+}
+
+func (x *index) addEntry(entry indexEntry) {
+	position := int32(len(x.entries))
+	x.entries = append(x.entries, entry)
+	for word := range strings.FieldsSeq(entry.searchText) {
+		for length := range min(len(word), maxKeyBytes) {
+			key := word[:length+1]
+			if positions := x.positionsByKey[key]; len(positions) == 0 || positions[len(positions)-1] != position {
+				x.positionsByKey[key] = append(positions, position)
+			}
+		}
+	}
+}
+
+// listCandidates returns the positions of the entries that may match the most selective word of q.
+func (x *index) listCandidates(q query) []int32 {
+	var candidates []int32
+	for wordIndex, word := range strings.Fields(q.phrase) {
+		if positions := x.positionsByKey[word[:min(len(word), maxKeyBytes)]]; wordIndex == 0 || len(positions) < len(candidates) {
+			candidates = positions
+		}
+	}
+	return candidates
 }
 
 func buildIndexEntry(code, title string) indexEntry {
@@ -89,14 +118,11 @@ func (x *index) search(q query, recentEntries []indexEntry) []indexEntry {
 			matchesByRank[rank] = append(matchesByRank[rank], entry)
 		}
 	}
-	if q.phrase != "" {
-		for _, entry := range x.entries {
-			if !q.matches(entry.searchText) {
-				continue
-			}
-			if rank := getRank(entry, q); len(matchesByRank[rank]) < maxMatchCount && !containsCode(recentEntries, entry.code) {
-				matchesByRank[rank] = append(matchesByRank[rank], entry)
-			}
+	for _, position := range x.listCandidates(q) {
+		entry := x.entries[position]
+		rank := getRank(entry, q)
+		if len(matchesByRank[rank]) < maxMatchCount && q.matches(entry.searchText) && !containsCode(recentEntries, entry.code) {
+			matchesByRank[rank] = append(matchesByRank[rank], entry)
 		}
 	}
 	matches := slices.Concat(matchesByRank[:]...)
