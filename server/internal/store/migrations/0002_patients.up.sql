@@ -17,11 +17,19 @@ CREATE TABLE patients (
   insurance_no text,
   phone text,
   address text,
+  religion text,
+  education text,
+  marital_status text,
+  occupation text,
+  birth_date_estimated boolean NOT NULL DEFAULT false,
+  unidentified boolean NOT NULL DEFAULT false,
+  mother_id uuid,
   no_known_allergies boolean NOT NULL DEFAULT false,
   merged_into_id uuid,
   created_at timestamptz NOT NULL,
   PRIMARY KEY (facility_id, id),
   UNIQUE (facility_id, mrn),
+  FOREIGN KEY (facility_id, mother_id) REFERENCES patients,
   FOREIGN KEY (facility_id, merged_into_id) REFERENCES patients
 );
 CREATE UNIQUE INDEX patients_national_id ON patients (facility_id, national_id) WHERE national_id IS NOT NULL;
@@ -77,6 +85,8 @@ CREATE TABLE visits (
   care_started_at timestamptz,
   finished_at timestamptz,
   closed_at timestamptz,
+  cancelled_at timestamptz,
+  cancel_reason text,
   PRIMARY KEY (facility_id, id),
   FOREIGN KEY (facility_id, patient_id) REFERENCES patients,
   FOREIGN KEY (facility_id, unit_id) REFERENCES units,
@@ -87,6 +97,9 @@ CREATE UNIQUE INDEX visits_occupied_bed ON visits (facility_id, bed_id) WHERE st
 CREATE INDEX ON visits (facility_id, patient_id, opened_at DESC, id DESC);
 CREATE INDEX ON visits (facility_id, opened_at DESC, id DESC);
 CREATE INDEX ON visits (facility_id, unit_id, opened_at) WHERE status IN ('registered', 'inCare', 'awaitingPayment');
+CREATE INDEX ON visits (facility_id, patient_id) WHERE status NOT IN ('closed', 'cancelled');
+CREATE INDEX ON visits (facility_id, unit_id, opened_at DESC, id DESC) WHERE status = 'closed';
+CREATE INDEX ON visits (facility_id, doctor_id, unit_id, opened_at DESC, id DESC) WHERE status = 'closed';
 
 CREATE VIEW visit_details AS
 SELECT v.*, u.name AS unit_name, u.kind AS unit_kind, b.name AS bed_name, d.display_name AS doctor_name
