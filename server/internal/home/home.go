@@ -13,7 +13,10 @@ import (
 	"selasar.id/server/internal/access"
 	"selasar.id/server/internal/alert"
 	"selasar.id/server/internal/apperr"
+	"selasar.id/server/internal/consult"
 	"selasar.id/server/internal/facility"
+	"selasar.id/server/internal/order"
+	"selasar.id/server/internal/pharmacy"
 	"selasar.id/server/internal/store"
 )
 
@@ -21,7 +24,12 @@ import (
 type countAdder func(ctx context.Context, queries *store.Queries, actor access.Actor, now time.Time, counts *api.HomeCounts) error
 
 var countAdders = []countAdder{
+	addBillingCounts,
 	addCareCounts,
+	consult.AddHomeCounts,
+	addSyncJobCounts,
+	order.AddHomeCounts,
+	pharmacy.AddHomeCounts,
 	addRegistrationCounts,
 }
 

@@ -30,6 +30,9 @@ var (
 	public   = policy{level: levelPublic}
 	signedIn = policy{level: levelSignedIn}
 
+	pharmacists       = allowRoles(api.RolePharmacist).requireModule(api.ModulePharmacy)
+	transferReceivers = allowRoles(api.RolePharmacist, api.RoleNurse).requireModule(api.ModulePharmacy)
+
 	allMembers          = allowRoles(api.RoleDoctor, api.RoleNurse, api.RoleClerk, api.RolePharmacist, api.RoleLabStaff, api.RoleCashier, api.RoleAdmin)
 	clinicians          = allowRoles(api.RoleDoctor, api.RoleNurse)
 	cliniciansAndClerks = allowRoles(api.RoleDoctor, api.RoleNurse, api.RoleClerk)
@@ -89,6 +92,23 @@ var policies = map[string]policy{
 	"searchPatientRecord": clinicians,
 
 	// Price list, orders and results
+	"listPriceListEntries": allowRoles(api.RoleAdmin),
+	"savePriceListEntry":   allowRoles(api.RoleAdmin),
+	"removePriceListEntry": allowRoles(api.RoleAdmin),
+	"loadStarterTests":     allowRoles(api.RoleAdmin).requireModule(orderModules...),
+	"listOrderableTests":   doctors.requireModule(orderModules...),
+	"createOrders":         doctors.requireModule(orderModules...),
+	"listOrders":           orderReaders.requireModule(orderModules...),
+	"startOrder":           orderPerformers,
+	"rejectOrder":          orderPerformers,
+	"recordResult":         orderPerformers,
+	"uploadOrderImage":     orderPerformers,
+	// What was ordered stays part of the chart after its module is switched off.
+	"getOrder":          orderReaders,
+	"getOrderImage":     orderReaders,
+	"listPatientOrders": clinicians,
+	"cancelOrder":       doctors,
+	"reviewResults":     doctors,
 
 	// Attachments
 
@@ -118,19 +138,89 @@ var policies = map[string]policy{
 	"moveVisit":                 cliniciansAndClerks,
 
 	// Pharmacy
-	"submitPrescription":       doctors,
-	"savePrescriptionDraft":    doctors,
-	"discardPrescriptionDraft": doctors,
-	"cancelPrescription":       doctors,
-	"getPrescription":          allowRoles(api.RoleDoctor, api.RoleNurse, api.RolePharmacist),
+	"submitPrescription":        doctors,
+	"savePrescriptionDraft":     doctors,
+	"discardPrescriptionDraft":  doctors,
+	"cancelPrescription":        doctors,
+	"getPrescription":           allowRoles(api.RoleDoctor, api.RoleNurse, api.RolePharmacist),
+	"listPrescriptions":         pharmacists,
+	"getDispensing":             pharmacists,
+	"dispensePrescription":      pharmacists,
+	"returnPrescription":        pharmacists,
+	"recordOutsidePrescription": pharmacists,
+	"searchPharmacyPatients":    pharmacists,
+	"createPharmacyPatient":     pharmacists,
+	"listItems":                 pharmacists,
+	"createItem":                pharmacists,
+	"updateItem":                pharmacists,
+	"getItemStock":              pharmacists,
+	"listStockMoves":            pharmacists,
+	"listStock":                 pharmacists,
+	"adjustStock":               pharmacists,
+	"listGoodsReceipts":         pharmacists,
+	"createGoodsReceipt":        pharmacists,
+	"sendTransfer":              pharmacists,
+	"listTransfers":             transferReceivers,
+	"receiveTransfer":           transferReceivers,
+	"searchMedicines":           doctors.requireModule(api.ModulePharmacy),
+	"listReturnedPrescriptions": doctors.requireModule(api.ModulePharmacy),
 
 	// Billing
+	"listBills":          billingCashiers,
+	"getBill":            billingCashiers,
+	"addBillLine":        billingCashiers,
+	"priceBillLine":      billingCashiers,
+	"voidBillLine":       billingCashiers,
+	"issueInvoice":       billingCashiers,
+	"payBill":            billingCashiers,
+	"getInvoicePage":     public,
+	"getBillingSettings": billingAdmins,
+	"saveBankAccount":    billingAdmins,
+	"getQrisImage":       billingAdmins,
+	"uploadQrisImage":    billingAdmins,
+	"removeQrisImage":    billingAdmins,
+	"listClaims":         billingCashiers,
+	"exportClaims":       billingCashiers,
 
 	// Insurance
+	"checkEligibility":         clerks.requireModule(api.ModuleInsurance),
+	"getInsuranceSettings":     insuranceAdmins,
+	"saveInsuranceCredentials": insuranceAdmins,
+	"testInsuranceConnection":  insuranceAdmins,
+	"getVisitInsurance":        insuranceStaff,
+	"recheckEligibility":       insuranceStaff,
+	"setSep":                   insuranceStaff,
+	"changePayer":              insuranceStaff,
 
 	// National platform and sync jobs
+	"listSyncJobs":              allowRoles(api.RoleAdmin, api.RoleClerk).requireModule(api.ModuleNationalSync, api.ModuleInsurance),
+	"listSyncVisits":            allowRoles(api.RoleAdmin, api.RoleClerk).requireModule(api.ModuleNationalSync, api.ModuleInsurance),
+	"retrySyncJob":              allowRoles(api.RoleAdmin, api.RoleClerk).requireModule(api.ModuleNationalSync, api.ModuleInsurance),
+	"retryAllSyncJobs":          allowRoles(api.RoleAdmin, api.RoleClerk).requireModule(api.ModuleNationalSync, api.ModuleInsurance),
+	"getNationalSettings":       allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
+	"saveNationalCredentials":   allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
+	"deleteNationalCredentials": allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
+	"testNationalConnection":    allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
+	"setClinicianNationalId":    allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
 
 	// Teleconsultation
+	"getPatientAccount":       allowRoles(api.RoleDoctor, api.RoleClerk).requireModule(api.ModuleTelemedicine),
+	"createAccountLink":       allowRoles(api.RoleDoctor, api.RoleClerk).requireModule(api.ModuleTelemedicine),
+	"removeAccountLink":       allowRoles(api.RoleDoctor, api.RoleClerk).requireModule(api.ModuleTelemedicine),
+	"listConsults":            doctors.requireModule(api.ModuleTelemedicine),
+	"listBookedSlots":         doctors.requireModule(api.ModuleTelemedicine),
+	"bookConsult":             doctors.requireModule(api.ModuleTelemedicine),
+	"moveConsult":             doctors.requireModule(api.ModuleTelemedicine),
+	"cancelConsult":           doctors.requireModule(api.ModuleTelemedicine),
+	"markConsultNoShow":       doctors.requireModule(api.ModuleTelemedicine),
+	"startConsult":            doctors.requireModule(api.ModuleTelemedicine),
+	"endConsult":              doctors.requireModule(api.ModuleTelemedicine),
+	"listMyConsults":          signedIn,
+	"getConsultRoom":          signedIn,
+	"listConsultMessages":     signedIn,
+	"sendConsultMessage":      signedIn,
+	"uploadConsultAttachment": signedIn,
+	"getConsultAttachment":    signedIn,
 
 	// AI assistance
 	"draftSoapNote":    clinicians.requireModule(api.ModuleAi),

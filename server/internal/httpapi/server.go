@@ -12,14 +12,22 @@ import (
 	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/audit"
 	"selasar.id/server/internal/auth"
+	"selasar.id/server/internal/billing"
 	"selasar.id/server/internal/chart"
 	"selasar.id/server/internal/codelist"
+	"selasar.id/server/internal/consult"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
+	"selasar.id/server/internal/insurance"
+	"selasar.id/server/internal/national"
+	"selasar.id/server/internal/order"
 	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/pharmacy"
 	"selasar.id/server/internal/prescription"
+	"selasar.id/server/internal/pricelist"
 	"selasar.id/server/internal/registration"
+	"selasar.id/server/internal/stock"
 	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
@@ -32,8 +40,14 @@ type Server struct {
 	Registration *registration.Service
 
 	Attachments *attachment.Store
+	Orders      *order.Service
+	PriceList   *pricelist.Service
+
+	Billing   *billing.Service
+	Insurance *insurance.Service
 
 	SyncJobs *syncjob.Service
+	National *national.Service
 
 	Pool       *pgxpool.Pool
 	Auth       *auth.Service
@@ -42,6 +56,8 @@ type Server struct {
 	Patients   *patient.Service
 
 	Prescriptions *prescription.Service
+	Pharmacy      *pharmacy.Service
+	Stock         *stock.Service
 
 	Worklist   *worklist.Service
 	Visits     *visit.Service
@@ -51,6 +67,8 @@ type Server struct {
 	Alerts     *alert.Service
 	Assistant  *assistant.Service
 	Encounters *encounter.Service
+
+	Consults *consult.Service
 }
 
 var _ api.StrictServerInterface = (*Server)(nil)
