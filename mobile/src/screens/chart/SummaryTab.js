@@ -26,6 +26,7 @@ import { useAccess } from '../../hooks/useAccess';
 import { listDiagnoses } from '../../utils/chart';
 import { formatDate, formatRecentTime, getLocalDate, joinDetails } from '../../utils/format';
 import { countDaysBetween } from '../../utils/time';
+import { AiHistorySummary } from '../ai/AiHistorySummary';
 import { NoteEntry } from '../encounter/NoteEntry';
 import { PendingUploadsNotice } from '../uploads/UploadNotices';
 import { LatestVitals } from '../vitals/LatestVitals';
@@ -61,7 +62,7 @@ export function SummaryTab() {
         )}
         <PastDiagnoses chart={chart} record={record} />
 
-        {/* AI summary */}
+        <AiHistorySummary chart={chart} />
       </ScrollContent>
       <Actions chart={chart} activeRecord={activeRecord} />
     </View>
