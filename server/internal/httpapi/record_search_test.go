@@ -121,3 +121,18 @@ func TestRecordSearchIsAudited(t *testing.T) {
 
 	require.Contains(t, f.ListAuditActions(t, patientID), "chart.search")
 }
+
+func TestRecordSearchFindsOrdersAndResults(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	visit := createWardVisit(t, f)
+	pendingOrder := f.CreateOrder(t, visit.ID, api.OrderKindRadiology)
+	f.RecordResult(t, f.CreateOrder(t, visit.ID, api.OrderKindLab).ID, apptest.BuildResultInput("11,9"))
+
+	orderMatches := searchRecord(t, f.Doctor, visit.PatientID, pendingOrder.Test)
+	resultMatches := searchRecord(t, f.Doctor, visit.PatientID, "haemoglobin 11.9")
+
+	require.Equal(t, api.RecordEntryKindOrder, orderMatches[0].Kind)
+	require.Equal(t, api.RecordEntryKindResult, resultMatches[0].Kind)
+	require.Equal(t, []string{"Haemoglobin 11,9 g/dL (12,0-16,0)"}, resultMatches[0].Excerpt)
+}
