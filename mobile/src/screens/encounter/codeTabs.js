@@ -43,9 +43,9 @@ function CodeRow({ code, text, onRemove, children }) {
 }
 
 function AddCodeButton({ label, system, selectedCodes, onAdd }) {
+  const { chart } = useEncounterContext();
   const [isPicking, setIsPicking] = useState(false);
   function selectCode(entry) {
-    setIsPicking(false);
     if (!selectedCodes.includes(entry.code)) onAdd(entry);
   }
   return (
@@ -56,6 +56,7 @@ function AddCodeButton({ label, system, selectedCodes, onAdd }) {
       {isPicking && (
         <CodePicker
           system={system}
+          subtitle={chart.patient.name}
           selectedCodes={selectedCodes}
           onSelect={selectCode}
           onClose={() => setIsPicking(false)}
