@@ -1,8 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { createId, getAdapters } from '../../lib/adapters';
 import {
+  changeConsult,
   downloadConsultAttachment,
   getConsultRoom,
   listConsultMessages,
@@ -10,7 +11,10 @@ import {
   uploadConsultAttachment,
 } from '../../services/consult.service';
 import { isConsultOpen } from '../../utils/consult';
+import { buildPrescriptionDocument } from '../../utils/prescriptionDocument';
 import { consultKeys } from './useConsults';
+import { prepareSignature } from './useEncounters';
+import { prescriptionKeys } from './usePrescriptions';
 import { useScreenQuery } from './useScreenQuery';
 
 export const MESSAGE_POLL_INTERVAL_MS = 5000;
@@ -106,5 +110,30 @@ export function useOpenConsultDocument(consultId) {
       const content = await downloadConsultAttachment(consultId, id);
       await getAdapters().shareFile({ name: fileName, mimeType: contentType, content });
     },
+  });
+}
+
+export function useIsPrescriptionSaving(visitId) {
+  return useIsMutating({ mutationKey: prescriptionKeys.draft(visitId) }) > 0;
+}
+
+/** `mutate({ outcome, signedNote })` signs the draft of `writer`, unless `signedNote` is given. */
+export function useEndConsult(consultId, writer) {
+  return useMutation({
+    async mutationFn({ outcome, signedNote }) {
+      const draftSignature = await prepareSignature(writer);
+      const signature = signedNote ? { encounterId: signedNote.id, version: signedNote.version } : draftSignature;
+      return changeConsult(consultId, 'end', { ...signature, outcome });
+    },
+  });
+}
+
+/** Hands the patient's copy of a prescription of a ConsultRoom to the phone's share sheet. */
+export function useShareMyPrescription({ consult, facilityAddress }, prescription) {
+  const { patient, facilityName, timeZone } = consult;
+  const facility = { name: facilityName, address: facilityAddress, timeZone };
+  return useMutation({
+    meta: { invalidates: false },
+    mutationFn: () => getAdapters().sharePdf(buildPrescriptionDocument({ prescription, patient }, { facility, displayName: patient.name })),
   });
 }

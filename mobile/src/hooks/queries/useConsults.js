@@ -60,7 +60,7 @@ export function useBookConsult() {
   return useMutation({ mutationFn: bookConsult });
 }
 
-/** `action` is `move`, `cancel`, `no-show`, `start` or `end`. */
+/** `action` is `move`, `cancel`, `no-show` or `start`. */
 export function useChangeConsult(consultId, action) {
   return useMutation({ mutationFn: (input) => changeConsult(consultId, action, input) });
 }
