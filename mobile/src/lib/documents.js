@@ -43,8 +43,7 @@ const STYLES = new Markup(`
  * Returns an HTML page on the facility's letterhead, for the `sharePdf` and `printPdf` adapters.
  * `body` is a `markup` template, which may use h2, p, table and the classes secondary, number and danger.
  */
-export function buildDocument({ title, body }) {
-  const { facility, displayName } = getMembership();
+export function buildDocument({ title, body, facility = getMembership().facility, displayName = getMembership().displayName }) {
   return markup`<!doctype html>
     <html><head><meta charset="utf-8"><title>${title}</title><style>${STYLES}</style></head><body>
       <header>
@@ -55,6 +54,6 @@ export function buildDocument({ title, body }) {
       </header>
       <h1>${title}</h1>
       ${body}
-      <footer>Selasar · ${displayName} · ${formatDateTime(Date.now())} ${facility.timeZone}</footer>
+      <footer>Selasar · ${displayName} · ${formatDateTime(Date.now(), facility.timeZone)} ${facility.timeZone}</footer>
     </body></html>`.text;
 }

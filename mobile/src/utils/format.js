@@ -30,8 +30,8 @@ export function formatTime(instant, timeZone = getTimeZone()) {
 }
 
 /** `8 Jan 2027, 18:56` */
-export function formatDateTime(instant) {
-  return `${formatDate(instant)}, ${formatTime(instant)}`;
+export function formatDateTime(instant, timeZone) {
+  return `${formatDate(instant, undefined, timeZone)}, ${formatTime(instant, timeZone)}`;
 }
 
 /** `18:56` today, `8 Jan, 18:56` in this year, and the full date and time otherwise. */

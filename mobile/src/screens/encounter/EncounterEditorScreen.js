@@ -98,9 +98,11 @@ function Editor({ chart, record, note, addendumToId }) {
   );
 }
 
-function EditorTabs({ initialTab }) {
+/** With `isEmbedded`, the parent screen provides the prescription and the signature. */
+export function EditorTabs({ initialTab, isEmbedded }) {
   const { t } = useTranslation();
   const { form, writer } = useEncounterContext();
+  const visibleTabs = editorTabs.filter(({ name }) => !isEmbedded || name !== 'prescription');
   const filledTabNames = useWatch({
     control: form.control,
     compute: (values) =>
@@ -114,12 +116,12 @@ function EditorTabs({ initialTab }) {
       screenListeners={{ blur: writer.saveNow }}
       tabBar={(tabBarProps) => (
         <>
-          <EditorActions isAboveTabBar />
+          <EditorActions isAboveTabBar isEmbedded={isEmbedded} />
           {renderTabBar(tabBarProps)}
         </>
       )}
     >
-      {editorTabs.map(({ name, icon, component }) => (
+      {visibleTabs.map(({ name, icon, component }) => (
         <Tabs.Screen
           key={name}
           name={name}
@@ -136,7 +138,7 @@ function EditorTabs({ initialTab }) {
   );
 }
 
-function EditorActions({ isAboveTabBar }) {
+function EditorActions({ isAboveTabBar, isEmbedded }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { writer, chart } = useEncounterContext();
@@ -168,6 +170,7 @@ function EditorActions({ isAboveTabBar }) {
       </Footer>
     );
   }
+  if (isEmbedded) return null;
   return (
     <Footer
       {...(isAboveTabBar && { paddingTop: 10, paddingBottom: 10, borderTopWidth: 0, backgroundColor: '$background' })}
