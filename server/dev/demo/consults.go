@@ -44,7 +44,7 @@ var (
 
 // loadConsults gives patient@ a past, a live and an upcoming consult, and the doctor one more booking for today.
 func (l *loader) loadConsults(ctx context.Context) error {
-	l.clock.Set(l.now.Add(-21 * day))
+	l.clock.Set(l.now.Add(-3 * day))
 	putriID, putri, err := l.linkAccount(ctx, "Putri Lestari", "patient")
 	if err != nil {
 		return err
@@ -56,7 +56,7 @@ func (l *loader) loadConsults(ctx context.Context) error {
 	currentSlot := l.now.Add(-4 * time.Minute).Truncate(consultMinutes * time.Minute)
 	morning := l.getActor(api.RoleDoctor).StartOfDay(l.getActor(api.RoleDoctor).LocalDate(l.now)).Add(9 * time.Hour)
 
-	past, err := l.holdConsult(ctx, putriID, putri, morning.Add(-20*day), stomachChat)
+	past, err := l.holdConsult(ctx, putriID, putri, morning.Add(-day+7*time.Hour), stomachChat)
 	if err != nil {
 		return err
 	}
@@ -139,7 +139,7 @@ func (l *loader) endConsult(ctx context.Context, consult api.Consult) error {
 	_, err = l.app.Prescriptions.SaveDraft(ctx, doctor, uuid.New(), api.PrescriptionDraftInput{
 		VisitID: *consult.VisitID,
 		Items: []api.PrescriptionLineInput{
-			{Name: new("Omeprazole 20 mg"), Qty: 14, Dose: "1 capsule", Frequency: "Once a day", Days: 14, Instructions: new("Before breakfast")},
+			{ItemID: new(getItemID("Omeprazole 20 mg")), Qty: 14, Dose: "1 capsule", Frequency: "once a day", Days: 14, Instructions: new("Before breakfast")},
 		},
 	})
 	if err != nil {
