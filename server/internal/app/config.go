@@ -7,6 +7,8 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"selasar.id/server/internal/ai"
+	"selasar.id/server/internal/insurance"
 	"selasar.id/server/internal/mail"
 	"selasar.id/server/internal/national"
 	"selasar.id/server/internal/syncjob"
@@ -27,7 +29,11 @@ type Config struct {
 	TrustedProxies   []string    `env:"TRUSTED_PROXIES"`
 	SMTP             mail.Config `envPrefix:"SMTP_"`
 
+	AI ai.Config `envPrefix:"AI_"`
+
 	AttachmentDirectory string `env:"ATTACHMENT_DIRECTORY,notEmpty"`
+
+	BPJS insurance.Config `envPrefix:"BPJS_"`
 
 	EncryptionKey string `env:"ENCRYPTION_KEY,notEmpty"`
 	SyncJobs      syncjob.Config

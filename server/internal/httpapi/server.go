@@ -8,18 +8,26 @@ import (
 
 	"selasar.id/server/api"
 	"selasar.id/server/internal/alert"
+	"selasar.id/server/internal/assistant"
 	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/audit"
 	"selasar.id/server/internal/auth"
+	"selasar.id/server/internal/billing"
 	"selasar.id/server/internal/chart"
 	"selasar.id/server/internal/codelist"
+	"selasar.id/server/internal/consult"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
+	"selasar.id/server/internal/insurance"
 	"selasar.id/server/internal/national"
+	"selasar.id/server/internal/order"
 	"selasar.id/server/internal/patient"
+	"selasar.id/server/internal/pharmacy"
 	"selasar.id/server/internal/prescription"
+	"selasar.id/server/internal/pricelist"
 	"selasar.id/server/internal/registration"
+	"selasar.id/server/internal/stock"
 	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
 	"selasar.id/server/internal/vitals"
@@ -32,6 +40,11 @@ type Server struct {
 	Registration *registration.Service
 
 	Attachments *attachment.Store
+	Orders      *order.Service
+	PriceList   *pricelist.Service
+
+	Billing   *billing.Service
+	Insurance *insurance.Service
 
 	SyncJobs *syncjob.Service
 	National *national.Service
@@ -43,6 +56,8 @@ type Server struct {
 	Patients   *patient.Service
 
 	Prescriptions *prescription.Service
+	Pharmacy      *pharmacy.Service
+	Stock         *stock.Service
 
 	Worklist   *worklist.Service
 	Visits     *visit.Service
@@ -50,7 +65,10 @@ type Server struct {
 	CodeLists  *codelist.Service
 	Vitals     *vitals.Service
 	Alerts     *alert.Service
+	Assistant  *assistant.Service
 	Encounters *encounter.Service
+
+	Consults *consult.Service
 }
 
 var _ api.StrictServerInterface = (*Server)(nil)
