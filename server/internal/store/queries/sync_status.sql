@@ -19,7 +19,7 @@ FROM (
     AND (j.visit_opened_at, j.visit_id) < (@before_time::timestamptz, @before_id::uuid)
     AND (@status <> 'sent' OR NOT EXISTS (
       SELECT FROM sync_jobs u
-      WHERE u.facility_id = j.facility_id AND u.status IN ('queued', 'failed') AND u.visit_opened_at = j.visit_opened_at
+      WHERE u.facility_id = @facility_id AND u.status IN ('queued', 'failed') AND u.visit_opened_at = j.visit_opened_at
         AND u.visit_id = j.visit_id AND u.target = ANY (@targets::text[])
     ))
   ORDER BY j.visit_opened_at DESC, j.visit_id DESC LIMIT @row_limit
