@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import {
   cardStyle,
   ErrorState,
+  FigureRow,
   Greeting,
   Icon,
   Pill,
@@ -102,27 +103,7 @@ function HeadlineCounts({ counts }) {
   const { t } = useTranslation();
   const keys = headlineCountKeys.filter((key) => counts[key] !== undefined).slice(0, MAX_HEADLINE_COUNT);
   if (keys.length === 0) return null;
-  return (
-    <Row gap={0} alignItems="stretch" borderTopWidth={1} borderBottomWidth={1} borderColor="$border">
-      {keys.map((key, index) => (
-        <View
-          key={key}
-          accessible
-          flex={1}
-          flexBasis={0}
-          paddingVertical={11}
-          paddingLeft={index && 10}
-          borderLeftWidth={index && 1}
-          borderColor="$border"
-        >
-          <Text variant="figure" fontSize={27}>
-            {counts[key]}
-          </Text>
-          <Text variant="caption">{t(`home.counts.${key}`)}</Text>
-        </View>
-      ))}
-    </Row>
-  );
+  return <FigureRow figures={keys.map((key) => ({ value: counts[key], label: t(`home.counts.${key}`) }))} />;
 }
 
 function TileGrid({ counts }) {

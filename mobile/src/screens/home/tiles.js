@@ -2,6 +2,7 @@ import ActivityIcon from 'lucide-react-native/icons/activity';
 import AmbulanceIcon from 'lucide-react-native/icons/ambulance';
 import BedDoubleIcon from 'lucide-react-native/icons/bed-double';
 import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
+import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 
@@ -68,7 +69,15 @@ export const tiles = [
 
   // Administration
 
-  // Sync status
+  {
+    key: 'syncStatus',
+    icon: RefreshCwIcon,
+    route: 'SyncStatus',
+    roles: ['admin', 'clerk'],
+    modules: ['nationalSync', 'insurance'],
+    countKey: 'failedSyncJobs',
+    isUrgent: true,
+  },
 ];
 
 /** The HomeCounts that the row of figures shows, in order, where the server sends them. */

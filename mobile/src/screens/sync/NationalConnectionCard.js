@@ -4,8 +4,27 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, Card, Chip, Divider, ErrorNotice, FormSheet, Notice, requestConfirmation, Row, showError, Text, TextButton, TextField, View } from '../../components';
-import { useDeleteNationalCredentials, useSaveNationalCredentials, useTestNationalConnection } from '../../hooks/queries/useNational';
+import {
+  Button,
+  Card,
+  Chip,
+  Divider,
+  ErrorNotice,
+  FormSheet,
+  Notice,
+  requestConfirmation,
+  Row,
+  showError,
+  Text,
+  TextButton,
+  TextField,
+  View,
+} from '../../components';
+import {
+  useDeleteNationalCredentials,
+  useSaveNationalCredentials,
+  useTestNationalConnection,
+} from '../../hooks/queries/useNational';
 import { useApiForm } from '../../hooks/useApiForm';
 import { buildRequiredText } from '../../utils/schemas';
 
@@ -45,7 +64,10 @@ export function NationalConnectionCard({ settings }) {
     <Card gap={12}>
       <Row justifyContent="space-between" flexWrap="wrap">
         <Text variant="heading">{t('sync.targets.national')}</Text>
-        <Chip tone={isConfigured ? 'info' : 'caution'} label={t(isConfigured ? 'national.saved' : 'national.notConnected')} />
+        <Chip
+          tone={isConfigured ? 'info' : 'caution'}
+          label={t(isConfigured ? 'national.saved' : 'national.notConnected')}
+        />
       </Row>
       {!serverConfigured && <Notice tone="caution" message={t('national.serverNotConfigured')} />}
       {hasCredentials ? (
@@ -57,11 +79,21 @@ export function NationalConnectionCard({ settings }) {
           <Text variant="secondary">{t('national.secretsHidden')}</Text>
           {connectionTest.data && <TestResult result={connectionTest.data} />}
           <ErrorNotice error={connectionTest.error} />
-          <Button variant="outline" label={t('national.test')} isLoading={connectionTest.isPending} onPress={() => connectionTest.mutate()} />
+          <Button
+            variant="outline"
+            label={t('national.test')}
+            isLoading={connectionTest.isPending}
+            onPress={() => connectionTest.mutate()}
+          />
           <Divider />
           <Row justifyContent="space-between">
             <TextButton label={t('national.replace')} onPress={() => setIsEditing(true)} />
-            <TextButton label={t('common.remove')} color="$danger" disabled={deleteCredentials.isPending} onPress={confirmRemoval} />
+            <TextButton
+              label={t('common.remove')}
+              color="$danger"
+              disabled={deleteCredentials.isPending}
+              onPress={confirmRemoval}
+            />
           </Row>
         </>
       ) : (
@@ -70,7 +102,13 @@ export function NationalConnectionCard({ settings }) {
           <Button icon={KeyRoundIcon} label={t('national.enter')} onPress={() => setIsEditing(true)} />
         </>
       )}
-      {isEditing && <CredentialsSheet organizationId={organizationId} onSaved={testSavedCredentials} onClose={() => setIsEditing(false)} />}
+      {isEditing && (
+        <CredentialsSheet
+          organizationId={organizationId}
+          onSaved={testSavedCredentials}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
     </Card>
   );
 }
@@ -78,7 +116,12 @@ export function NationalConnectionCard({ settings }) {
 function TestResult({ result: { connected, reason } }) {
   const { t } = useTranslation();
   if (connected) return <Notice tone="success" icon={CircleCheckIcon} message={t('national.testPassed')} />;
-  return <Notice tone="danger" message={t(`national.testFailed.${SPECIFIC_TEST_FAILURES.includes(reason) ? reason : 'other'}`)} />;
+  return (
+    <Notice
+      tone="danger"
+      message={t(`national.testFailed.${SPECIFIC_TEST_FAILURES.includes(reason) ? reason : 'other'}`)}
+    />
+  );
 }
 
 function CredentialsSheet({ organizationId = '', onSaved, onClose }) {
@@ -91,10 +134,29 @@ function CredentialsSheet({ organizationId = '', onSaved, onClose }) {
     onSuccess: onSaved,
   });
   return (
-    <FormSheet form={form} title={t('national.credentials')} subtitle={t('national.credentialsHint')} submitLabel={t('national.saveAndTest')} onClose={onClose}>
-      <TextField form={form} name="organizationId" label={t('national.organizationId')} next="clientId" {...VERBATIM_INPUT} />
+    <FormSheet
+      form={form}
+      title={t('national.credentials')}
+      subtitle={t('national.credentialsHint')}
+      submitLabel={t('national.saveAndTest')}
+      onClose={onClose}
+    >
+      <TextField
+        form={form}
+        name="organizationId"
+        label={t('national.organizationId')}
+        next="clientId"
+        {...VERBATIM_INPUT}
+      />
       <TextField form={form} name="clientId" label={t('national.clientId')} next="clientSecret" {...VERBATIM_INPUT} />
-      <TextField form={form} name="clientSecret" label={t('national.clientSecret')} secureTextEntry onSubmitEditing={form.submit} {...VERBATIM_INPUT} />
+      <TextField
+        form={form}
+        name="clientSecret"
+        label={t('national.clientSecret')}
+        secureTextEntry
+        onSubmitEditing={form.submit}
+        {...VERBATIM_INPUT}
+      />
     </FormSheet>
   );
 }

@@ -2,7 +2,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Chip, FormSheet, Header, List, ListRow, QueryView, Screen, Section, showToast, Text, TextField, View } from '../../components';
+import {
+  Chip,
+  FormSheet,
+  Header,
+  List,
+  ListRow,
+  QueryView,
+  Screen,
+  Section,
+  showToast,
+  Text,
+  TextField,
+  View,
+} from '../../components';
 import { useNationalSettings, useSetClinicianNationalId } from '../../hooks/queries/useNational';
 import { useApiForm } from '../../hooks/useApiForm';
 import { joinDetails } from '../../utils/format';
@@ -33,7 +46,9 @@ export function NationalSettingsScreen({ route }) {
             items={settings.clinicians}
             keyExtractor={(clinician) => clinician.userId}
             header={<SettingsHeader settings={settings} />}
-            renderItem={(clinician) => <ClinicianRow clinician={clinician} onPress={() => setEditedUserId(clinician.userId)} />}
+            renderItem={(clinician) => (
+              <ClinicianRow clinician={clinician} onPress={() => setEditedUserId(clinician.userId)} />
+            )}
           />
         )}
       </QueryView>
@@ -49,8 +64,13 @@ function SettingsHeader({ settings }) {
   return (
     <View gap={24} paddingTop={16} paddingBottom={4}>
       <NationalConnectionCard settings={settings} />
-      <Section title={t('national.clinicians')} trailing={missingCount > 0 ? t('national.missingCount', { count: missingCount }) : undefined}>
-        <Text variant="secondary">{t(clinicians.length > 0 ? 'national.cliniciansHint' : 'national.noClinicians')}</Text>
+      <Section
+        title={t('national.clinicians')}
+        trailing={missingCount > 0 ? t('national.missingCount', { count: missingCount }) : undefined}
+      >
+        <Text variant="secondary">
+          {t(clinicians.length > 0 ? 'national.cliniciansHint' : 'national.noClinicians')}
+        </Text>
       </Section>
     </View>
   );
@@ -61,7 +81,11 @@ function ClinicianRow({ clinician: { displayName, roles, active, nationalId }, o
   return (
     <ListRow
       title={displayName}
-      subtitle={joinDetails(...roles.map((role) => t(`roles.${role}`)), !active && t('national.inactive'), formatNationalId(nationalId))}
+      subtitle={joinDetails(
+        ...roles.map((role) => t(`roles.${role}`)),
+        !active && t('national.inactive'),
+        formatNationalId(nationalId),
+      )}
       trailing={active && !nationalId ? <Chip tone="caution" label={t('national.missing')} /> : undefined}
       onPress={onPress}
     />
@@ -82,7 +106,15 @@ function NationalIdSheet({ clinician, onClose }) {
   });
   return (
     <FormSheet form={form} title={clinician.displayName} submitLabel={t('common.save')} onClose={onClose}>
-      <TextField form={form} name="nationalId" label={t('national.nationalId')} hint={t('national.nationalIdHint')} inputMode="numeric" autoFocus onSubmitEditing={form.submit} />
+      <TextField
+        form={form}
+        name="nationalId"
+        label={t('national.nationalId')}
+        hint={t('national.nationalIdHint')}
+        inputMode="numeric"
+        autoFocus
+        onSubmitEditing={form.submit}
+      />
     </FormSheet>
   );
 }

@@ -6,7 +6,9 @@ const CREDENTIALS = { 'Organization ID': ' 100099001', 'Client ID': 'client ', '
 
 function openScreen(settings) {
   const clinicians = [{ userId: 'doctor-1', displayName: 'dr. Lina Marpaung', roles: ['doctor'], active: true }];
-  mockServer.onGet('/national/settings').reply(200, { serverConfigured: true, hasCredentials: false, clinicians, ...settings });
+  mockServer
+    .onGet('/national/settings')
+    .reply(200, { serverConfigured: true, hasCredentials: false, clinicians, ...settings });
   return renderApp({ path: 'setup/national', roles: ['admin'] });
 }
 
@@ -18,7 +20,9 @@ test('saves trimmed credentials and tests them', async () => {
   await fill(CREDENTIALS);
   await press('Save and test');
   expect(await screen.findByText(/SATUSEHAT accepted the credentials/)).toBeOnTheScreen();
-  expect(listRequestBodies('put', '/national/credentials')).toEqual([{ organizationId: '100099001', clientId: 'client', clientSecret: 'secret' }]);
+  expect(listRequestBodies('put', '/national/credentials')).toEqual([
+    { organizationId: '100099001', clientId: 'client', clientSecret: 'secret' },
+  ]);
 });
 
 test('keeps typed credentials after a failed save', async () => {
@@ -57,5 +61,7 @@ test('saves a national ID typed in groups', async () => {
   await press(/dr. Lina Marpaung/);
   await fill({ 'National ID': '9901 0215 0380 0001' });
   await press('Save');
-  await waitFor(() => expect(listRequestBodies('put', '/national/clinicians/doctor-1')).toEqual([{ nationalId: '9901021503800001' }]));
+  await waitFor(() =>
+    expect(listRequestBodies('put', '/national/clinicians/doctor-1')).toEqual([{ nationalId: '9901021503800001' }]),
+  );
 });

@@ -54,7 +54,11 @@ function JobFailure({ job }) {
         </Text>
       )}
       <Row marginTop={10}>
-        <TextButton label={t('common.retry')} disabled={retry.isPending} onPress={() => retry.mutate(job.id, { onError: showError })} />
+        <TextButton
+          label={t('common.retry')}
+          disabled={retry.isPending}
+          onPress={() => retry.mutate(job.id, { onError: showError })}
+        />
       </Row>
     </>
   );

@@ -4,7 +4,19 @@ import SendIcon from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoicePills, EmptyState, FigureRow, Footer, List, PillRow, QueryView, Screen, SelectPill, TitleHeader, View } from '../../components';
+import {
+  ChoicePills,
+  EmptyState,
+  FigureRow,
+  Footer,
+  List,
+  PillRow,
+  QueryView,
+  Screen,
+  SelectPill,
+  TitleHeader,
+  View,
+} from '../../components';
 import { useSyncVisits } from '../../hooks/queries/useSync';
 import { useAccess } from '../../hooks/useAccess';
 import { formatInteger } from '../../utils/format';
@@ -53,11 +65,22 @@ export function SyncStatusScreen() {
             keyExtractor={(visit) => visit.visitId}
             header={
               <View paddingTop={8} paddingBottom={16}>
-                <FigureRow figures={COUNT_KEYS.map((key) => ({ value: formatInteger(counts[key]), label: t(`sync.counts.${key}`) }))} />
+                <FigureRow
+                  figures={COUNT_KEYS.map((key) => ({
+                    value: formatInteger(counts[key]),
+                    label: t(`sync.counts.${key}`),
+                  }))}
+                />
               </View>
             }
             renderItem={(visit) => <SyncVisitCard visit={visit} target={target} onOpen={() => setOpenVisit(visit)} />}
-            empty={<EmptyState icon={EMPTY_ICONS[status]} title={t(`sync.empty.${status}.title`)} message={t(`sync.empty.${status}.message`)} />}
+            empty={
+              <EmptyState
+                icon={EMPTY_ICONS[status]}
+                title={t(`sync.empty.${status}.title`)}
+                message={t(`sync.empty.${status}.message`)}
+              />
+            }
           />
         )}
       </QueryView>

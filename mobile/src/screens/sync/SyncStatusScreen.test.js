@@ -5,20 +5,41 @@ import { listRequestBodies, mockServer, press, renderApp } from '../../../test/r
 
 function buildJob(fields) {
   return {
-    id: 'job-1', visitId: 'visit-1', target: 'national', resourceType: 'encounter', resourceId: 'visit-1', status: 'failed', attempts: 4,
-    lastError: 'patientNationalIdMissing', lastAttemptAt: '2026-03-02T01:15:00Z', ...fields,
+    id: 'job-1',
+    visitId: 'visit-1',
+    target: 'national',
+    resourceType: 'encounter',
+    resourceId: 'visit-1',
+    status: 'failed',
+    attempts: 4,
+    lastError: 'patientNationalIdMissing',
+    lastAttemptAt: '2026-03-02T01:15:00Z',
+    ...fields,
   };
 }
 
 function openScreen({ roles = ['clerk'], modules, problems = [buildJob()] } = {}) {
   const visit = {
-    visitId: 'visit-1', patient: buildPatient(), unitName: 'Melati', openedAt: '2026-03-01T01:00:00Z', targets: ['national'],
-    failedCount: 1, queuedCount: 6, sentCount: 0, problems,
+    visitId: 'visit-1',
+    patient: buildPatient(),
+    unitName: 'Melati',
+    openedAt: '2026-03-01T01:00:00Z',
+    targets: ['national'],
+    failedCount: 1,
+    queuedCount: 6,
+    sentCount: 0,
+    problems,
   };
-  mockServer.onGet('/sync-visits').reply(({ params }) => [
-    200,
-    { items: params.status === 'failed' ? [visit] : [], nextCursor: null, counts: { failed: 1, queued: 6, sentToday: 1250 } },
-  ]);
+  mockServer
+    .onGet('/sync-visits')
+    .reply(({ params }) => [
+      200,
+      {
+        items: params.status === 'failed' ? [visit] : [],
+        nextCursor: null,
+        counts: { failed: 1, queued: 6, sentToday: 1250 },
+      },
+    ]);
   return renderApp({ path: 'sync', roles, modules });
 }
 
@@ -29,15 +50,26 @@ test('shows the reason in plain words, with the attempts', async () => {
 });
 
 test("shows the next attempt in the facility's time zone", async () => {
-  const job = buildJob({ status: 'queued', attempts: 1, lastError: 'unreachable', nextAttemptAt: '2026-03-02T01:16:00Z' });
+  const job = buildJob({
+    status: 'queued',
+    attempts: 1,
+    lastError: 'unreachable',
+    nextAttemptAt: '2026-03-02T01:16:00Z',
+  });
   await openScreen({ problems: [job] });
   expect(await screen.findByText('1 attempt · next at 2 Mar 2026, 08:16')).toBeOnTheScreen();
 });
 
 test("takes an admin to the clinician's national ID", async () => {
   const clinician = { userId: 'doctor-1', displayName: 'dr. Lina Marpaung', roles: ['doctor'], active: true };
-  mockServer.onGet('/national/settings').reply(200, { serverConfigured: true, hasCredentials: false, clinicians: [clinician] });
-  const job = buildJob({ lastError: 'practitionerNationalIdMissing', errorMemberId: 'doctor-1', errorMemberName: clinician.displayName });
+  mockServer
+    .onGet('/national/settings')
+    .reply(200, { serverConfigured: true, hasCredentials: false, clinicians: [clinician] });
+  const job = buildJob({
+    lastError: 'practitionerNationalIdMissing',
+    errorMemberId: 'doctor-1',
+    errorMemberName: clinician.displayName,
+  });
   await openScreen({ roles: ['admin'], problems: [job] });
   await press(/dr. Lina Marpaung has no national ID/);
   expect(await screen.findByLabelText('National ID')).toBeOnTheScreen();
@@ -74,7 +106,13 @@ test('shows the failure of a retry', async () => {
 });
 
 test("lists a visit's jobs, including those that wait for another", async () => {
-  const blockedJob = buildJob({ id: 'job-2', resourceType: 'condition', status: 'queued', attempts: 0, lastError: undefined });
+  const blockedJob = buildJob({
+    id: 'job-2',
+    resourceType: 'condition',
+    status: 'queued',
+    attempts: 0,
+    lastError: undefined,
+  });
   mockServer.onGet('/sync-jobs').reply(200, { items: [buildJob(), blockedJob], nextCursor: null });
   await openScreen();
   await press(/Siti Rahmawati/);

@@ -3,10 +3,25 @@ import { formatRecentTime, joinDetails } from '../../utils/format';
 
 const SETTINGS_ROUTES = { national: 'NationalSettings', insurance: 'InsuranceSettings' };
 
-const buildPatientFix = (_job, patientId) => ({ kind: 'patient', role: 'clerk', route: 'PatientDetails', params: { patientId } });
-const buildClinicianFix = (job) => ({ kind: 'clinician', role: 'admin', route: 'NationalSettings', params: { memberId: job.errorMemberId } });
+const buildPatientFix = (_job, patientId) => ({
+  kind: 'patient',
+  role: 'clerk',
+  route: 'PatientDetails',
+  params: { patientId },
+});
+const buildClinicianFix = (job) => ({
+  kind: 'clinician',
+  role: 'admin',
+  route: 'NationalSettings',
+  params: { memberId: job.errorMemberId },
+});
 const buildSettingsFix = (job) => ({ kind: 'settings', role: 'admin', route: SETTINGS_ROUTES[job.target] });
-const buildSepFix = (job) => ({ kind: 'sep', role: 'clerk', route: 'VisitInsurance', params: { visitId: job.visitId } });
+const buildSepFix = (job) => ({
+  kind: 'sep',
+  role: 'clerk',
+  route: 'VisitInsurance',
+  params: { visitId: job.visitId },
+});
 
 const FIX_BUILDERS = {
   notConnected: buildSettingsFix,
@@ -40,5 +55,7 @@ function describeSchedule({ status, lastError, sentAt, lastAttemptAt, nextAttemp
   if (status === 'sent') return i18n.t('sync.schedule.sent', { time: formatRecentTime(sentAt) });
   if (status === 'failed') return i18n.t('sync.schedule.stopped', { time: formatRecentTime(lastAttemptAt) });
   if (!nextAttemptAt) return i18n.t('sync.schedule.blocked');
-  return lastError ? i18n.t('sync.schedule.next', { time: formatRecentTime(nextAttemptAt) }) : i18n.t('sync.schedule.due');
+  return lastError
+    ? i18n.t('sync.schedule.next', { time: formatRecentTime(nextAttemptAt) })
+    : i18n.t('sync.schedule.due');
 }
