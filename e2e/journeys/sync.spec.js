@@ -33,6 +33,7 @@ async function closeVisit(facility, patientFields) {
     visitId: visit.id,
     editSessionId: randomUUID(),
     version: 1,
+    baseVersion: 0,
     complaint: 'Demam 3 hari',
     subjective: '',
     objective: '',

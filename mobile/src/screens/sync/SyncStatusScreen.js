@@ -86,7 +86,7 @@ export function SyncStatusScreen() {
       </QueryView>
       {hasProblems && (
         <Footer>
-          <RetryButton variant="primary" minHeight={50} label={t('sync.retryAll')} filter={{ target }} />
+          <RetryButton label={t('sync.retryAll')} filter={{ target }} />
         </Footer>
       )}
       {openVisit && <SyncJobsModal visit={openVisit} onClose={() => setOpenVisit(null)} />}

@@ -30,16 +30,14 @@ function openScreen({ roles = ['clerk'], modules, problems = [buildJob()] } = {}
     sentCount: 0,
     problems,
   };
-  mockServer
-    .onGet('/sync-visits')
-    .reply(({ params }) => [
-      200,
-      {
-        items: params.status === 'failed' ? [visit] : [],
-        nextCursor: null,
-        counts: { failed: 1, queued: 6, sentToday: 1250 },
-      },
-    ]);
+  mockServer.onGet('/sync-visits').reply(({ params }) => [
+    200,
+    {
+      items: params.status === 'failed' ? [visit] : [],
+      nextCursor: null,
+      counts: { failed: 1, queued: 6, sentToday: 1250 },
+    },
+  ]);
   return renderApp({ path: 'sync', roles, modules });
 }
 

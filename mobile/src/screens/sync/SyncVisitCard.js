@@ -40,10 +40,18 @@ export function SyncVisitCard({ visit, target, onOpen }) {
           <Icon icon={ChevronRightIcon} size={16} color="$textSecondary" />
         </Row>
       </Touchable>
-      {problems.map((job) => (
-        <Problem key={job.id} job={job} patientId={patient.id} />
+      {problems.map((job, index) => (
+        <Problem key={job.id} job={job} patientId={patient.id}>
+          {index === problems.length - 1 && (
+            <RetryButton
+              variant="outline"
+              minHeight="$target"
+              label={t('common.retry')}
+              filter={{ visitId: visit.visitId, target }}
+            />
+          )}
+        </Problem>
       ))}
-      {problems.length > 0 && <RetryButton key={visit.visitId} filter={{ visitId: visit.visitId, target }} />}
     </Card>
   );
 }
@@ -61,7 +69,8 @@ function ProgressTrack({ visit }) {
   );
 }
 
-function Problem({ job, patientId }) {
+/** `children` stand beside the attempts. */
+function Problem({ job, patientId, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { hasRole } = useAccess();
@@ -79,7 +88,12 @@ function Problem({ job, patientId }) {
           {fix ? t(`sync.delegate.${fix.kind}`) : describeFailure('advice', job)}
         </Text>
       )}
-      <Text variant="secondary">{describeProgress(job)}</Text>
+      <Row marginTop={2}>
+        <Text variant="secondary" flex={1}>
+          {describeProgress(job)}
+        </Text>
+        {children}
+      </Row>
     </View>
   );
 }
@@ -97,15 +111,5 @@ export function RetryButton({ filter, ...buttonProps }) {
       showError(error);
     }
   }
-  return (
-    <Button
-      variant="outline"
-      minHeight="$target"
-      icon={RotateCwIcon}
-      label={t('common.retry')}
-      isLoading={retry.isPending}
-      onPress={retryJobs}
-      {...buttonProps}
-    />
-  );
+  return <Button icon={RotateCwIcon} isLoading={retry.isPending} onPress={retryJobs} {...buttonProps} />;
 }
