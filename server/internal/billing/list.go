@@ -75,13 +75,17 @@ func listBillIDs(ctx context.Context, queries *store.Queries, actor access.Actor
 		rows, err = queries.ListSettledBillIDs(ctx, store.ListSettledBillIDsParams{
 			FacilityID: actor.FacilityID, BeforeTime: start.Time, BeforeID: start.ID, RowLimit: pageSize + 1,
 		})
-		positions = store.ConvertRows(rows, func(row store.ListSettledBillIDsRow) cursor.Position { return cursor.Position{Time: row.At, ID: row.ID} })
+		positions = store.ConvertRows(rows, func(row store.ListSettledBillIDsRow) cursor.Position {
+			return cursor.Position{Time: row.At, ID: row.ID}
+		})
 	} else {
 		var rows []store.ListUnsettledBillIDsRow
 		rows, err = queries.ListUnsettledBillIDs(ctx, store.ListUnsettledBillIDsParams{
 			FacilityID: actor.FacilityID, InCare: filter == api.BillFilterInCare, AfterTime: start.Time, AfterID: start.ID, RowLimit: pageSize + 1,
 		})
-		positions = store.ConvertRows(rows, func(row store.ListUnsettledBillIDsRow) cursor.Position { return cursor.Position{Time: row.At, ID: row.ID} })
+		positions = store.ConvertRows(rows, func(row store.ListUnsettledBillIDsRow) cursor.Position {
+			return cursor.Position{Time: row.At, ID: row.ID}
+		})
 	}
 	page, nextCursor := cursor.CutPage(positions, pageSize, func(position cursor.Position) cursor.Position { return position })
 	return store.ConvertRows(page, func(position cursor.Position) uuid.UUID { return position.ID }), nextCursor, err

@@ -63,7 +63,7 @@ func init() {
 			return accessRequest{method: http.MethodPost, path: "/bills/" + bill.ID.String() + "/pay", body: apptest.BuildPayment(bill, api.PaymentMethodCash)}
 		}),
 		"listClaims": buildCashierCase(func(t *testing.T, f *apptest.Facility) accessRequest {
-			return accessRequest{method: http.MethodGet, path: "/claims", privateID: createClaim(t, f, api.UnitKindOutpatient).ID}
+			return accessRequest{method: http.MethodGet, path: "/claims", privateID: createClaim(t, f).ID}
 		}),
 		"exportClaims": buildCashierCase(func(_ *testing.T, f *apptest.Facility) accessRequest {
 			return accessRequest{method: http.MethodPost, path: "/claims/export", body: buildClaimExportInput(f, 0), privateID: f.ID}

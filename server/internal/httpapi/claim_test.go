@@ -17,8 +17,8 @@ import (
 
 const exampleSepNo = "9999R0010326V000009"
 
-func createClaim(t *testing.T, f *apptest.Facility, kind api.UnitKind) api.Bill {
-	return f.SettleVisit(t, f.CreateInsuredVisit(t, kind).ID, api.PaymentMethodClaim)
+func createClaim(t *testing.T, f *apptest.Facility) api.Bill {
+	return f.SettleVisit(t, f.CreateInsuredVisit(t, api.UnitKindOutpatient).ID, api.PaymentMethodClaim)
 }
 
 func sendSep(t *testing.T, f *apptest.Facility, visitID uuid.UUID, input api.SepInput) apptest.Response {
@@ -55,7 +55,7 @@ func exportOneClaim(t *testing.T, f *apptest.Facility) map[string]string {
 
 func TestClaimClosesTheVisitWithoutReadingPaid(t *testing.T) {
 	t.Parallel()
-	bill := createClaim(t, apptest.NewFacility(t), api.UnitKindOutpatient)
+	bill := createClaim(t, apptest.NewFacility(t))
 
 	require.Equal(t, api.BillStatusClaimed, bill.Status)
 	require.Equal(t, api.VisitStatusClosed, bill.Visit.Status)
@@ -74,7 +74,7 @@ func TestClaimRequiresConfirmedEligibility(t *testing.T) {
 func TestClaimListShowsWhatIsMissingUntilItIsSupplied(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
-	visitID := createClaim(t, f, api.UnitKindOutpatient).VisitID
+	visitID := createClaim(t, f).VisitID
 	require.Equal(t, []api.ClaimGap{api.ClaimGapSepNo, api.ClaimGapPrimaryDiagnosis}, listClaimGaps(t, f))
 
 	addVerifiedSep(t, f, visitID)
@@ -113,7 +113,7 @@ func TestSepVerificationComparesTheParticipantAndTheDate(t *testing.T) {
 func TestSepStaysUnverifiedDuringAnOutage(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
-	visitID := createClaim(t, f, api.UnitKindOutpatient).VisitID
+	visitID := createClaim(t, f).VisitID
 	setInsurerFault(f, fake.BPJSFaultCorruptCiphertext)
 
 	addVerifiedSep(t, f, visitID)
@@ -147,7 +147,7 @@ func TestOutpatientClaimReportsNoDischarge(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
 
-	addVerifiedSep(t, f, createClaim(t, f, api.UnitKindOutpatient).VisitID)
+	addVerifiedSep(t, f, createClaim(t, f).VisitID)
 
 	require.Empty(t, f.Server.Fakes.BPJS.GetStoredSEP(exampleSepNo).DischargeStatus)
 }
@@ -198,7 +198,7 @@ func TestClaimExportKeepsAFormulaInANameAsText(t *testing.T) {
 func TestClaimExportExcludesOtherDaysAndFacilities(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
-	createClaim(t, f, api.UnitKindOutpatient)
+	createClaim(t, f)
 
 	require.Zero(t, apptest.Post[api.ClaimExport](t, f.Cashier, "/claims/export", buildClaimExportInput(f, -1)).ClaimCount)
 	require.Zero(t, apptest.Post[api.ClaimExport](t, f.Cashier, "/claims/export", buildClaimExportInput(f, 1)).ClaimCount)

@@ -156,7 +156,7 @@ func TestTodaysTotalsStartAtTheFacilitysMidnight(t *testing.T) {
 	setClockToWIB(f, -2, 23)
 	f.SettleVisit(t, f.CreateVisit(t, api.UnitKindOutpatient).ID, api.PaymentMethodCash)
 	setClockToWIB(f, -1, 1)
-	createClaim(t, f, api.UnitKindOutpatient)
+	createClaim(t, f)
 
 	require.Equal(t, []api.PaymentTotal{{Method: api.PaymentMethodClaim, BillCount: 1, Total: 50000}}, listPaymentTotals(t, f))
 }
