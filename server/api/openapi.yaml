@@ -442,6 +442,19 @@ paths:
           description: The best 30 matches
           content: { application/json: { schema: { $ref: '#/components/schemas/CodeMatchList' } } }
         default: { $ref: '#/components/responses/Error' }
+  /patients/{id}/record-matches:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: searchPatientRecord
+      summary: Search a patient's notes, diagnoses, procedures, orders, results and prescriptions (audited)
+      parameters:
+        - { name: search, in: query, required: true, schema: { type: string, pattern: '\S', maxLength: 100 } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page, newest first
+          content: { application/json: { schema: { $ref: '#/components/schemas/RecordMatchList' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Price list, orders and results ---
   /price-list:
@@ -1422,10 +1435,319 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   # --- National platform and sync jobs ---
+  /sync-jobs:
+    get:
+      operationId: listSyncJobs
+      summary: List the facility's jobs, newest first, or one visit's jobs in the order of their creation
+      parameters:
+        - { name: visit, in: query, schema: { type: string, format: uuid } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of jobs
+          content: { application/json: { schema: { $ref: '#/components/schemas/SyncJobList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /sync-jobs/{id}/retry:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: retrySyncJob
+      summary: Make a job due now, with a new retry schedule, if its last attempt failed
+      responses:
+        '200':
+          description: The job
+          content: { application/json: { schema: { $ref: '#/components/schemas/SyncJob' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /sync-jobs/retry-all:
+    post:
+      operationId: retryAllSyncJobs
+      summary: Retry every matching job whose last attempt failed
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SyncRetryInput' } } }
+      responses:
+        '200':
+          description: The number of jobs retried
+          content: { application/json: { schema: { $ref: '#/components/schemas/SyncRetryResult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /sync-visits:
+    get:
+      operationId: listSyncVisits
+      summary: List the visits that have a job with `status`, newest first; `sent` lists those that have no other job
+      parameters:
+        - { name: status, in: query, required: true, schema: { $ref: '#/components/schemas/SyncStatus' } }
+        - { name: target, in: query, schema: { $ref: '#/components/schemas/SyncTarget' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of visits, and the facility's job counts
+          content: { application/json: { schema: { $ref: '#/components/schemas/SyncVisitList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /national/settings:
+    get:
+      operationId: getNationalSettings
+      summary: Get the connection state and the clinicians' national IDs
+      responses:
+        '200':
+          description: The settings, without the credentials
+          content: { application/json: { schema: { $ref: '#/components/schemas/NationalSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /national/credentials:
+    put:
+      operationId: saveNationalCredentials
+      summary: Replace the organization ID and the credentials
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NationalCredentialsInput' } } }
+      responses:
+        '204': { description: Saved }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteNationalCredentials
+      summary: Remove the credentials
+      responses:
+        '204': { description: Removed }
+        default: { $ref: '#/components/responses/Error' }
+  /national/connection-test:
+    post:
+      operationId: testNationalConnection
+      summary: Read the facility's Organization with the stored credentials
+      responses:
+        '200':
+          description: The result
+          content: { application/json: { schema: { $ref: '#/components/schemas/NationalConnectionResult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /national/clinicians/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: setClinicianNationalId
+      summary: Set a member's national ID, or remove it with a blank value
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ClinicianNationalIDInput' } } }
+      responses:
+        '204': { description: Saved }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Teleconsultation ---
+  /patients/{id}/account-link:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getPatientAccount
+      summary: Get the account that may join a patient's consults
+      responses:
+        '200':
+          description: The patient and their link
+          content: { application/json: { schema: { $ref: '#/components/schemas/PatientAccount' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createAccountLink
+      summary: Link an email to a patient who has no link
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AccountLinkInput' } } }
+      responses:
+        '201':
+          description: The patient and their link
+          content: { application/json: { schema: { $ref: '#/components/schemas/PatientAccount' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removeAccountLink
+      summary: End the linked account's access and cancel its booked consults
+      responses:
+        '204': { description: Removed }
+        default: { $ref: '#/components/responses/Error' }
+  /my-consults:
+    get:
+      operationId: listMyConsults
+      summary: List the caller's consults as a patient, in every facility
+      parameters:
+        - { name: period, in: query, required: true, schema: { $ref: '#/components/schemas/ConsultPeriod' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /booked-slots:
+    get:
+      operationId: listBookedSlots
+      summary: List the caller's booked and live slots on one of the facility's days
+      parameters:
+        - { name: date, in: query, required: true, schema: { type: string, format: date } }
+      responses:
+        '200':
+          description: All slots, earliest first
+          content: { application/json: { schema: { $ref: '#/components/schemas/BookedSlotList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults:
+    get:
+      operationId: listConsults
+      summary: List the caller's consults as a doctor
+      parameters:
+        - { name: period, in: query, required: true, schema: { $ref: '#/components/schemas/ConsultPeriod' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: bookConsult
+      summary: Book a slot of the caller and email the patient
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ConsultInput' } } }
+      responses:
+        '201':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getConsultRoom
+      summary: Get a consult as its doctor (audited) or its patient
+      responses:
+        '200':
+          description: The room
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultRoom' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/move:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: moveConsult
+      summary: Give a booked consult another slot and email the patient
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ConsultSlotInput' } } }
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/cancel:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: cancelConsult
+      summary: Cancel a consult that has no clinical entry and email the patient
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/no-show:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: markConsultNoShow
+      summary: Record that the patient did not attend a slot that has begun
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/start:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: startConsult
+      summary: Make a consult live and open its visit
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/end:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: endConsult
+      summary: Sign the note, submit the prescription and finish the visit in one transaction
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/EndConsultInput' } } }
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/messages:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: listConsultMessages
+      summary: Poll for the messages after a sequence number
+      description: The patient's first poll from 15 minutes before the slot sets `patientJoinedAt`.
+      parameters:
+        - name: after
+          in: query
+          schema: { type: integer, minimum: 0, maximum: 1000000 }
+          x-go-type-skip-optional-pointer: true
+      responses:
+        '200':
+          description: Up to 200 messages, oldest first
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultMessagePage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: sendConsultMessage
+      summary: Send a message in a booked or live consult
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ConsultMessageInput' } } }
+      responses:
+        '201':
+          description: The message
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultMessage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/attachments:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: uploadConsultAttachment
+      summary: Upload a JPEG, PNG or PDF for a message to refer to
+      requestBody:
+        required: true
+        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/AttachmentInput' } } }
+      responses:
+        '201':
+          description: The attachment
+          content: { application/json: { schema: { $ref: '#/components/schemas/Attachment' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/attachments/{attachmentId}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+      - { name: attachmentId, in: path, required: true, schema: { type: string, format: uuid } }
+    get:
+      operationId: getConsultAttachment
+      summary: Download an attachment of a consult
+      responses:
+        '200':
+          description: The file
+          content: { '*/*': { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- AI assistance ---
+  /ai/soap-draft:
+    post:
+      operationId: draftSoapNote
+      summary: Get an AI draft of a SOAP note (audited, not stored)
+      description: Any failure is 503 `aiUnavailable`, with an `AiFailureReason` in `details.reason`.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SoapDraftInput' } } }
+      responses:
+        '200':
+          description: The draft
+          content: { application/json: { schema: { $ref: '#/components/schemas/SoapDraft' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /ai/history-summary:
+    post:
+      operationId: summarizeHistory
+      summary: Get an AI summary of a patient's record (audited, not stored)
+      description: Fails as draftSoapNote does.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/HistorySummaryInput' } } }
+      responses:
+        '200':
+          description: The summary, which has no points if the record has no entries
+          content: { application/json: { schema: { $ref: '#/components/schemas/HistorySummary' } } }
+        default: { $ref: '#/components/responses/Error' }
 
 components:
   securitySchemes:
@@ -1485,12 +1807,13 @@ components:
         facilityId: { type: string, format: uuid }
     Session:
       type: object
-      required: [token, user, memberships]
+      required: [token, user, memberships, isPatient]
       properties:
         token: { type: string }
         user: { $ref: '#/components/schemas/User' }
         facilityId: { type: string, format: uuid, description: The facility that `token` is scoped to }
         memberships: { type: array, items: { $ref: '#/components/schemas/Membership' } }
+        isPatient: { type: boolean, description: The user's email is linked to a patient record }
     User:
       type: object
       required: [id, email]
@@ -2040,6 +2363,28 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/CodeMatch' } }
         listImported: { type: boolean, description: False if only the synonym table and recent codes were searched }
+    RecordEntryKind: { type: string, enum: [note, diagnosis, procedure, order, result, prescription] }
+    RecordEntryStatus: { type: string, enum: [draft, cancelled, rejected, returned] }
+    RecordMatch:
+      type: object
+      description: '`status` is absent for an entry that stands.'
+      required: [id, visitId, unitName, kind, at, excerpt]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        unitName: { type: string }
+        kind: { $ref: '#/components/schemas/RecordEntryKind' }
+        status: { $ref: '#/components/schemas/RecordEntryStatus' }
+        at: { type: string, format: date-time }
+        code: { type: string }
+        title: { type: string }
+        excerpt: { type: array, items: { type: string }, description: Up to 3 lines }
+    RecordMatchList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/RecordMatch' } }
+        nextCursor: { type: string, nullable: true }
 
     # --- Price list, orders and results ---
     Analyte:
@@ -2166,6 +2511,7 @@ components:
         kinds: { type: array, items: { $ref: '#/components/schemas/OrderKind' }, description: What the caller may list }
     OrderRecord:
       type: object
+      description: '`allergies` is sent to doctors and nurses only.'
       required: [order, patient, unitName, analytes, earlierResults]
       properties:
         order: { $ref: '#/components/schemas/Order' }
@@ -2180,6 +2526,7 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Result' }
           description: The versions that were corrected, newest first
+        allergies: { $ref: '#/components/schemas/Allergies' }
         previousOrder: { $ref: '#/components/schemas/Order' }
     ResultValueInput:
       type: object
@@ -3070,7 +3417,295 @@ components:
         - codeRejected
         - consentRequired
         - confirmationPending
+    SyncStatus: { type: string, enum: [queued, sent, failed] }
+    SyncJob:
+      type: object
+      required: [id, visitId, target, resourceType, resourceId, status, attempts]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        target: { $ref: '#/components/schemas/SyncTarget' }
+        resourceType: { $ref: '#/components/schemas/SyncResourceType' }
+        resourceId: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/SyncStatus' }
+        attempts: { type: integer }
+        lastError: { $ref: '#/components/schemas/SyncFailureReason' }
+        errorMemberId: { type: string, format: uuid, description: The member whose data causes `lastError` }
+        errorMemberName: { type: string }
+        errorReference: { type: string, description: The outside system's status and rule numbers }
+        lastAttemptAt: { type: string, format: date-time }
+        nextAttemptAt: { type: string, format: date-time, description: Absent while a queued job waits for another job }
+        sentAt: { type: string, format: date-time }
+    SyncJobList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/SyncJob' } }
+        nextCursor: { type: string, nullable: true }
+    SyncVisit:
+      type: object
+      required: [visitId, patient, unitName, openedAt, targets, failedCount, queuedCount, sentCount, problems]
+      properties:
+        visitId: { type: string, format: uuid }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        unitName: { type: string }
+        openedAt: { type: string, format: date-time }
+        targets: { type: array, items: { $ref: '#/components/schemas/SyncTarget' } }
+        failedCount: { type: integer }
+        queuedCount: { type: integer }
+        sentCount: { type: integer }
+        problems:
+          type: array
+          description: One job for each distinct cause of failure
+          items: { $ref: '#/components/schemas/SyncJob' }
+    SyncCounts:
+      type: object
+      required: [failed, queued, sentToday]
+      properties:
+        failed: { type: integer }
+        queued: { type: integer }
+        sentToday: { type: integer }
+    SyncVisitList:
+      type: object
+      required: [items, nextCursor, counts]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/SyncVisit' } }
+        nextCursor: { type: string, nullable: true }
+        counts: { $ref: '#/components/schemas/SyncCounts' }
+    SyncRetryInput:
+      type: object
+      properties:
+        visitId: { type: string, format: uuid }
+        target: { $ref: '#/components/schemas/SyncTarget' }
+    SyncRetryResult:
+      type: object
+      required: [retriedCount]
+      properties:
+        retriedCount: { type: integer }
+    NationalSettings:
+      type: object
+      required: [serverConfigured, hasCredentials, clinicians]
+      properties:
+        serverConfigured: { type: boolean, description: Whether the operator has set the platform's address }
+        organizationId: { type: string }
+        hasCredentials: { type: boolean }
+        clinicians: { type: array, items: { $ref: '#/components/schemas/NationalClinician' } }
+    NationalClinician:
+      type: object
+      required: [userId, displayName, roles, active]
+      properties:
+        userId: { type: string, format: uuid }
+        displayName: { type: string }
+        roles: { type: array, items: { $ref: '#/components/schemas/Role' } }
+        active: { type: boolean }
+        nationalId: { type: string }
+    NationalCredentialsInput:
+      type: object
+      required: [organizationId, clientId, clientSecret]
+      properties:
+        organizationId: { type: string, pattern: '\S', maxLength: 80 }
+        clientId: { type: string, pattern: '\S', maxLength: 200 }
+        clientSecret: { type: string, pattern: '\S', maxLength: 200 }
+    NationalConnectionResult:
+      type: object
+      required: [connected]
+      properties:
+        connected: { type: boolean }
+        reason: { $ref: '#/components/schemas/SyncFailureReason' }
+    ClinicianNationalIDInput:
+      type: object
+      required: [nationalId]
+      properties:
+        nationalId: { type: string, maxLength: 40 }
 
     # --- Teleconsultation ---
+    AccountLinkInput:
+      type: object
+      required: [id, email, emailConfirmation, language]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string, maxLength: 254 }
+        emailConfirmation: { type: string, maxLength: 254 }
+        language: { $ref: '#/components/schemas/Language' }
+    AccountLink:
+      type: object
+      required: [email, language, linkedByName, linkedAt]
+      properties:
+        email: { type: string }
+        language: { $ref: '#/components/schemas/Language' }
+        linkedByName: { type: string }
+        linkedAt: { type: string, format: date-time }
+    PatientAccount:
+      type: object
+      required: [patient]
+      properties:
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        link: { $ref: '#/components/schemas/AccountLink' }
+    ConsultStatus: { type: string, enum: [booked, live, ended, noShow, cancelled] }
+    ConsultPeriod:
+      type: string
+      enum: [upcoming, past]
+      description: '`upcoming` is booked and live, earliest first; `past` is the rest, latest first'
+    ConsultInput:
+      type: object
+      required: [id, patientId, unitId, slotAt, durationMinutes]
+      properties:
+        id: { type: string, format: uuid }
+        patientId: { type: string, format: uuid }
+        unitId: { type: string, format: uuid, description: The outpatient unit of the consult's visit }
+        slotAt: { type: string, format: date-time }
+        durationMinutes: { type: integer, minimum: 5, maximum: 120 }
+    ConsultSlotInput:
+      type: object
+      required: [slotAt, durationMinutes]
+      properties:
+        slotAt: { type: string, format: date-time }
+        durationMinutes: { type: integer, minimum: 5, maximum: 120 }
+    BookedSlot:
+      type: object
+      required: [consultId, slotAt, endsAt]
+      properties:
+        consultId: { type: string, format: uuid }
+        slotAt: { type: string, format: date-time }
+        endsAt: { type: string, format: date-time }
+    BookedSlotList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/BookedSlot' } }
+    Consult:
+      type: object
+      required:
+        - id
+        - facilityName
+        - timeZone
+        - patient
+        - doctorId
+        - doctorName
+        - slotAt
+        - durationMinutes
+        - status
+        - emailSent
+        - linkRemoved
+      properties:
+        id: { type: string, format: uuid }
+        facilityName: { type: string }
+        timeZone: { $ref: '#/components/schemas/TimeZone' }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        doctorId: { type: string, format: uuid }
+        doctorName: { type: string }
+        visitId: { type: string, format: uuid }
+        slotAt: { type: string, format: date-time }
+        durationMinutes: { type: integer }
+        status: { $ref: '#/components/schemas/ConsultStatus' }
+        emailSent: { type: boolean, description: 'Whether the latest booking, move or cancellation was emailed' }
+        linkRemoved: { type: boolean, description: The patient's account has lost access }
+        patientJoinedAt: { type: string, format: date-time }
+        startedAt: { type: string, format: date-time }
+        endedAt: { type: string, format: date-time }
+    ConsultList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Consult' } }
+        nextCursor: { type: string, nullable: true }
+    ConsultRoom:
+      type: object
+      description: '`allergies` is sent to the doctor only. No note is ever part of it.'
+      required: [consult, prescriptions]
+      properties:
+        consult: { $ref: '#/components/schemas/Consult' }
+        allergies: { $ref: '#/components/schemas/Allergies' }
+        prescriptions: { type: array, items: { $ref: '#/components/schemas/Prescription' } }
+        facilityAddress: { type: string }
+    EndConsultInput:
+      type: object
+      required: [encounterId, version, outcome]
+      properties:
+        encounterId: { type: string, format: uuid }
+        version: { type: integer, minimum: 1, maximum: 1000000, description: The version that the doctor reviewed }
+        outcome: { $ref: '#/components/schemas/VisitOutcome' }
+    ConsultMessageInput:
+      type: object
+      description: Needs `text`, `attachmentId` or both.
+      required: [id]
+      properties:
+        id: { type: string, format: uuid }
+        text: { type: string, maxLength: 4000, x-go-type-skip-optional-pointer: true }
+        attachmentId: { type: string, format: uuid }
+    ConsultMessage:
+      type: object
+      required: [id, sequence, senderId, text, at]
+      properties:
+        id: { type: string, format: uuid }
+        sequence: { type: integer, description: 'Counts from 1 within the consult, without gaps' }
+        senderId: { type: string, format: uuid }
+        text: { type: string }
+        attachment: { $ref: '#/components/schemas/Attachment' }
+        at: { type: string, format: date-time }
+    ConsultMessagePage:
+      type: object
+      required: [items, hasMore, status, slotAt]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ConsultMessage' } }
+        hasMore: { type: boolean }
+        status: { $ref: '#/components/schemas/ConsultStatus' }
+        slotAt: { type: string, format: date-time }
+        patientJoinedAt: { type: string, format: date-time }
 
     # --- AI assistance ---
+    AiFailureReason: { type: string, enum: [notConnected, inputTooLong, failed] }
+    SoapDraftInput:
+      type: object
+      description: The editor's current fields. At least one must not be blank.
+      required: [visitId]
+      properties:
+        visitId: { type: string, format: uuid }
+        language: { $ref: '#/components/schemas/Language' }
+        dictation: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        complaint: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        subjective: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        objective: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        assessment: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        plan: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        carePlan: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        diagnoses:
+          type: array
+          maxItems: 30
+          items: { $ref: '#/components/schemas/Diagnosis' }
+          x-go-type-skip-optional-pointer: true
+        procedures:
+          type: array
+          maxItems: 30
+          items: { $ref: '#/components/schemas/Procedure' }
+          x-go-type-skip-optional-pointer: true
+    SoapDraft:
+      type: object
+      required: [subjective, objective, assessment, plan, numbersToCheck]
+      properties:
+        subjective: { type: string }
+        objective: { type: string }
+        assessment: { type: string }
+        plan: { type: string }
+        numbersToCheck: { type: array, items: { type: string }, description: The numbers that the input lacks }
+    HistorySummaryInput:
+      type: object
+      required: [patientId]
+      properties:
+        patientId: { type: string, format: uuid }
+        language: { $ref: '#/components/schemas/Language' }
+    HistorySummaryPoint:
+      type: object
+      required: [text, numbersToCheck, visitId, visitOpenedAt, unitName]
+      properties:
+        text: { type: string }
+        numbersToCheck: { type: array, items: { type: string }, description: The numbers that the input lacks }
+        visitId: { type: string, format: uuid }
+        visitOpenedAt: { type: string, format: date-time }
+        unitName: { type: string }
+    HistorySummary:
+      type: object
+      required: [points, partial]
+      properties:
+        points: { type: array, items: { $ref: '#/components/schemas/HistorySummaryPoint' } }
+        partial: { type: boolean, description: Some entries of the record did not fit the model's context }

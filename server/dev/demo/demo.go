@@ -46,6 +46,8 @@ var steps = []func(*loader, context.Context) error{
 	// Other modules
 	(*loader).loadAdministration,
 	(*loader).loadRegistrationDesk,
+	(*loader).loadConsults,
+	(*loader).loadNationalSubmissions,
 }
 
 type loader struct {

@@ -7,13 +7,16 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"selasar.id/server/internal/ai"
 	"selasar.id/server/internal/alert"
+	"selasar.id/server/internal/assistant"
 	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/audit"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/billing"
 	"selasar.id/server/internal/chart"
 	"selasar.id/server/internal/codelist"
+	"selasar.id/server/internal/consult"
 	"selasar.id/server/internal/credential"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
@@ -21,6 +24,7 @@ import (
 	"selasar.id/server/internal/httpapi"
 	"selasar.id/server/internal/insurance"
 	"selasar.id/server/internal/mail"
+	"selasar.id/server/internal/national"
 	"selasar.id/server/internal/order"
 	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/pharmacy"
@@ -43,6 +47,10 @@ type App struct {
 
 // New constructs every service on pool. now is the clock of all business rules.
 func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) {
+	aiClient, err := ai.NewClient(config.AI)
+	if err != nil {
+		return nil, err
+	}
 	mailSender, err := mail.NewSender(config.SMTP)
 	if err != nil {
 		return nil, err
@@ -59,6 +67,8 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	server.Orders = order.NewService(pool, server.Attachments, now)
 	server.PriceList = pricelist.NewService(pool, now)
 	server.SyncJobs = syncjob.NewService(pool, config.SyncJobs, now)
+	server.National = national.NewService(pool, config.National, credentials, now)
+	server.National.RegisterHandlers(server.SyncJobs)
 	server.Auth = auth.NewService(pool, mailSender, config.SecretKey, now)
 	server.Facilities = facility.NewService(pool, mailSender, now)
 	server.AuditLog = audit.NewService(pool)
@@ -70,12 +80,16 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	server.Insurance = insurance.NewService(pool, config.BPJS, credentials, server.Visits, server.SyncJobs, now)
 	server.Charts = chart.NewService(pool, now)
 	server.CodeLists = codelist.NewService(pool)
+	server.Assistant = assistant.NewService(pool, aiClient, now)
 	server.Prescriptions = prescription.NewService(pool, now)
 	server.Pharmacy = pharmacy.NewService(pool, server.Patients, server.Visits, now)
 	server.Stock = stock.NewService(pool, now)
 	server.Vitals = vitals.NewService(pool, now)
 	server.Alerts = alert.NewService(pool, now)
 	server.Encounters = encounter.NewService(pool, now)
+	server.Consults = consult.NewService(pool, consult.Dependencies{
+		Attachments: server.Attachments, Encounters: server.Encounters, Mail: mailSender, Visits: server.Visits,
+	}, now)
 	server.Home = home.NewService(pool, server.Facilities, server.Alerts, now)
 
 	handler, err := httpapi.NewRouter(server, config.TrustedProxies)

@@ -14,6 +14,7 @@ import (
 	"selasar.id/server/internal/audit"
 	"selasar.id/server/internal/charge"
 	"selasar.id/server/internal/store"
+	"selasar.id/server/internal/syncjob"
 	"selasar.id/server/internal/visit"
 )
 
@@ -44,6 +45,9 @@ func (s *Service) Sign(ctx context.Context, tx pgx.Tx, actor access.Actor, encou
 	}
 	if err := queries.SignEncounter(ctx, store.SignEncounterParams{FacilityID: actor.FacilityID, ID: encounterID, Now: s.now()}); err != nil {
 		return api.Encounter{}, fmt.Errorf("sign encounter %s: %w", encounterID, err)
+	}
+	if err := syncjob.EnqueueClosedVisit(ctx, queries, actor, visitRow, s.now()); err != nil {
+		return api.Encounter{}, err
 	}
 	if err := charge.AddProcedures(ctx, queries, actor, note.VisitID, encounterID, s.now()); err != nil {
 		return api.Encounter{}, err

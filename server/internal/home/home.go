@@ -13,6 +13,7 @@ import (
 	"selasar.id/server/internal/access"
 	"selasar.id/server/internal/alert"
 	"selasar.id/server/internal/apperr"
+	"selasar.id/server/internal/consult"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/order"
 	"selasar.id/server/internal/pharmacy"
@@ -25,6 +26,8 @@ type countAdder func(ctx context.Context, queries *store.Queries, actor access.A
 var countAdders = []countAdder{
 	addBillingCounts,
 	addCareCounts,
+	consult.AddHomeCounts,
+	addSyncJobCounts,
 	order.AddHomeCounts,
 	pharmacy.AddHomeCounts,
 	addRegistrationCounts,

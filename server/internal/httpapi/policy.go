@@ -88,7 +88,8 @@ var policies = map[string]policy{
 	"listEncounterDrafts": clinicians,
 
 	// Code lists
-	"searchCodes": allowRoles(api.RoleDoctor, api.RoleAdmin),
+	"searchCodes":         allowRoles(api.RoleDoctor, api.RoleAdmin),
+	"searchPatientRecord": clinicians,
 
 	// Price list, orders and results
 	"listPriceListEntries": allowRoles(api.RoleAdmin),
@@ -192,10 +193,38 @@ var policies = map[string]policy{
 	"changePayer":              insuranceStaff,
 
 	// National platform and sync jobs
+	"listSyncJobs":              allowRoles(api.RoleAdmin, api.RoleClerk).requireModule(api.ModuleNationalSync, api.ModuleInsurance),
+	"listSyncVisits":            allowRoles(api.RoleAdmin, api.RoleClerk).requireModule(api.ModuleNationalSync, api.ModuleInsurance),
+	"retrySyncJob":              allowRoles(api.RoleAdmin, api.RoleClerk).requireModule(api.ModuleNationalSync, api.ModuleInsurance),
+	"retryAllSyncJobs":          allowRoles(api.RoleAdmin, api.RoleClerk).requireModule(api.ModuleNationalSync, api.ModuleInsurance),
+	"getNationalSettings":       allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
+	"saveNationalCredentials":   allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
+	"deleteNationalCredentials": allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
+	"testNationalConnection":    allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
+	"setClinicianNationalId":    allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
 
 	// Teleconsultation
+	"getPatientAccount":       allowRoles(api.RoleDoctor, api.RoleClerk).requireModule(api.ModuleTelemedicine),
+	"createAccountLink":       allowRoles(api.RoleDoctor, api.RoleClerk).requireModule(api.ModuleTelemedicine),
+	"removeAccountLink":       allowRoles(api.RoleDoctor, api.RoleClerk).requireModule(api.ModuleTelemedicine),
+	"listConsults":            doctors.requireModule(api.ModuleTelemedicine),
+	"listBookedSlots":         doctors.requireModule(api.ModuleTelemedicine),
+	"bookConsult":             doctors.requireModule(api.ModuleTelemedicine),
+	"moveConsult":             doctors.requireModule(api.ModuleTelemedicine),
+	"cancelConsult":           doctors.requireModule(api.ModuleTelemedicine),
+	"markConsultNoShow":       doctors.requireModule(api.ModuleTelemedicine),
+	"startConsult":            doctors.requireModule(api.ModuleTelemedicine),
+	"endConsult":              doctors.requireModule(api.ModuleTelemedicine),
+	"listMyConsults":          signedIn,
+	"getConsultRoom":          signedIn,
+	"listConsultMessages":     signedIn,
+	"sendConsultMessage":      signedIn,
+	"uploadConsultAttachment": signedIn,
+	"getConsultAttachment":    signedIn,
 
 	// AI assistance
+	"draftSoapNote":    clinicians.requireModule(api.ModuleAi),
+	"summarizeHistory": clinicians.requireModule(api.ModuleAi),
 }
 
 var errNoMembership = apperr.New(apperr.KindForbidden, "noMembership", "the token is not scoped to an active membership")

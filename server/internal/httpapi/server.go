@@ -8,16 +8,19 @@ import (
 
 	"selasar.id/server/api"
 	"selasar.id/server/internal/alert"
+	"selasar.id/server/internal/assistant"
 	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/audit"
 	"selasar.id/server/internal/auth"
 	"selasar.id/server/internal/billing"
 	"selasar.id/server/internal/chart"
 	"selasar.id/server/internal/codelist"
+	"selasar.id/server/internal/consult"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/home"
 	"selasar.id/server/internal/insurance"
+	"selasar.id/server/internal/national"
 	"selasar.id/server/internal/order"
 	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/pharmacy"
@@ -44,6 +47,7 @@ type Server struct {
 	Insurance *insurance.Service
 
 	SyncJobs *syncjob.Service
+	National *national.Service
 
 	Pool       *pgxpool.Pool
 	Auth       *auth.Service
@@ -61,7 +65,10 @@ type Server struct {
 	CodeLists  *codelist.Service
 	Vitals     *vitals.Service
 	Alerts     *alert.Service
+	Assistant  *assistant.Service
 	Encounters *encounter.Service
+
+	Consults *consult.Service
 }
 
 var _ api.StrictServerInterface = (*Server)(nil)

@@ -17,7 +17,7 @@ CREATE TABLE sync_queues (
 CREATE TABLE sync_jobs (
   facility_id uuid NOT NULL,
   id uuid NOT NULL DEFAULT gen_random_uuid(),
-  sequence bigint GENERATED ALWAYS AS IDENTITY,
+  sequence bigint NOT NULL GENERATED ALWAYS AS IDENTITY,
   visit_id uuid NOT NULL,
   -- A copy of visits.opened_at, the sort key of Sync status.
   visit_opened_at timestamptz NOT NULL,
@@ -67,3 +67,7 @@ CREATE TABLE national_resources (
   content_hash bytea,
   PRIMARY KEY (facility_id, organization_id, resource_type, local_key)
 );
+
+CREATE VIEW sync_job_details AS
+SELECT j.*, m.display_name AS error_member_name
+FROM sync_jobs j LEFT JOIN members m ON m.facility_id = j.facility_id AND m.user_id = j.error_member_id;
