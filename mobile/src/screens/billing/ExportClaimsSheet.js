@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { ApiError } from '../../api/ApiError';
+import { DateField, FormSheet, Pill, Row, Text } from '../../components';
+import { useExportClaims } from '../../hooks/queries/useBilling';
+import { useApiForm } from '../../hooks/useApiForm';
+import { getAdapters } from '../../lib/adapters';
+import { getLocalDate } from '../../utils/format';
+import { toDateInput } from '../../utils/parse';
+import { buildFieldError, calendarDate } from '../../utils/schemas';
+import { addDays } from '../../utils/time';
+
+const schema = z
+  .object({ from: calendarDate, to: calendarDate })
+  .refine(({ from, to }) => !from || !to || from <= to, { ...buildFieldError('beforeFromDate'), path: ['to'] });
+
+function buildMonthRange(lastDate) {
+  return { from: toDateInput(`${lastDate.slice(0, 8)}01`), to: toDateInput(lastDate) };
+}
+
+function buildPeriods(today) {
+  return {
+    today: { from: toDateInput(today), to: toDateInput(today) },
+    thisMonth: buildMonthRange(today),
+    lastMonth: buildMonthRange(addDays(today, -Number(today.slice(8)))),
+  };
+}
+
+export function ExportClaimsSheet({ onClose }) {
+  const { t } = useTranslation();
+  const periods = buildPeriods(getLocalDate());
+  const exportClaims = useExportClaims();
+
+  async function shareExport(period) {
+    const { fileName, claimCount, csv } = await exportClaims.mutateAsync(period);
+    if (claimCount === 0) throw new ApiError({ code: 'noClaimsInPeriod' });
+    await getAdapters().shareFile({ name: fileName, mimeType: 'text/csv', content: csv });
+  }
+
+  const form = useApiForm({ schema, defaultValues: periods.thisMonth, onSubmit: shareExport, onSuccess: onClose });
+  return (
+    <FormSheet form={form} title={t('claims.exportTitle')} submitLabel={t('claims.exportFile')} onClose={onClose}>
+      <Row flexWrap="wrap" gap={6}>
+        {Object.entries(periods).map(([key, period]) => (
+          <Pill key={key} label={t(`claims.periods.${key}`)} onPress={() => form.reset(period)} />
+        ))}
+      </Row>
+      <Row alignItems="flex-start" gap={12}>
+        <DateField form={form} name="from" label={t('claims.from')} flex={1} next="to" />
+        <DateField form={form} name="to" label={t('claims.to')} flex={1} />
+      </Row>
+      <Text variant="secondary">{t('claims.exportHint')}</Text>
+    </FormSheet>
+  );
+}
