@@ -1228,7 +1228,7 @@ paths:
       summary: Void a line of an unsettled bill
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/BillLineVoidInput' } } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReasonInput' } } }
       responses:
         '200':
           description: The bill
@@ -3247,11 +3247,6 @@ components:
       required: [unitPrice]
       properties:
         unitPrice: { type: integer, format: int64, minimum: 0, maximum: 1000000000 }
-    BillLineVoidInput:
-      type: object
-      required: [reason]
-      properties:
-        reason: { type: string, pattern: '\S', maxLength: 300 }
     InvoiceInput:
       type: object
       required: [expectedTotal]

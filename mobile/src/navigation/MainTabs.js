@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import CircleUserIcon from 'lucide-react-native/icons/circle-user';
 import HouseIcon from 'lucide-react-native/icons/house';
+import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
 import SearchIcon from 'lucide-react-native/icons/search';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import UsersIcon from 'lucide-react-native/icons/users';
@@ -10,6 +11,7 @@ import { renderTabBar } from '../components';
 import { CLINICIANS, CLINICIANS_AND_CLERKS } from '../constants/roles';
 import { useAccess } from '../hooks/useAccess';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { BillListScreen } from '../screens/billing/BillListScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { PatientListScreen } from '../screens/patients/PatientListScreen';
 import { PatientSearchScreen } from '../screens/patients/PatientSearchScreen';
@@ -43,7 +45,14 @@ const roleTabs = [
 
   // Pharmacy
 
-  // Billing
+  {
+    name: 'BillsTab',
+    labelKey: 'tabs.bills',
+    icon: ReceiptTextIcon,
+    component: BillListScreen,
+    roles: ['cashier'],
+    modules: ['billing'],
+  },
 
   // Administration
 

@@ -18,6 +18,7 @@ func init() {
 		}
 	}
 	buildCashierCase, buildBillingAdminCase := createCaseBuilder(api.ModuleBilling, api.RoleCashier), createCaseBuilder(api.ModuleBilling, api.RoleAdmin)
+	buildClaimCase := createCaseBuilder(api.ModuleInsurance, api.RoleCashier)
 	buildStaffCase := createCaseBuilder(api.ModuleInsurance, api.RoleClerk, api.RoleCashier)
 	buildInsuranceAdminCase := createCaseBuilder(api.ModuleInsurance, api.RoleAdmin)
 	buildInsuredVisitCase := func(method, suffix string, body any) accessCase {
@@ -62,10 +63,10 @@ func init() {
 			bill := f.CreateDueBill(t)
 			return accessRequest{method: http.MethodPost, path: "/bills/" + bill.ID.String() + "/pay", body: apptest.BuildPayment(bill, api.PaymentMethodCash)}
 		}),
-		"listClaims": buildCashierCase(func(t *testing.T, f *apptest.Facility) accessRequest {
+		"listClaims": buildClaimCase(func(t *testing.T, f *apptest.Facility) accessRequest {
 			return accessRequest{method: http.MethodGet, path: "/claims", privateID: createClaim(t, f).ID}
 		}),
-		"exportClaims": buildCashierCase(func(_ *testing.T, f *apptest.Facility) accessRequest {
+		"exportClaims": buildClaimCase(func(_ *testing.T, f *apptest.Facility) accessRequest {
 			return accessRequest{method: http.MethodPost, path: "/claims/export", body: buildClaimExportInput(f, 0), privateID: f.ID}
 		}),
 

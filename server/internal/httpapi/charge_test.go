@@ -13,7 +13,7 @@ import (
 	"selasar.id/server/internal/apptest"
 )
 
-var voidReasonInput = api.BillLineVoidInput{Reason: "Charged twice"}
+var voidReasonInput = api.ReasonInput{Reason: "Charged twice"}
 
 func buildBillLineInput(quantity int, unitPrice int64) api.BillLineInput {
 	return api.BillLineInput{ID: uuid.New(), Desc: "Perban", Quantity: quantity, UnitPrice: unitPrice, Reason: "Used at the desk"}

@@ -7,8 +7,9 @@ import (
 )
 
 var (
-	insuranceStaff  = allowRoles(api.RoleClerk, api.RoleCashier).requireModule(api.ModuleInsurance)
-	insuranceAdmins = allowRoles(api.RoleAdmin).requireModule(api.ModuleInsurance)
+	insuranceStaff    = allowRoles(api.RoleClerk, api.RoleCashier).requireModule(api.ModuleInsurance)
+	insuranceCashiers = allowRoles(api.RoleCashier).requireModule(api.ModuleInsurance)
+	insuranceAdmins   = allowRoles(api.RoleAdmin).requireModule(api.ModuleInsurance)
 )
 
 func (s *Server) CheckEligibility(ctx context.Context, request api.CheckEligibilityRequestObject) (api.CheckEligibilityResponseObject, error) {

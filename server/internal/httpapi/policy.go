@@ -179,8 +179,8 @@ var policies = map[string]policy{
 	"getQrisImage":       billingAdmins,
 	"uploadQrisImage":    billingAdmins,
 	"removeQrisImage":    billingAdmins,
-	"listClaims":         billingCashiers,
-	"exportClaims":       billingCashiers,
+	"listClaims":         insuranceCashiers,
+	"exportClaims":       insuranceCashiers,
 
 	// Insurance
 	"checkEligibility":         clerks.requireModule(api.ModuleInsurance),

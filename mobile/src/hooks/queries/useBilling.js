@@ -2,8 +2,19 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { createId } from '../../lib/adapters';
 import {
-  addBillLine, exportClaims, getBill, getBillingSettings, issueInvoice, listBills, listClaims, payBill, priceBillLine,
-  removeQrisImage, saveBankAccount, uploadQrisImage, voidBillLine,
+  addBillLine,
+  exportClaims,
+  getBill,
+  getBillingSettings,
+  issueInvoice,
+  listBills,
+  listClaims,
+  payBill,
+  priceBillLine,
+  removeQrisImage,
+  saveBankAccount,
+  uploadQrisImage,
+  voidBillLine,
 } from '../../services/billing.service';
 import { usePagedQuery, useScreenQuery } from './useScreenQuery';
 

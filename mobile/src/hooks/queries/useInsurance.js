@@ -1,7 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 
 import {
-  changePayer, checkEligibility, getInsuranceSettings, getVisitInsurance, recheckEligibility, saveInsuranceCredentials, setSep,
+  changePayer,
+  checkEligibility,
+  getInsuranceSettings,
+  getVisitInsurance,
+  recheckEligibility,
+  saveInsuranceCredentials,
+  setSep,
   testInsuranceConnection,
 } from '../../services/insurance.service';
 import { useScreenQuery } from './useScreenQuery';

@@ -10,8 +10,26 @@ const cashierAccess = { roles: ['cashier'], modules: ['billing'] };
 export const billingRoutes = [
   { name: 'Bills', component: BillListScreen, path: 'bills', ...cashierAccess },
   { name: 'Bill', component: BillScreen, path: 'bills/:billId', ...cashierAccess },
-  { name: 'Claims', component: ClaimListScreen, path: 'claims', ...cashierAccess },
-  { name: 'BillingSettings', component: BillingSettingsScreen, path: 'settings/payment', roles: ['admin'], modules: ['billing'] },
-  { name: 'VisitInsurance', component: VisitInsuranceScreen, path: 'visits/:visitId/insurance', roles: ['clerk', 'cashier'], modules: ['insurance'] },
-  { name: 'InsuranceSettings', component: InsuranceSettingsScreen, path: 'settings/insurance', roles: ['admin'], modules: ['insurance'] },
+  { name: 'Claims', component: ClaimListScreen, path: 'claims', roles: ['cashier'], modules: ['insurance'] },
+  {
+    name: 'BillingSettings',
+    component: BillingSettingsScreen,
+    path: 'settings/payment',
+    roles: ['admin'],
+    modules: ['billing'],
+  },
+  {
+    name: 'VisitInsurance',
+    component: VisitInsuranceScreen,
+    path: 'visits/:visitId/insurance',
+    roles: ['clerk', 'cashier'],
+    modules: ['insurance'],
+  },
+  {
+    name: 'InsuranceSettings',
+    component: InsuranceSettingsScreen,
+    path: 'settings/insurance',
+    roles: ['admin'],
+    modules: ['insurance'],
+  },
 ];

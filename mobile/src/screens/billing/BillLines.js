@@ -14,13 +14,25 @@ export function BillLines({ bill, label }) {
   return (
     <View>
       <Row justifyContent="space-between">
-        <Text variant="label" flexShrink={1}>{joinDetails(label, bill.supplementary && t('billing.supplementary'))}</Text>
+        <Text variant="label" flexShrink={1}>
+          {joinDetails(label, bill.supplementary && t('billing.supplementary'))}
+        </Text>
         {bill.status === 'open' && <TextButton label={t('billing.addLine')} onPress={() => setIsAdding(true)} />}
       </Row>
-      <Text variant="display" marginTop={2}>{formatMoney(bill.total)}</Text>
-      {bill.lines.length === 0 && <Text color="$textSecondary" paddingTop={8}>{t('billing.noLines')}</Text>}
+      <Text variant="display" marginTop={2}>
+        {formatMoney(bill.total)}
+      </Text>
+      {bill.lines.length === 0 && (
+        <Text color="$textSecondary" paddingTop={8}>
+          {t('billing.noLines')}
+        </Text>
+      )}
       {bill.lines.map((line) => (
-        <LineRow key={line.id} line={line} onPress={isUnsettled(bill) && !line.voided ? () => setSelectedLine(line) : undefined} />
+        <LineRow
+          key={line.id}
+          line={line}
+          onPress={isUnsettled(bill) && !line.voided ? () => setSelectedLine(line) : undefined}
+        />
       ))}
       {isAdding && <AddLineSheet bill={bill} onClose={() => setIsAdding(false)} />}
       {selectedLine && <LineSheet line={selectedLine} onClose={() => setSelectedLine(null)} />}
@@ -32,12 +44,14 @@ function LineRow({ line, onPress }) {
   const { t } = useTranslation();
   const isPriced = line.unitPrice !== undefined;
   const voidedStyle = line.voided && { color: '$textMuted', textDecorationLine: 'line-through' };
-  const quantityText = line.quantity > 1 && `${formatInteger(line.quantity)} × ${isPriced ? formatInteger(line.unitPrice) : '?'}`;
-  const amount = isPriced || line.voided ? (
-    <Text {...voidedStyle}>{isPriced ? formatInteger(line.amount) : ''}</Text>
-  ) : (
-    <Chip tone="warning" label={t('billing.setPrice')} />
-  );
+  const quantityText =
+    line.quantity > 1 && `${formatInteger(line.quantity)} × ${isPriced ? formatInteger(line.unitPrice) : '?'}`;
+  const amount =
+    isPriced || line.voided ? (
+      <Text {...voidedStyle}>{isPriced ? formatInteger(line.amount) : ''}</Text>
+    ) : (
+      <Chip tone="warning" label={t('billing.setPrice')} />
+    );
   return (
     <ListRow
       title={<Text {...voidedStyle}>{line.desc}</Text>}

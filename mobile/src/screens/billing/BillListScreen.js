@@ -3,7 +3,19 @@ import SearchIcon from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ChoicePills, EmptyState, List, PillRow, QueryView, Row, Screen, SearchField, Text, TitleHeader } from '../../components';
+import {
+  Card,
+  ChoicePills,
+  EmptyState,
+  List,
+  PillRow,
+  QueryView,
+  Row,
+  Screen,
+  SearchField,
+  Text,
+  TitleHeader,
+} from '../../components';
 import { useBills } from '../../hooks/queries/useBilling';
 import { useAccess } from '../../hooks/useAccess';
 import { formatInteger, formatMoney } from '../../utils/format';
@@ -24,7 +36,11 @@ export function BillListScreen({ navigation }) {
         <SearchField placeholder={t('billing.searchPlaceholder')} onSearch={setSearch} />
         {!search && (
           <PillRow>
-            <ChoicePills options={FILTERS.map((value) => ({ value, label: t(`billing.filters.${value}`) }))} value={filter} onChange={setFilter} />
+            <ChoicePills
+              options={FILTERS.map((value) => ({ value, label: t(`billing.filters.${value}`) }))}
+              value={filter}
+              onChange={setFilter}
+            />
           </PillRow>
         )}
       </TitleHeader>
@@ -34,7 +50,9 @@ export function BillListScreen({ navigation }) {
             query={query}
             items={items}
             header={search || filter === 'inCare' ? null : <TodayTotals totals={today} />}
-            renderItem={(bill) => <BillRow bill={bill} onPress={() => navigation.navigate('Bill', { billId: bill.id })} />}
+            renderItem={(bill) => (
+              <BillRow bill={bill} onPress={() => navigation.navigate('Bill', { billId: bill.id })} />
+            )}
             empty={
               <EmptyState
                 icon={search ? SearchIcon : ReceiptTextIcon}
@@ -56,7 +74,15 @@ function TodayTotals({ totals }) {
   const receivedTotal = totals.filter(({ method }) => method !== 'claim').reduce((sum, { total }) => sum + total, 0);
   return (
     <Card marginTop={8} marginBottom={4} gap={4}>
-      <Row justifyContent="space-between" flexWrap="wrap" rowGap={0} paddingBottom={6} marginBottom={4} borderBottomWidth={1} borderColor="$border">
+      <Row
+        justifyContent="space-between"
+        flexWrap="wrap"
+        rowGap={0}
+        paddingBottom={6}
+        marginBottom={4}
+        borderBottomWidth={1}
+        borderColor="$border"
+      >
         <Text variant="label">{t('billing.receivedToday')}</Text>
         <Text variant="figure">{formatMoney(receivedTotal)}</Text>
       </Row>
@@ -64,7 +90,9 @@ function TodayTotals({ totals }) {
         const { billCount = 0, total = 0 } = totals.find((row) => row.method === method) ?? {};
         return (
           <Row key={method} justifyContent="space-between">
-            <Text variant="secondary" flexShrink={1}>{t(`billing.todayByMethod.${method}`, { billCount })}</Text>
+            <Text variant="secondary" flexShrink={1}>
+              {t(`billing.todayByMethod.${method}`, { billCount })}
+            </Text>
             <Text variant="secondaryStrong">{formatInteger(total)}</Text>
           </Row>
         );

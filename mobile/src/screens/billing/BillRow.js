@@ -24,11 +24,15 @@ export function BillRow({ bill, onPress, children }) {
           <Text variant="secondary">{joinDetails(t('patient.mrn', { mrn: patient.mrn }), visit.unitName)}</Text>
         </View>
         <View alignItems="flex-end" gap={1}>
-          <Text variant="figure" fontSize={18} lineHeight={22}>{formatInteger(bill.total)}</Text>
+          <Text variant="figure" fontSize={18} lineHeight={22}>
+            {formatInteger(bill.total)}
+          </Text>
           <Text variant="secondary">{time}</Text>
         </View>
       </Row>
-      <Row flexWrap="wrap" gap={6}>{children ?? <BillChips bill={bill} />}</Row>
+      <Row flexWrap="wrap" gap={6}>
+        {children ?? <BillChips bill={bill} />}
+      </Row>
     </Touchable>
   );
 }
@@ -44,7 +48,9 @@ function BillChips({ bill }) {
       )}
       {isUnsettled(bill) && <InsuranceChip visit={bill.visit} />}
       {bill.supplementary && <Chip tone="neutral" label={t('billing.supplementary')} />}
-      {bill.unpricedCount > 0 && <Chip tone="warning" label={t('billing.unpricedCount', { count: bill.unpricedCount })} />}
+      {bill.unpricedCount > 0 && (
+        <Chip tone="warning" label={t('billing.unpricedCount', { count: bill.unpricedCount })} />
+      )}
     </>
   );
 }

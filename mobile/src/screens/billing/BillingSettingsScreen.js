@@ -2,10 +2,28 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import {
-  ErrorNotice, FormScreen, Header, Notice, QueryScreen, requestConfirmation, Section, showError, showToast, Text, TextButton, TextField, View,
+  ErrorNotice,
+  FormScreen,
+  Header,
+  Notice,
+  QueryScreen,
+  requestConfirmation,
+  Section,
+  showError,
+  showToast,
+  Text,
+  TextButton,
+  TextField,
+  View,
 } from '../../components';
 import { AttachButtons, AttachmentImage } from '../../components/attachments';
-import { QRIS_IMAGE_PATH, useBillingSettings, useRemoveQrisImage, useSaveBankAccount, useUploadQrisImage } from '../../hooks/queries/useBilling';
+import {
+  QRIS_IMAGE_PATH,
+  useBillingSettings,
+  useRemoveQrisImage,
+  useSaveBankAccount,
+  useUploadQrisImage,
+} from '../../hooks/queries/useBilling';
 import { useApiForm } from '../../hooks/useApiForm';
 
 // The server requires all three fields or none, and names the missing one.
@@ -33,11 +51,35 @@ function SettingsForm({ settings, onSaved }) {
     },
   });
   return (
-    <FormScreen form={form} header={<Header title={t('billing.settings.title')} subtitle={t('billing.settings.subtitle')} />} submitLabel={t('common.save')}>
+    <FormScreen
+      form={form}
+      header={<Header title={t('billing.settings.title')} subtitle={t('billing.settings.subtitle')} />}
+      submitLabel={t('common.save')}
+    >
       <Section title={t('billing.settings.bankTransfer')} gap={12}>
-        <TextField form={form} name="bankName" label={t('billing.settings.bankName')} maxLength={60} autoCapitalize="words" next="accountNo" />
-        <TextField form={form} name="accountNo" label={t('billing.settings.accountNo')} maxLength={40} inputMode="numeric" next="accountHolder" />
-        <TextField form={form} name="accountHolder" label={t('billing.settings.accountHolder')} maxLength={120} autoCapitalize="words" />
+        <TextField
+          form={form}
+          name="bankName"
+          label={t('billing.settings.bankName')}
+          maxLength={60}
+          autoCapitalize="words"
+          next="accountNo"
+        />
+        <TextField
+          form={form}
+          name="accountNo"
+          label={t('billing.settings.accountNo')}
+          maxLength={40}
+          inputMode="numeric"
+          next="accountHolder"
+        />
+        <TextField
+          form={form}
+          name="accountHolder"
+          label={t('billing.settings.accountHolder')}
+          maxLength={120}
+          autoCapitalize="words"
+        />
       </Section>
       <QrisSection attachmentId={settings.qrisAttachmentId} />
     </FormScreen>
@@ -50,15 +92,35 @@ function QrisSection({ attachmentId }) {
   const removeImage = useRemoveQrisImage();
 
   async function confirmRemoval() {
-    const isConfirmed = await requestConfirmation({ title: t('billing.settings.removeQris'), confirmLabel: t('common.remove'), isDestructive: true });
+    const isConfirmed = await requestConfirmation({
+      title: t('billing.settings.removeQris'),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    });
     if (isConfirmed) removeImage.mutate(undefined, { onError: showError });
   }
 
   return (
-    <Section title="QRIS" gap={12} trailing={attachmentId && <TextButton label={t('common.remove')} onPress={confirmRemoval} />}>
+    <Section
+      title="QRIS"
+      gap={12}
+      trailing={attachmentId && <TextButton label={t('common.remove')} onPress={confirmRemoval} />}
+    >
       {attachmentId && (
-        <View height={220} overflow="hidden" borderWidth={1} borderColor="$border" borderRadius="$card" backgroundColor="$surface">
-          <AttachmentImage key={attachmentId} path={QRIS_IMAGE_PATH} label={t('billing.settings.qrisImage')} contentFit="contain" />
+        <View
+          height={220}
+          overflow="hidden"
+          borderWidth={1}
+          borderColor="$border"
+          borderRadius="$card"
+          backgroundColor="$surface"
+        >
+          <AttachmentImage
+            key={attachmentId}
+            path={QRIS_IMAGE_PATH}
+            label={t('billing.settings.qrisImage')}
+            contentFit="contain"
+          />
         </View>
       )}
       <Text variant="secondary">{t('billing.settings.qrisHint')}</Text>

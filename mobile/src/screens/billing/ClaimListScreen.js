@@ -16,13 +16,19 @@ export function ClaimListScreen({ navigation }) {
 
   /** A gap that the cashier can fill opens the screen that fills it. */
   function openClaim({ bill, missing }) {
-    if (missing.some((gap) => gap !== 'primaryDiagnosis')) navigation.navigate('VisitInsurance', { visitId: bill.visitId });
+    if (missing.some((gap) => gap !== 'primaryDiagnosis'))
+      navigation.navigate('VisitInsurance', { visitId: bill.visitId });
     else navigation.navigate('Bill', { billId: bill.id });
   }
 
   return (
     <Screen>
-      <TitleHeader title={t('claims.title')} trailing={hasClaims && <Pill icon={DownloadIcon} label={t('claims.export')} onPress={() => setIsExporting(true)} />}>
+      <TitleHeader
+        title={t('claims.title')}
+        trailing={
+          hasClaims && <Pill icon={DownloadIcon} label={t('claims.export')} onPress={() => setIsExporting(true)} />
+        }
+      >
         {hasClaims && <Text variant="secondary">{t('claims.explanation')}</Text>}
       </TitleHeader>
       <QueryList
@@ -31,7 +37,9 @@ export function ClaimListScreen({ navigation }) {
         renderItem={(claim) => (
           <BillRow bill={claim.bill} onPress={() => openClaim(claim)}>
             {claim.missing.length === 0 && <Chip tone="success" label={t('claims.complete')} />}
-            {claim.missing.map((gap) => <Chip key={gap} tone="caution" label={t(`claims.gaps.${gap}`)} />)}
+            {claim.missing.map((gap) => (
+              <Chip key={gap} tone="caution" label={t(`claims.gaps.${gap}`)} />
+            ))}
             {claim.bill.supplementary && <Chip tone="neutral" label={t('billing.supplementary')} />}
           </BillRow>
         )}

@@ -19,7 +19,12 @@ export function InvoiceFields({ bill, form }) {
   const url = `${getAdapters().serverUrl}${bill.invoice.path}?lang=${i18n.language}`;
 
   function shareLink() {
-    const values = { facility: getMembership().facility.name, number: bill.number, amount: formatMoney(bill.total), url };
+    const values = {
+      facility: getMembership().facility.name,
+      number: bill.number,
+      amount: formatMoney(bill.total),
+      url,
+    };
     Share.share({ message: t('billing.shareMessage', values) }).catch(showError);
   }
 
@@ -35,13 +40,29 @@ export function InvoiceFields({ bill, form }) {
       ) : (
         <>
           <Row alignItems="stretch">
-            <Button variant="outline" flex={1} icon={ExternalLinkIcon} label={t('billing.openPage')} onPress={() => openBrowserAsync(url).catch(showError)} />
+            <Button
+              variant="outline"
+              flex={1}
+              icon={ExternalLinkIcon}
+              label={t('billing.openPage')}
+              onPress={() => openBrowserAsync(url).catch(showError)}
+            />
             <Button variant="outline" flex={1} icon={ShareIcon} label={t('billing.shareLink')} onPress={shareLink} />
           </Row>
-          <Text variant="secondary">{t('billing.invoiceValidity', { number: bill.number, time: formatDateTime(bill.invoice.expiresAt) })}</Text>
+          <Text variant="secondary">
+            {t('billing.invoiceValidity', { number: bill.number, time: formatDateTime(bill.invoice.expiresAt) })}
+          </Text>
         </>
       )}
-      <TextField form={form} name="reference" label={t('billing.reference')} hint={t('billing.referenceHint')} autoCapitalize="characters" autoCorrect={false} maxLength={60} />
+      <TextField
+        form={form}
+        name="reference"
+        label={t('billing.reference')}
+        hint={t('billing.referenceHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={60}
+      />
     </>
   );
 }

@@ -10,11 +10,18 @@ import { quantityField, unitPriceField } from '../../utils/billing';
 import { formatMoney, joinDetails } from '../../utils/format';
 import { buildRequiredText } from '../../utils/schemas';
 
-const lineSchema = z.object({ desc: buildRequiredText(120), quantity: quantityField, unitPrice: unitPriceField, reason: buildRequiredText(300) });
+const lineSchema = z.object({
+  desc: buildRequiredText(120),
+  quantity: quantityField,
+  unitPrice: unitPriceField,
+  reason: buildRequiredText(300),
+});
 const priceSchema = z.object({ unitPrice: unitPriceField });
 
 export function RupiahField(fieldProps) {
-  return <TextField inputMode="numeric" maxLength={20} leading={<Text color="$textSecondary">Rp</Text>} {...fieldProps} />;
+  return (
+    <TextField inputMode="numeric" maxLength={20} leading={<Text color="$textSecondary">Rp</Text>} {...fieldProps} />
+  );
 }
 
 export function AddLineSheet({ bill, onClose }) {
@@ -28,10 +35,23 @@ export function AddLineSheet({ bill, onClose }) {
     onSuccess: onClose,
   });
   return (
-    <FormSheet form={form} title={t('billing.addLine')} subtitle={bill.patient.name} submitLabel={t('billing.addToBill')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('billing.addLine')}
+      subtitle={bill.patient.name}
+      submitLabel={t('billing.addToBill')}
+      onClose={onClose}
+    >
       <TextField form={form} name="desc" label={t('billing.description')} next="quantity" />
       <Row alignItems="flex-start" gap={12}>
-        <TextField form={form} name="quantity" label={t('billing.quantity')} inputMode="numeric" flex={1} next="unitPrice" />
+        <TextField
+          form={form}
+          name="quantity"
+          label={t('billing.quantity')}
+          inputMode="numeric"
+          flex={1}
+          next="unitPrice"
+        />
         <RupiahField form={form} name="unitPrice" label={t('billing.unitPrice')} flex={2} next="reason" />
       </Row>
       <TextField form={form} name="reason" label={t('form.reason')} />
@@ -52,7 +72,13 @@ export function LineSheet({ line, onClose }) {
   });
   if (line.unitPrice !== undefined) return <VoidLineSheet line={line} onClose={onClose} />;
   return (
-    <FormSheet form={form} title={t('billing.setPrice')} subtitle={`${line.quantity} × ${line.desc}`} submitLabel={t('billing.savePrice')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('billing.setPrice')}
+      subtitle={`${line.quantity} × ${line.desc}`}
+      submitLabel={t('billing.savePrice')}
+      onClose={onClose}
+    >
       <RupiahField form={form} name="unitPrice" label={t('billing.unitPrice')} hint={t('billing.unpricedHint')} />
       <Button variant="outline" label={t('billing.voidInstead')} onPress={() => setIsVoiding(true)} />
       {isVoiding && <VoidLineSheet line={line} onClose={onClose} />}

@@ -30,10 +30,19 @@ export function PaymentMethods({ bill, form, method }) {
 
   return (
     <Section title={t('billing.payBy')}>
-      <MethodCard {...getCardProps('cash')} icon={BanknoteIcon} hint={t(bill.invoice ? 'billing.switchToCash' : 'billing.cashHint')}>
+      <MethodCard
+        {...getCardProps('cash')}
+        icon={BanknoteIcon}
+        hint={t(bill.invoice ? 'billing.switchToCash' : 'billing.cashHint')}
+      >
         {bill.blockers.length === 0 && bill.total > 0 && <CashFields total={bill.total} form={form} />}
       </MethodCard>
-      <MethodCard {...getCardProps('online')} icon={LinkIcon} hint={t(`billing.${invoiceHintKey}`)} disabled={!canInvoice}>
+      <MethodCard
+        {...getCardProps('online')}
+        icon={LinkIcon}
+        hint={t(`billing.${invoiceHintKey}`)}
+        disabled={!canInvoice}
+      >
         {bill.invoice && <InvoiceFields bill={bill} form={form} />}
       </MethodCard>
       {hasInsurance && (
@@ -53,22 +62,41 @@ export function PaymentMethods({ bill, form, method }) {
 function MethodCard({ icon, title, hint, isSelected, disabled, onSelect, action, children }) {
   const isActive = isSelected && !disabled;
   return (
-    <View {...cardStyle} padding={isActive ? 0 : 1} borderWidth={isActive ? 2 : 1} borderColor={isActive ? '$text' : '$border'}>
+    <View
+      {...cardStyle}
+      padding={isActive ? 0 : 1}
+      borderWidth={isActive ? 2 : 1}
+      borderColor={isActive ? '$text' : '$border'}
+    >
       <Row gap={0}>
         <Touchable
-          role="radio" flex={1} flexDirection="row" alignItems="center" gap={12} paddingHorizontal={13} paddingVertical={10}
-          isSelected={isActive} disabled={disabled} onPress={onSelect}
+          role="radio"
+          flex={1}
+          flexDirection="row"
+          alignItems="center"
+          gap={12}
+          paddingHorizontal={13}
+          paddingVertical={10}
+          isSelected={isActive}
+          disabled={disabled}
+          onPress={onSelect}
         >
           <Icon icon={icon} color={disabled ? '$textMuted' : '$text'} />
           <View flex={1}>
-            <Text variant="strong" color={disabled ? '$textMuted' : '$text'}>{title}</Text>
+            <Text variant="strong" color={disabled ? '$textMuted' : '$text'}>
+              {title}
+            </Text>
             <Text variant="secondary">{hint}</Text>
           </View>
           {!disabled && <Icon icon={isActive ? CircleCheckIcon : CircleIcon} />}
         </Touchable>
         {action && <View paddingRight={13}>{action}</View>}
       </Row>
-      {isActive && children && <View gap={10} padding={13} paddingTop={2}>{children}</View>}
+      {isActive && children && (
+        <View gap={10} padding={13} paddingTop={2}>
+          {children}
+        </View>
+      )}
     </View>
   );
 }

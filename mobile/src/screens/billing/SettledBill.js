@@ -5,7 +5,21 @@ import PrinterIcon from 'lucide-react-native/icons/printer';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, DetailRow, Divider, Footer, Icon, IconButton, Notice, Row, ScrollContent, showError, Text, View } from '../../components';
+import {
+  Button,
+  Card,
+  DetailRow,
+  Divider,
+  Footer,
+  Icon,
+  IconButton,
+  Notice,
+  Row,
+  ScrollContent,
+  showError,
+  Text,
+  View,
+} from '../../components';
 import { getAdapters } from '../../lib/adapters';
 import { formatDateTime, formatMoney, joinDetails } from '../../utils/format';
 import { PayerRow } from '../insurance/PayerRow';
@@ -22,7 +36,8 @@ export function SettledBill({ bill, onRefresh }) {
         {bill.payment ? <PaymentSeal bill={bill} /> : <Notice message={t('errors.billCancelled')} />}
         <View>
           <BillLines bill={bill} label={t('billing.total')} />
-          {bill.payment && listPaymentDetails(bill).map(([label, value]) => <DetailRow key={label} label={label} value={value} />)}
+          {bill.payment &&
+            listPaymentDetails(bill).map(([label, value]) => <DetailRow key={label} label={label} value={value} />)}
         </View>
         {bill.status === 'claimed' && <PayerRow visit={bill.visit} />}
       </ScrollContent>
@@ -30,8 +45,19 @@ export function SettledBill({ bill, onRefresh }) {
         <Row alignItems="stretch">
           {bill.status === 'paid' && (
             <>
-              <IconButton isOutlined icon={PrinterIcon} label={t('common.print')} onPress={() => getAdapters().printPdf(buildReceipt(bill)).catch(showError)} />
-              <Button variant="outline" flex={3} icon={FileTextIcon} label={t('billing.receiptPdf')} onPress={() => getAdapters().sharePdf(buildReceipt(bill)).catch(showError)} />
+              <IconButton
+                isOutlined
+                icon={PrinterIcon}
+                label={t('common.print')}
+                onPress={() => getAdapters().printPdf(buildReceipt(bill)).catch(showError)}
+              />
+              <Button
+                variant="outline"
+                flex={3}
+                icon={FileTextIcon}
+                label={t('billing.receiptPdf')}
+                onPress={() => getAdapters().sharePdf(buildReceipt(bill)).catch(showError)}
+              />
             </>
           )}
           <Button flex={2} label={t('billing.done')} onPress={() => navigation.goBack()} />
@@ -48,11 +74,20 @@ function PaymentSeal({ bill }) {
   return (
     <Card gap={12}>
       <Row gap={12}>
-        <View width={44} height={44} alignItems="center" justifyContent="center" borderRadius={22} backgroundColor={`${color}Background`}>
+        <View
+          width={44}
+          height={44}
+          alignItems="center"
+          justifyContent="center"
+          borderRadius={22}
+          backgroundColor={`${color}Background`}
+        >
           <Icon icon={method === 'claim' ? ShieldCheckIcon : CheckIcon} size={22} color={color} />
         </View>
         <View flex={1}>
-          <Text variant="rowTitle">{joinDetails(t(`billing.settledBy.${method}`), bill.visit.status === 'closed' && t('billing.visitClosed'))}</Text>
+          <Text variant="rowTitle">
+            {joinDetails(t(`billing.settledBy.${method}`), bill.visit.status === 'closed' && t('billing.visitClosed'))}
+          </Text>
           <Text variant="secondary">{joinDetails(cashierName, formatDateTime(at))}</Text>
         </View>
       </Row>

@@ -20,7 +20,9 @@ function getDefaultMethod(bill, hasInsurance) {
 
 function getSubmitLabel(t, bill, method) {
   if (method === 'online' && !bill.invoice) return t('billing.createInvoice');
-  return t(`billing.${bill.supplementary ? 'settle' : 'settleAndClose'}.${method}`, { amount: formatMoney(bill.total) });
+  return t(`billing.${bill.supplementary ? 'settle' : 'settleAndClose'}.${method}`, {
+    amount: formatMoney(bill.total),
+  });
 }
 
 function getBlockerText(t, bill, method) {
@@ -49,7 +51,10 @@ export function UnsettledBill({ bill, onRefresh }) {
   return (
     <>
       <ScrollContent onRefresh={onRefresh}>
-        <BillLines bill={bill} label={t(bill.blockers.includes('visitActive') ? 'billing.totalSoFar' : 'billing.totalDue')} />
+        <BillLines
+          bill={bill}
+          label={t(bill.blockers.includes('visitActive') ? 'billing.totalSoFar' : 'billing.totalDue')}
+        />
         <PaymentMethods bill={bill} form={form} method={method} />
         <PayerRow visit={bill.visit} />
       </ScrollContent>

@@ -2,6 +2,8 @@ import ActivityIcon from 'lucide-react-native/icons/activity';
 import AmbulanceIcon from 'lucide-react-native/icons/ambulance';
 import BedDoubleIcon from 'lucide-react-native/icons/bed-double';
 import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
+import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 
@@ -62,7 +64,15 @@ export const tiles = [
 
   // Pharmacy
 
-  // Billing
+  {
+    key: 'bills',
+    icon: ReceiptTextIcon,
+    route: 'Bills',
+    roles: ['cashier'],
+    modules: ['billing'],
+    countKey: 'openBills',
+  },
+  { key: 'claims', icon: ShieldCheckIcon, route: 'Claims', roles: ['cashier'], modules: ['insurance'] },
 
   // Teleconsultation
 

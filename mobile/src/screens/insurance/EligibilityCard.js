@@ -14,18 +14,35 @@ export function EligibilityCard({ eligibility, birthDate, children }) {
   return (
     <Card gap={10} aria-live="polite">
       <Row justifyContent="space-between">
-        <Chip tone={isActive ? 'success' : 'danger'} icon={isActive ? ShieldCheckIcon : ShieldXIcon} label={t(`insurance.status.${status}`)} />
-        <Text variant="secondary" flexShrink={1}>{t('insurance.checkedAt', { time: formatRecentTime(checkedAt) })}</Text>
+        <Chip
+          tone={isActive ? 'success' : 'danger'}
+          icon={isActive ? ShieldCheckIcon : ShieldXIcon}
+          label={t(`insurance.status.${status}`)}
+        />
+        <Text variant="secondary" flexShrink={1}>
+          {t('insurance.checkedAt', { time: formatRecentTime(checkedAt) })}
+        </Text>
       </Row>
-      {!isActive && <Text variant="strong" color="$danger">{participant?.statusText ?? t('insurance.notFound')}</Text>}
+      {!isActive && (
+        <Text variant="strong" color="$danger">
+          {participant?.statusText ?? t('insurance.notFound')}
+        </Text>
+      )}
       {participant && (
         <View gap={2}>
           <Text variant="heading">{participant.name}</Text>
-          <Text>{joinDetails(participant.birthDate && t('patient.born', { date: formatDate(participant.birthDate) }), participant.insuranceNo)}</Text>
+          <Text>
+            {joinDetails(
+              participant.birthDate && t('patient.born', { date: formatDate(participant.birthDate) }),
+              participant.insuranceNo,
+            )}
+          </Text>
           <Text variant="secondary">{joinDetails(participant.class, participant.primaryClinic)}</Text>
         </View>
       )}
-      {hasOtherBirthDate && <Notice tone="caution" message={t('insurance.birthDateDiffers', { date: formatDate(birthDate) })} />}
+      {hasOtherBirthDate && (
+        <Notice tone="caution" message={t('insurance.birthDateDiffers', { date: formatDate(birthDate) })} />
+      )}
       {participant && !hasOtherBirthDate && <Text variant="secondary">{t('insurance.compareHint')}</Text>}
       {children}
     </Card>

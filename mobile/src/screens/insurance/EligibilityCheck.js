@@ -13,9 +13,18 @@ const UNDECIDED_CODES = ['insurerUnreachable', 'insurerNotConnected', 'insurerCr
 
 /** Checks the numbers typed into a patient form with the fields insuranceNo, nationalId and birthDate. */
 export function PatientFormEligibility({ form }) {
-  const [insuranceNo, nationalId, birthDate] = useWatch({ control: form.control, name: ['insuranceNo', 'nationalId', 'birthDate'] });
+  const [insuranceNo, nationalId, birthDate] = useWatch({
+    control: form.control,
+    name: ['insuranceNo', 'nationalId', 'birthDate'],
+  });
   // The key discards an answer as soon as a number changes.
-  return <EligibilityCheck key={`${insuranceNo}/${nationalId}`} input={{ insuranceNo, nationalId }} birthDate={parseDate(birthDate)} />;
+  return (
+    <EligibilityCheck
+      key={`${insuranceNo}/${nationalId}`}
+      input={{ insuranceNo, nationalId }}
+      birthDate={parseDate(birthDate)}
+    />
+  );
 }
 
 /** Checks `patient` while the payer field of a visit form is insurance. */
@@ -26,7 +35,9 @@ export function VisitFormEligibility({ form, patient }) {
     <EligibilityCheck
       input={{ patientId: patient.id }}
       birthDate={patient.birthDate}
-      inactiveAction={<Button variant="outline" label={t('insurance.useGeneral')} onPress={() => form.setValue('payer', 'general')} />}
+      inactiveAction={
+        <Button variant="outline" label={t('insurance.useGeneral')} onPress={() => form.setValue('payer', 'general')} />
+      }
     />
   );
 }
@@ -38,15 +49,27 @@ function EligibilityCheck({ input, birthDate, inactiveAction }) {
   const isUndecided = UNDECIDED_CODES.includes(error?.code);
   return (
     <View gap={10}>
-      <Button variant="outline" icon={ShieldCheckIcon} label={t('insurance.check')} isLoading={isPending} onPress={() => mutate(input)} />
+      <Button
+        variant="outline"
+        icon={ShieldCheckIcon}
+        label={t('insurance.check')}
+        isLoading={isPending}
+        onPress={() => mutate(input)}
+      />
       {error && (
         <Notice
           tone={isUndecided ? 'caution' : 'danger'}
           message={isUndecided ? `${describeError(error)} ${t('insurance.undecidedHint')}` : describeError(error)}
         />
       )}
-      {error?.details?.insurerMessage && <Notice message={t('insurance.insurerMessage', { message: error.details.insurerMessage })} />}
-      {data && <EligibilityCard eligibility={data} birthDate={birthDate}>{data.status === 'inactive' && inactiveAction}</EligibilityCard>}
+      {error?.details?.insurerMessage && (
+        <Notice message={t('insurance.insurerMessage', { message: error.details.insurerMessage })} />
+      )}
+      {data && (
+        <EligibilityCard eligibility={data} birthDate={birthDate}>
+          {data.status === 'inactive' && inactiveAction}
+        </EligibilityCard>
+      )}
     </View>
   );
 }

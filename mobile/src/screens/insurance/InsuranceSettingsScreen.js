@@ -6,9 +6,26 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import {
-  Button, DetailRow, EmptyState, ErrorNotice, Footer, FormSheet, Header, Notice, QueryView, Screen, ScrollContent, Text, TextField, View,
+  Button,
+  DetailRow,
+  EmptyState,
+  ErrorNotice,
+  Footer,
+  FormSheet,
+  Header,
+  Notice,
+  QueryView,
+  Screen,
+  ScrollContent,
+  Text,
+  TextField,
+  View,
 } from '../../components';
-import { useInsuranceSettings, useSaveInsuranceCredentials, useTestInsuranceConnection } from '../../hooks/queries/useInsurance';
+import {
+  useInsuranceSettings,
+  useSaveInsuranceCredentials,
+  useTestInsuranceConnection,
+} from '../../hooks/queries/useInsurance';
 import { useApiForm } from '../../hooks/useApiForm';
 import { buildRequiredText } from '../../utils/schemas';
 
@@ -46,11 +63,16 @@ function Connection({ settings }) {
         {settings.consumerId ? (
           <>
             <View>
-              <DetailRow label={t('insurance.settings.service')} value={t(`insurance.settings.services.${settings.service}`)} />
+              <DetailRow
+                label={t('insurance.settings.service')}
+                value={t(`insurance.settings.services.${settings.service}`)}
+              />
               <DetailRow label={t('insurance.settings.consumerId')} value={settings.consumerId} />
               <DetailRow label={t('insurance.settings.secrets')} value={t('insurance.settings.encrypted')} />
             </View>
-            {connectionTest.isSuccess && <Notice tone="success" icon={CircleCheckIcon} message={t('insurance.settings.connected')} />}
+            {connectionTest.isSuccess && (
+              <Notice tone="success" icon={CircleCheckIcon} message={t('insurance.settings.connected')} />
+            )}
             <ErrorNotice error={connectionTest.error} />
             <Text variant="secondary">{t('insurance.settings.scope')}</Text>
           </>
@@ -66,10 +88,17 @@ function Connection({ settings }) {
       {settings.consumerId && (
         <Footer>
           <Button variant="outline" label={t('insurance.settings.replace')} onPress={() => setIsEditing(true)} />
-          <Button icon={PlugZapIcon} label={t('insurance.settings.test')} isLoading={connectionTest.isPending} onPress={() => connectionTest.mutate()} />
+          <Button
+            icon={PlugZapIcon}
+            label={t('insurance.settings.test')}
+            isLoading={connectionTest.isPending}
+            onPress={() => connectionTest.mutate()}
+          />
         </Footer>
       )}
-      {isEditing && <CredentialsSheet service={settings.service} onSaved={closeAndTest} onClose={() => setIsEditing(false)} />}
+      {isEditing && (
+        <CredentialsSheet service={settings.service} onSaved={closeAndTest} onClose={() => setIsEditing(false)} />
+      )}
     </>
   );
 }
@@ -94,8 +123,15 @@ function CredentialsSheet({ service, onSaved, onClose }) {
     >
       {names.map((name, index) => (
         <TextField
-          key={name} form={form} name={name} label={t(`insurance.settings.${name}`)} next={names[index + 1]}
-          secureTextEntry={SECRET_FIELD_NAMES.includes(name)} autoCapitalize="none" autoComplete="off" autoCorrect={false}
+          key={name}
+          form={form}
+          name={name}
+          label={t(`insurance.settings.${name}`)}
+          next={names[index + 1]}
+          secureTextEntry={SECRET_FIELD_NAMES.includes(name)}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
         />
       ))}
     </FormSheet>

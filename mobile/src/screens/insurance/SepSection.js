@@ -15,22 +15,40 @@ const schema = z.object({ sepNo: buildRequiredText(40), deathCertificateNo: buil
 export function SepSection({ insurance }) {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
-  const { visit, sepStatus, insurerMessage, dischargeReportedAt, needsDeathCertificate, deathCertificateNo } = insurance;
+  const { visit, sepStatus, insurerMessage, dischargeReportedAt, needsDeathCertificate, deathCertificateNo } =
+    insurance;
   const openSheet = () => setIsEditing(true);
   return (
-    <Section title="SEP" gap={10} trailing={visit.sepNo && !dischargeReportedAt && <TextButton label={t('insurance.changeSep')} onPress={openSheet} />}>
+    <Section
+      title="SEP"
+      gap={10}
+      trailing={
+        visit.sepNo && !dischargeReportedAt && <TextButton label={t('insurance.changeSep')} onPress={openSheet} />
+      }
+    >
       {visit.sepNo ? (
         <Card>
           <Row justifyContent="space-between" flexWrap="wrap">
-            <Text variant="rowTitle" selectable>{visit.sepNo}</Text>
+            <Text variant="rowTitle" selectable>
+              {visit.sepNo}
+            </Text>
             <Chip tone={STATUS_TONES[sepStatus]} label={t(`insurance.sepStatus.${sepStatus}`)} />
           </Row>
           <Text variant="secondary">
-            {dischargeReportedAt ? t('insurance.dischargeReported', { time: formatDateTime(dischargeReportedAt) }) : t(`insurance.sepHints.${sepStatus}`)}
+            {dischargeReportedAt
+              ? t('insurance.dischargeReported', { time: formatDateTime(dischargeReportedAt) })
+              : t(`insurance.sepHints.${sepStatus}`)}
           </Text>
-          {insurerMessage && <Notice tone="caution" message={t('insurance.insurerMessage', { message: insurerMessage })} />}
+          {insurerMessage && (
+            <Notice tone="caution" message={t('insurance.insurerMessage', { message: insurerMessage })} />
+          )}
           {needsDeathCertificate && !deathCertificateNo && (
-            <Notice tone="caution" message={t('insurance.certificateNeeded')} actionLabel={t('insurance.enter')} onPress={openSheet} />
+            <Notice
+              tone="caution"
+              message={t('insurance.certificateNeeded')}
+              actionLabel={t('insurance.enter')}
+              onPress={openSheet}
+            />
           )}
         </Card>
       ) : (
@@ -55,9 +73,17 @@ function SepSheet({ insurance, onClose }) {
   });
   const inputProps = { form, autoCapitalize: 'characters', autoCorrect: false };
   return (
-    <FormSheet form={form} title={t('insurance.enterSep')} subtitle={insurance.patient.name} submitLabel={t('insurance.saveSep')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('insurance.enterSep')}
+      subtitle={insurance.patient.name}
+      submitLabel={t('insurance.saveSep')}
+      onClose={onClose}
+    >
       <TextField {...inputProps} name="sepNo" label={t('insurance.sepNo')} hint={t('insurance.sepFormatHint')} />
-      {insurance.needsDeathCertificate && <TextField {...inputProps} name="deathCertificateNo" label={t('insurance.certificateNo')} />}
+      {insurance.needsDeathCertificate && (
+        <TextField {...inputProps} name="deathCertificateNo" label={t('insurance.certificateNo')} />
+      )}
     </FormSheet>
   );
 }

@@ -2,7 +2,19 @@ import RefreshIcon from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button, ChoicePills, ErrorNotice, Notice, PatientHeader, QueryScreen, requestConfirmation, Row, Screen, ScrollContent, Section, StaleDataNotice, Text,
+  Button,
+  ChoicePills,
+  ErrorNotice,
+  Notice,
+  PatientHeader,
+  QueryScreen,
+  requestConfirmation,
+  Row,
+  Screen,
+  ScrollContent,
+  Section,
+  StaleDataNotice,
+  Text,
 } from '../../components';
 import { useChangePayer, useRecheckEligibility, useVisitInsurance } from '../../hooks/queries/useInsurance';
 import { formatDate, joinDetails } from '../../utils/format';
@@ -19,7 +31,10 @@ export function VisitInsuranceScreen({ route }) {
         const isInsured = visit.payer === 'insurance';
         return (
           <Screen>
-            <PatientHeader patient={patient} detail={joinDetails(visit.unitName, formatDate(visit.openedAt, 'd MMM'))} />
+            <PatientHeader
+              patient={patient}
+              detail={joinDetails(visit.unitName, formatDate(visit.openedAt, 'd MMM'))}
+            />
             <StaleDataNotice query={query} />
             <ScrollContent onRefresh={query.refetch} gap={24}>
               <PayerSection insurance={insurance} />
@@ -41,7 +56,11 @@ function PayerSection({ insurance }) {
 
   async function selectPayer(payer) {
     if (payer === visit.payer || changePayer.isPending) return;
-    const confirmation = { title: t('insurance.removeSepTitle'), message: t('insurance.removeSepMessage'), confirmLabel: t('insurance.useGeneral') };
+    const confirmation = {
+      title: t('insurance.removeSepTitle'),
+      message: t('insurance.removeSepMessage'),
+      confirmLabel: t('insurance.useGeneral'),
+    };
     if (!visit.sepNo || (await requestConfirmation(confirmation))) changePayer.mutate(payer);
   }
 
@@ -49,13 +68,20 @@ function PayerSection({ insurance }) {
     <Section title={t('insurance.payer')}>
       {canChangePayer ? (
         <Row role="radiogroup" aria-label={t('insurance.payer')} gap={6}>
-          <ChoicePills isLarge options={['general', 'insurance'].map((value) => ({ value, label: t(`payer.${value}`) }))} value={visit.payer} onChange={selectPayer} />
+          <ChoicePills
+            isLarge
+            options={['general', 'insurance'].map((value) => ({ value, label: t(`payer.${value}`) }))}
+            value={visit.payer}
+            onChange={selectPayer}
+          />
         </Row>
       ) : (
         <Text variant="rowTitle">{t(`payer.${visit.payer}`)}</Text>
       )}
       <Text variant="secondary">
-        {t(changePayer.isPending ? 'insurance.checking' : canChangePayer ? 'insurance.payerHint' : 'errors.payerLocked')}
+        {t(
+          changePayer.isPending ? 'insurance.checking' : canChangePayer ? 'insurance.payerHint' : 'errors.payerLocked',
+        )}
       </Text>
       <ErrorNotice error={changePayer.error} />
       {refusedEligibility && <EligibilityCard eligibility={refusedEligibility} birthDate={patient.birthDate} />}
@@ -73,7 +99,13 @@ function EligibilitySection({ insurance }) {
       {visit.eligibility === 'recheck' && <Notice tone="caution" message={t('insurance.recheckPending')} />}
       <ErrorNotice error={recheck.error} />
       {(canChangePayer || visit.eligibility !== 'active') && (
-        <Button variant="outline" icon={RefreshIcon} label={t('insurance.recheck')} isLoading={recheck.isPending} onPress={() => recheck.mutate()} />
+        <Button
+          variant="outline"
+          icon={RefreshIcon}
+          label={t('insurance.recheck')}
+          isLoading={recheck.isPending}
+          onPress={() => recheck.mutate()}
+        />
       )}
     </Section>
   );
