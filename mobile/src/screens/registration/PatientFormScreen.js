@@ -15,6 +15,7 @@ import {
   calendarDate,
   requiredChoice,
 } from '../../utils/schemas';
+import { PatientFormEligibility } from '../insurance/EligibilityCheck';
 
 const schema = z.object({
   name: buildRequiredText(120),
@@ -74,6 +75,7 @@ export function PatientFormScreen({ navigation }) {
         inputMode="numeric"
         next="phone"
       />
+      <PatientFormEligibility form={form} />
       <TextField form={form} name="phone" label={t('patient.phone')} isOptional inputMode="tel" next="address" />
       <TextField form={form} name="address" label={t('patient.address')} isOptional multiline />
     </FormScreen>

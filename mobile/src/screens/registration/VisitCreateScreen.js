@@ -11,6 +11,7 @@ import { useApiForm } from '../../hooks/useApiForm';
 import { createId } from '../../lib/adapters';
 import { formatLocation } from '../../utils/format';
 import { requiredChoice } from '../../utils/schemas';
+import { VisitFormEligibility } from '../insurance/EligibilityCheck';
 
 const schema = z.object({
   unitId: requiredChoice,
@@ -97,6 +98,7 @@ function VisitForm({ patient, onCreated }) {
         label={t('registration.payer')}
         options={payers.map((value) => ({ value, label: t(`payer.${value}`) }))}
       />
+      <VisitFormEligibility form={form} patient={patient} />
     </FormScreen>
   );
 }
