@@ -5,6 +5,8 @@ import FileChartIcon from 'lucide-react-native/icons/file-chart-line';
 import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
 import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
 import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
+import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 
@@ -83,7 +85,15 @@ export const tiles = [
 
   // Pharmacy
 
-  // Billing
+  {
+    key: 'bills',
+    icon: ReceiptTextIcon,
+    route: 'Bills',
+    roles: ['cashier'],
+    modules: ['billing'],
+    countKey: 'openBills',
+  },
+  { key: 'claims', icon: ShieldCheckIcon, route: 'Claims', roles: ['cashier'], modules: ['insurance'] },
 
   // Teleconsultation
 
