@@ -1,3 +1,4 @@
+import { i18n } from '../lib/i18n';
 import { formatDate } from './format';
 import { parseDate } from './parse';
 import { addDays } from './time';
@@ -16,4 +17,9 @@ export function parseExpiry(text) {
 /** `Mar 2027` for the last day of a month, as packs print it, and `15 Mar 2027` otherwise. */
 export function formatExpiry(date) {
   return addDays(date, 1).endsWith('-01') ? formatDate(date, 'MMM yyyy') : formatDate(date);
+}
+
+/** `Batch PC-2403 · expires Mar 2027` */
+export function describeBatch({ batch, expiry }) {
+  return i18n.t('stock.batchAndExpiry', { batch, expiry: formatExpiry(expiry) });
 }

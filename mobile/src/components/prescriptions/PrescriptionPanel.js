@@ -1,0 +1,200 @@
+import { useNavigation } from '@react-navigation/native';
+import PillIcon from 'lucide-react-native/icons/pill';
+import PlusIcon from 'lucide-react-native/icons/plus';
+import RepeatIcon from 'lucide-react-native/icons/repeat-2';
+import Trash2Icon from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePrescriptionDraft } from '../../hooks/queries/usePrescriptions';
+import { useAccess } from '../../hooks/useAccess';
+import { vibrateSuccess } from '../../lib/haptics';
+import { showError, showToast } from '../../store/overlays';
+import { formatDate, joinDetails } from '../../utils/format';
+import { appendRepeatedLines, isInEffect, joinMedicineNames, listChartPrescriptions, listOpenWarnings } from '../../utils/prescription';
+import { Button, IconButton } from '../Button';
+import { SwitchRow } from '../form/fields';
+import { Card, Row, Section, View } from '../layout';
+import { Notice } from '../Notice';
+import { OptionSheet } from '../OptionSheet';
+import { Footer, ScrollContent } from '../Screen';
+import { EmptyState } from '../states';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { MedicinePicker } from './MedicinePicker';
+import { MedicineSheet } from './MedicineSheet';
+import { AllergyWarningNotice, MedicineLine, PrescriptionCard } from './PrescriptionCard';
+
+const MAX_REPEAT_OPTION_COUNT = 10;
+
+/**
+ * The doctor's draft prescription for `record`, and the visit's earlier ones. It fills the space under a header.
+ * `chart` and `record` come from `useVisitRecord`. The draft is saved on the server after each change.
+ * With `hasSubmitButton` false, the caller submits the draft.
+ */
+export function PrescriptionPanel({ chart, record, hasSubmitButton = true }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasPharmacy = useAccess().hasModule('pharmacy');
+  const { draft, lines, save, submit } = usePrescriptionDraft(record);
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+  const { patientId, id: visitId } = record.visit;
+  const earlierPrescriptions = record.prescriptions.filter(({ status }) => status !== 'draft');
+  const repeatOptions = listRepeatOptions(chart);
+  const isBusy = save.isPending || submit.isPending;
+
+  const saveLines = (items) => save.mutateAsync({ items });
+  const addLine = (line) => saveLines([...lines, line]);
+  const changeLine = (changedIndex, changes) =>
+    saveLines(lines.map((line, index) => (index === changedIndex ? { ...line, ...changes } : line)));
+
+  const actions = (
+    <View gap={8} alignSelf="stretch" marginTop={draft ? 0 : 12}>
+      <Button
+        icon={PlusIcon}
+        label={t('prescription.addMedicine')}
+        variant={draft || earlierPrescriptions.length > 0 ? 'outline' : 'primary'}
+        disabled={isBusy}
+        onPress={() => setOpenSheet('add')}
+      />
+      {repeatOptions.length > 0 && (
+        <Button icon={RepeatIcon} label={t('prescription.repeatEarlier')} variant="outline" disabled={isBusy} onPress={() => setOpenSheet('repeat')} />
+      )}
+    </View>
+  );
+
+  return (
+    <View flex={1}>
+      <ScrollContent>
+        {chart.allergies.status === 'notAsked' && (
+          <Notice
+            tone="caution"
+            message={t('prescription.allergiesNotAsked')}
+            actionLabel={t('prescription.askNow')}
+            onPress={() => navigation.navigate('Allergies', { patientId })}
+          />
+        )}
+        {record.prescriptions.length === 0 ? (
+          <EmptyState icon={PillIcon} title={t('prescription.emptyTitle')} message={t(hasPharmacy ? 'prescription.emptyMessage' : 'prescription.emptyWithoutPharmacy')}>
+            {actions}
+          </EmptyState>
+        ) : (
+          <Section title={t(draft?.replacesId ? 'prescription.revision' : 'prescription.new')} trailing={draft && t('prescription.notSubmitted')}>
+            {draft?.items.map((line, index) => (
+              <DraftLineCard
+                key={index}
+                line={line}
+                patientName={chart.patient.name}
+                disabled={isBusy}
+                onChange={(changes) => changeLine(index, changes)}
+                onRemove={() => saveLines(lines.filter((other) => other !== lines[index])).catch(showError)}
+              />
+            ))}
+            {actions}
+          </Section>
+        )}
+        {earlierPrescriptions.length > 0 && (
+          <Section title={t('prescription.thisVisit')}>
+            {earlierPrescriptions.map((prescription) => (
+              <PrescriptionCard
+                key={prescription.id}
+                prescription={prescription}
+                onPress={() => navigation.navigate('Prescription', { patientId, visitId, prescriptionId: prescription.id })}
+              />
+            ))}
+          </Section>
+        )}
+      </ScrollContent>
+      {draft && hasSubmitButton && <SubmitFooter draft={draft} submit={submit} isSaving={save.isPending} />}
+
+      {openSheet === 'add' && hasPharmacy && <MedicinePicker visitId={visitId} patientName={chart.patient.name} onAdd={addLine} onClose={closeSheet} />}
+      {openSheet === 'add' && !hasPharmacy && (
+        <MedicineSheet line={{ name: '' }} subtitle={chart.patient.name} onSave={addLine} onSaved={closeSheet} onClose={closeSheet} />
+      )}
+      {openSheet === 'repeat' && (
+        <OptionSheet
+          title={t('prescription.repeatEarlier')}
+          options={repeatOptions}
+          onSelect={(id) => saveLines(appendRepeatedLines(lines, repeatOptions.find(({ value }) => value === id).prescription)).catch(showError)}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Returns the latest prescription of each distinct set of medicines. */
+function listRepeatOptions(chart) {
+  const options = listChartPrescriptions(chart)
+    .filter(isInEffect)
+    .map((prescription) => ({
+      prescription,
+      value: prescription.id,
+      label: joinMedicineNames(prescription),
+      description: joinDetails(formatDate(prescription.writtenAt), prescription.prescriberName),
+    }));
+  return options.filter((option) => options.find(({ label }) => label === option.label) === option).slice(0, MAX_REPEAT_OPTION_COUNT);
+}
+
+function DraftLineCard({ line, patientName, disabled, onChange, onRemove }) {
+  const { t } = useTranslation();
+  const hasPharmacy = useAccess().hasModule('pharmacy');
+  const [isEditing, setIsEditing] = useState(false);
+  const closeSheet = () => setIsEditing(false);
+  const allergyIds = line.allergyWarnings.map(({ allergyId }) => allergyId);
+  return (
+    <Card>
+      <Row gap={2} alignItems="flex-start">
+        <Touchable flex={1} disabled={disabled} onPress={() => setIsEditing(true)}>
+          <MedicineLine line={line} />
+        </Touchable>
+        <IconButton icon={Trash2Icon} color="$textSecondary" label={t('pharmacy.removeLine', { name: line.name })} marginRight={-12} disabled={disabled} onPress={onRemove} />
+      </Row>
+      {hasPharmacy && !line.itemId && <Text variant="caption">{t('prescription.freeTextHint')}</Text>}
+      {line.allergyWarnings.map(({ allergyId, match, substance }) => (
+        <AllergyWarningNotice key={allergyId} warning={{ match, substance }} />
+      ))}
+      {allergyIds.length > 0 && (
+        <SwitchRow
+          label={t('prescription.acknowledge')}
+          hint={t('prescription.acknowledgeHint')}
+          value={listOpenWarnings([line]).length === 0}
+          disabled={disabled}
+          onChange={(isAcknowledged) => onChange({ acknowledgedAllergyIds: isAcknowledged ? allergyIds : [] }).catch(showError)}
+        />
+      )}
+      {isEditing && (
+        <MedicineSheet
+          line={line}
+          subtitle={patientName}
+          // An acknowledgement does not carry over to another medicine.
+          onSave={(values) => onChange(values.name === line.name ? values : { ...values, acknowledgedAllergyIds: [] })}
+          onSaved={closeSheet}
+          onClose={closeSheet}
+        />
+      )}
+    </Card>
+  );
+}
+
+function SubmitFooter({ draft, submit, isSaving }) {
+  const { t } = useTranslation();
+  const isForPharmacy = useAccess().hasModule('pharmacy') && draft.items.some(({ itemId }) => itemId);
+  const openWarningCount = listOpenWarnings(draft.items).length;
+  async function submitDraft() {
+    await submit.mutateAsync();
+    vibrateSuccess();
+    showToast(t(isForPharmacy ? 'prescription.sentToPharmacy' : 'prescription.issuedToast'));
+  }
+  return (
+    <Footer hint={openWarningCount > 0 && t('prescription.openWarnings', { count: openWarningCount })}>
+      <Button
+        label={t(isForPharmacy ? 'prescription.submitToPharmacy' : 'prescription.issue')}
+        disabled={openWarningCount > 0 || isSaving}
+        isLoading={submit.isPending}
+        onPress={() => submitDraft().catch(showError)}
+      />
+    </Footer>
+  );
+}

@@ -1,0 +1,33 @@
+import { Card, Divider, Row, Text, View } from '../../components';
+import { describeBatch } from '../../utils/expiry';
+import { formatQuantity } from '../../utils/prescription';
+
+export function sumCost(lines) {
+  return lines.reduce((total, { qty, unitCost }) => total + qty * unitCost, 0);
+}
+
+/** A goods receipt or a transfer with its batches. `children` go under them. */
+export function StockDocumentCard({ title, subtitle, trailing, lines, children }) {
+  return (
+    <Card gap={10} marginTop={10}>
+      <Row alignItems="flex-start">
+        <View flex={1} gap={1}>
+          <Text variant="rowTitle">{title}</Text>
+          <Text variant="secondary">{subtitle}</Text>
+        </View>
+        {trailing}
+      </Row>
+      <Divider />
+      {lines.map((line, index) => (
+        <Row key={index} alignItems="flex-start">
+          <View flex={1}>
+            <Text fontFamily="$medium">{line.itemName}</Text>
+            <Text variant="secondary">{describeBatch(line)}</Text>
+          </View>
+          <Text variant="strong">{formatQuantity(line.qty, line.unit)}</Text>
+        </Row>
+      ))}
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import Undo2Icon from 'lucide-react-native/icons/undo-2';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, ListRow, QueryList, Screen, Text, TitleHeader } from '../../components';
+import { useReturnedPrescriptions } from '../../hooks/queries/usePrescriptions';
+import { formatIdentity, formatRecentTime, joinDetails } from '../../utils/format';
+import { joinMedicineNames } from '../../utils/prescription';
+import { useOpenPrescription } from './useOpenPrescription';
+
+export function ReturnedPrescriptionsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <TitleHeader title={t('tiles.returnedPrescriptions.title')} />
+      <QueryList
+        query={useReturnedPrescriptions()}
+        keyExtractor={({ prescription }) => prescription.id}
+        renderItem={(item) => <ReturnedRow {...item} />}
+        empty={<EmptyState icon={Undo2Icon} title={t('prescription.noneReturned')} message={t('prescription.noneReturnedHint')} />}
+      />
+    </Screen>
+  );
+}
+
+function ReturnedRow({ prescription, patient, unitName }) {
+  const openPrescription = useOpenPrescription(patient.id);
+  return (
+    <ListRow title={patient.name} subtitle={joinDetails(formatIdentity(patient), unitName)} onPress={() => openPrescription(prescription)}>
+      <Text variant="secondary">{joinMedicineNames(prescription)}</Text>
+      <Text variant="secondaryStrong" color="$danger" marginTop={4}>
+        {prescription.reason}
+      </Text>
+      <Text variant="caption">{joinDetails(prescription.resolvedByName, formatRecentTime(prescription.resolvedAt))}</Text>
+    </ListRow>
+  );
+}
