@@ -26,7 +26,9 @@ import { useAccess } from '../../hooks/useAccess';
 import { listDiagnoses } from '../../utils/chart';
 import { formatDate, formatRecentTime, getLocalDate, joinDetails } from '../../utils/format';
 import { countDaysBetween } from '../../utils/time';
+import { AiHistorySummary } from '../ai/AiHistorySummary';
 import { NoteEntry } from '../encounter/NoteEntry';
+import { ResultHighlights } from '../orders/ResultHighlights';
 import { PendingUploadsNotice } from '../uploads/UploadNotices';
 import { LatestVitals } from '../vitals/LatestVitals';
 import { chartActions } from './chartActions';
@@ -52,7 +54,7 @@ export function SummaryTab() {
         {record && <VisitSection record={record} isActive={Boolean(activeRecord)} />}
         {record && <LatestVitals record={record} />}
 
-        {/* New results */}
+        <ResultHighlights chart={chart} />
 
         {latestNote && (
           <Section title={t('chart.latestNote')} gap={2}>
@@ -61,7 +63,7 @@ export function SummaryTab() {
         )}
         <PastDiagnoses chart={chart} record={record} />
 
-        {/* AI summary */}
+        <AiHistorySummary chart={chart} />
       </ScrollContent>
       <Actions chart={chart} activeRecord={activeRecord} />
     </View>
