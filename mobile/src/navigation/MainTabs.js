@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import BoxesIcon from 'lucide-react-native/icons/boxes';
 import CircleUserIcon from 'lucide-react-native/icons/circle-user';
 import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
 import HouseIcon from 'lucide-react-native/icons/house';
+import PillIcon from 'lucide-react-native/icons/pill';
 import SearchIcon from 'lucide-react-native/icons/search';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import UsersIcon from 'lucide-react-native/icons/users';
@@ -16,6 +18,8 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { OrderQueueScreen } from '../screens/orders/OrderQueueScreen';
 import { PatientListScreen } from '../screens/patients/PatientListScreen';
 import { PatientSearchScreen } from '../screens/patients/PatientSearchScreen';
+import { PrescriptionQueueScreen } from '../screens/pharmacy/PrescriptionQueueScreen';
+import { StockScreen } from '../screens/pharmacy/StockScreen';
 import { RegistrationScreen } from '../screens/registration/RegistrationScreen';
 
 const Tabs = createBottomTabNavigator();
@@ -51,7 +55,22 @@ const roleTabs = [
     modules: ORDER_MODULES,
   },
 
-  // Pharmacy
+  {
+    name: 'PrescriptionQueueTab',
+    labelKey: 'tabs.prescriptionQueue',
+    icon: PillIcon,
+    component: PrescriptionQueueScreen,
+    roles: ['pharmacist'],
+    modules: ['pharmacy'],
+  },
+  {
+    name: 'StockTab',
+    labelKey: 'tabs.stock',
+    icon: BoxesIcon,
+    component: StockScreen,
+    roles: ['pharmacist'],
+    modules: ['pharmacy'],
+  },
 
   // Billing
 

@@ -3,6 +3,7 @@ import ActivityIcon from 'lucide-react-native/icons/activity';
 import ClipboardListIcon from 'lucide-react-native/icons/clipboard-list';
 import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
 import HistoryIcon from 'lucide-react-native/icons/history';
+import PillIcon from 'lucide-react-native/icons/pill';
 import { useTranslation } from 'react-i18next';
 
 import { ChartHeader, QueryScreen, renderTabBar, Screen, StaleDataNotice } from '../../components';
@@ -12,6 +13,7 @@ import { useAccess } from '../../hooks/useAccess';
 import { useOfflineOpenAudit } from '../../hooks/useOfflineOpenAudit';
 import { isVisitActive } from '../../utils/chart';
 import { ResultsTab } from '../orders/ResultsTab';
+import { MedicinesTab } from '../prescriptions/MedicinesTab';
 import { PatientDetailsScreen } from '../registration/PatientDetailsScreen';
 import { ChartContext } from './ChartContext';
 import { HistoryTab } from './HistoryTab';
@@ -27,7 +29,7 @@ const chartTabs = [
 
   { name: 'Results', labelKey: 'results.tab', icon: FlaskConicalIcon, component: ResultsTab },
 
-  // Medicines
+  { name: 'Medicines', labelKey: 'chart.tabs.medicines', icon: PillIcon, component: MedicinesTab },
 ];
 
 /** Opens the chart of `route.params.patientId`, on the visit `route.params.visitId` if that one is still active. */

@@ -8,6 +8,7 @@ import { listDiagnoses, listProcedures, listValidReadings } from '../../utils/ch
 import { describeValues, formatScore } from '../../utils/vitalsText';
 import { NoteEntry } from '../encounter/NoteEntry';
 import { OrderEntries } from '../orders/OrderEntries';
+import { PrescriptionEntries } from '../prescriptions/PrescriptionEntries';
 import { TimelineEntry } from './TimelineEntry';
 
 const BAND_COLORS = { low: '$success', medium: '$warning', high: '$danger' };
@@ -42,7 +43,7 @@ export function VisitEntries({ record, maxNoteCount }) {
 
       <OrderEntries record={record} />
 
-      {/* Prescriptions */}
+      <PrescriptionEntries record={record} />
 
       {/* Moves */}
     </View>

@@ -2,6 +2,7 @@ import ContactIcon from 'lucide-react-native/icons/contact';
 import DoorOpenIcon from 'lucide-react-native/icons/door-open';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
+import PillIcon from 'lucide-react-native/icons/pill';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 
 import { ORDERING_ACCESS } from '../../constants/orders';
@@ -19,7 +20,7 @@ export const chartActions = [
     needsActiveVisit: true,
   },
 
-  // Prescriptions
+  { labelKey: 'prescription.write', icon: PillIcon, route: 'Prescribe', roles: ['doctor'], needsActiveVisit: true },
 
   { labelKey: 'allergies.title', icon: TriangleAlertIcon, route: 'Allergies' },
 

@@ -13,6 +13,7 @@ import {
   getLocalDate,
   joinDetails,
 } from '../../utils/format';
+import { buildPrescriptionSummaries } from '../../utils/prescriptionDocument';
 import { describeScore, describeValues } from '../../utils/vitalsText';
 import { listFilledSections } from '../encounter/noteSections';
 import { buildOrderRows } from '../orders/ordersDocument';
@@ -73,6 +74,7 @@ export function buildVisitSummary({ patient, allergies, items: [record] }) {
         ),
       )}
       ${buildSection(t('orders.ofThisVisit'), buildOrderRows(record))}
+      ${buildSection(t('chart.tabs.medicines'), buildPrescriptionSummaries(record))}
       ${buildSection(t('chart.notes'), notes.flatMap((note) => [note, ...listAddenda(record, note).filter(isSigned)]).map(buildNote))}
     `,
   });

@@ -9,6 +9,7 @@ import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 
 import { ORDER_MODULES, ORDER_READERS } from '../../constants/orders';
 import { CLINICIANS, CLINICIANS_AND_CLERKS, MONITORED_UNIT_KINDS } from '../../constants/roles';
+import { pharmacyTiles } from '../pharmacy/pharmacyTiles';
 
 /**
  * @typedef {object} Tile
@@ -80,7 +81,7 @@ export const tiles = [
     countKey: 'openOrders',
   },
 
-  // Pharmacy
+  ...pharmacyTiles,
 
   // Billing
 
