@@ -15,7 +15,9 @@ export function parseDoseCount(dose, unit) {
   const match = text.match(/^(?:(?:(\d+)\s+)?(\d)\/([1-9])|([\d.,]+))\s*([a-z]*)\.?$/i);
   if (!match) return NaN;
   const [, whole = 0, numerator, denominator, decimal, doseUnit] = match;
-  const isCounted = unit ? getUnitStem(doseUnit) === getUnitStem(unit) : !MEASURED_UNITS.includes(doseUnit.toLowerCase());
+  const isCounted = unit
+    ? getUnitStem(doseUnit) === getUnitStem(unit)
+    : !MEASURED_UNITS.includes(doseUnit.toLowerCase());
   // `1.000` is a thousand in Indonesian and one in English.
   if ((doseUnit && !isCounted) || /[.,]\d{3}/.test(decimal ?? '')) return NaN;
   return decimal ? parseDecimal(decimal) : Number(whole) + numerator / denominator;
@@ -29,7 +31,9 @@ export function parseDailyCount(frequency) {
     .replace(/^[a-z]+/, (word) => COUNT_WORDS[word] ?? word);
   const interval = text.match(/^(?:every|tiap|setiap)\s*([1-9]\d?)\s*(?:h|hours?|jam)$/);
   if (interval) return 24 / interval[1];
-  return Number(text.match(/^(\d+)\s*(?:[x×]\s*1|(?:[x×]|times|kali)?\s*(?:a day|daily|per day|sehari|per hari|\/hari)?)$/)?.[1]);
+  return Number(
+    text.match(/^(\d+)\s*(?:[x×]\s*1|(?:[x×]|times|kali)?\s*(?:a day|daily|per day|sehari|per hari|\/hari)?)$/)?.[1],
+  );
 }
 
 /** Returns the whole units that a course takes, or null if the texts do not determine it. */

@@ -9,7 +9,9 @@ import { addDays } from './time';
  */
 export function parseExpiry(text) {
   const monthFirstText = text.trim().replace(/^(\d{4})[/.\- ](\d{1,2})$/, '$2/$1');
-  const match = monthFirstText.match(/^(0?[1-9]|1[0-2])[/.\-, ](?:20)?(\d{2})$/) ?? monthFirstText.match(/^(0[1-9]|1[0-2])(?:20)?(\d{2})$/);
+  const match =
+    monthFirstText.match(/^(0?[1-9]|1[0-2])[/.\-, ](?:20)?(\d{2})$/) ??
+    monthFirstText.match(/^(0[1-9]|1[0-2])(?:20)?(\d{2})$/);
   if (!match) return parseDate(text);
   return new Date(Date.UTC(2000 + Number(match[2]), Number(match[1]), 0)).toISOString().slice(0, 10);
 }

@@ -37,7 +37,9 @@ export function listOpenWarnings(lines) {
  * @returns {Schemas['PrescriptionLineInput']}
  */
 export function toLineInput({ itemId, name, qty, dose, frequency, days, instructions, allergyWarnings = [] }) {
-  const acknowledgedAllergyIds = allergyWarnings.filter((warning) => warning.acknowledgedAt).map((warning) => warning.allergyId);
+  const acknowledgedAllergyIds = allergyWarnings
+    .filter((warning) => warning.acknowledgedAt)
+    .map((warning) => warning.allergyId);
   return { itemId, name, qty, dose, frequency, days, instructions, acknowledgedAllergyIds };
 }
 
@@ -49,7 +51,9 @@ export function appendRepeatedLines(lines, prescription) {
 
 /** Returns every prescription of a chart's loaded visits, newest first. */
 export function listChartPrescriptions(chart) {
-  return chart.items.flatMap(({ prescriptions }) => prescriptions).sort((a, b) => Date.parse(b.writtenAt) - Date.parse(a.writtenAt));
+  return chart.items
+    .flatMap(({ prescriptions }) => prescriptions)
+    .sort((a, b) => Date.parse(b.writtenAt) - Date.parse(a.writtenAt));
 }
 
 /** Returns the lines whose course, counted from dispensing or else from writing, includes `today`, each with `lastDate`. */

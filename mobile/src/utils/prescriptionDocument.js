@@ -1,10 +1,10 @@
 import { buildDocument, markup } from '../lib/documents';
 import { i18n } from '../lib/i18n';
 import { formatDate, formatDecimal, formatIdentity, getLocalDate, joinDetails } from './format';
-import { describeRegimen, formatQuantity, getDisplayStatus } from './prescription';
+import { describeRegimen, formatQuantity, getDisplayStatus, isInEffect } from './prescription';
 
 /** Returns the medicines of a prescription as an HTML table. */
-export function buildMedicineTable({ items }) {
+function buildMedicineTable({ items }) {
   const rows = items.map(
     (line) => markup`<tr>
       <td><b>${line.name}</b><br>${joinDetails(describeRegimen(line), line.instructions)}</td>
@@ -16,11 +16,16 @@ export function buildMedicineTable({ items }) {
   </table>`;
 }
 
-/** Returns a prescription as a part of a visit's summary. */
-export function buildPrescriptionSummary(prescription) {
-  const status = i18n.t(`prescription.status.${getDisplayStatus(prescription)}`);
-  const byline = joinDetails(prescription.prescriberName, formatDate(prescription.writtenAt), status);
-  return markup`<p class="secondary">${byline}</p>${buildMedicineTable(prescription)}<br>`;
+/** Returns the submitted and dispensed prescriptions of a visit record, oldest first, for the visit's summary. */
+export function buildPrescriptionSummaries({ prescriptions }) {
+  return prescriptions
+    .filter(isInEffect)
+    .reverse()
+    .map((prescription) => {
+      const status = i18n.t(`prescription.status.${getDisplayStatus(prescription)}`);
+      const byline = joinDetails(prescription.prescriberName, formatDate(prescription.writtenAt), status);
+      return markup`<p class="secondary">${byline}</p>${buildMedicineTable(prescription)}<br>`;
+    });
 }
 
 function describeAllergies({ status, items }) {

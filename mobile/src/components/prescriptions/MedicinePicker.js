@@ -34,7 +34,9 @@ export function MedicinePicker({ visitId, patientName, onAdd, onClose }) {
           onPress={() => setLine({ name: search })}
         />
       }
-      renderItem={(medicine) => <MedicineRow medicine={medicine} onPress={() => setLine({ ...medicine, itemId: medicine.id })} />}
+      renderItem={(medicine) => (
+        <MedicineRow medicine={medicine} onPress={() => setLine({ ...medicine, itemId: medicine.id })} />
+      )}
       empty={<EmptyState icon={PillIcon} title={t('stock.noMatches')} message={t('prescription.noMedicinesHint')} />}
     >
       {line && (
@@ -58,7 +60,12 @@ function MedicineRow({ medicine: { name, form, ingredients, inStock, allergyWarn
     <ListRow
       title={name}
       subtitle={joinDetails(form, ingredients)}
-      trailing={<Chip tone={inStock ? 'success' : 'neutral'} label={t(inStock ? 'prescription.inStock' : 'prescription.outOfStock')} />}
+      trailing={
+        <Chip
+          tone={inStock ? 'success' : 'neutral'}
+          label={t(inStock ? 'prescription.inStock' : 'prescription.outOfStock')}
+        />
+      }
       onPress={onPress}
     >
       {substances ? (

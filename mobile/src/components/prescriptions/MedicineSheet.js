@@ -56,10 +56,23 @@ export function MedicineSheet({ line, subtitle, onSave, onSaved, onClose }) {
       {line.allergyWarnings?.map((warning) => (
         <AllergyWarningNotice key={warning.allergyId} warning={warning} />
       ))}
-      {!itemId && <TextField form={form} name="name" label={t('prescription.nameAndStrength')} autoCorrect={false} next="dose" />}
+      {!itemId && (
+        <TextField form={form} name="name" label={t('prescription.nameAndStrength')} autoCorrect={false} next="dose" />
+      )}
       <View gap={4}>
-        <TextField form={form} name="dose" label={t('prescription.dose')} autoCapitalize="none" autoCorrect={false} next="frequency" />
-        <SuggestionPills form={form} name="dose" suggestions={unit ? DOSE_COUNTS.map((count) => `${count} ${unit}`) : []} />
+        <TextField
+          form={form}
+          name="dose"
+          label={t('prescription.dose')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          next="frequency"
+        />
+        <SuggestionPills
+          form={form}
+          name="dose"
+          suggestions={unit ? DOSE_COUNTS.map((count) => `${count} ${unit}`) : []}
+        />
       </View>
       <View gap={4}>
         <TextField form={form} name="frequency" label={t('prescription.frequency')} autoCapitalize="none" next="days" />
@@ -69,7 +82,13 @@ export function MedicineSheet({ line, subtitle, onSave, onSaved, onClose }) {
         <TextField form={form} name="days" label={t('prescription.days')} inputMode="numeric" flex={1} next="qty" />
         <QuantityField form={form} unit={unit} />
       </Row>
-      <TextField form={form} name="instructions" label={t('prescription.instructions')} placeholder={t('prescription.instructionsExample')} isOptional />
+      <TextField
+        form={form}
+        name="instructions"
+        label={t('prescription.instructions')}
+        placeholder={t('prescription.instructionsExample')}
+        isOptional
+      />
     </FormSheet>
   );
 }

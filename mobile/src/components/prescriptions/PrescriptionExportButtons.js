@@ -15,8 +15,21 @@ export function PrescriptionExportButtons({ prescriptionId, variant }) {
     <>
       <ErrorNotice error={error} />
       <Row>
-        <Button flex={1} icon={ShareIcon} variant={variant} label={t('prescription.sharePdf')} isLoading={isPending} onPress={() => exportPdf('sharePdf')} />
-        <IconButton isOutlined icon={PrinterIcon} label={t('common.print')} disabled={isPending} onPress={() => exportPdf('printPdf')} />
+        <Button
+          flex={1}
+          icon={ShareIcon}
+          variant={variant}
+          label={t('prescription.sharePdf')}
+          isLoading={isPending}
+          onPress={() => exportPdf('sharePdf')}
+        />
+        <IconButton
+          isOutlined
+          icon={PrinterIcon}
+          label={t('common.print')}
+          disabled={isPending}
+          onPress={() => exportPdf('printPdf')}
+        />
       </Row>
     </>
   );

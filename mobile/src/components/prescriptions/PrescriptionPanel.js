@@ -11,7 +11,13 @@ import { useAccess } from '../../hooks/useAccess';
 import { vibrateSuccess } from '../../lib/haptics';
 import { showError, showToast } from '../../store/overlays';
 import { formatDate, joinDetails } from '../../utils/format';
-import { appendRepeatedLines, isInEffect, joinMedicineNames, listChartPrescriptions, listOpenWarnings } from '../../utils/prescription';
+import {
+  appendRepeatedLines,
+  isInEffect,
+  joinMedicineNames,
+  listChartPrescriptions,
+  listOpenWarnings,
+} from '../../utils/prescription';
 import { Button, IconButton } from '../Button';
 import { SwitchRow } from '../form/fields';
 import { Card, Row, Section, View } from '../layout';
@@ -30,9 +36,9 @@ const MAX_REPEAT_OPTION_COUNT = 10;
 /**
  * The doctor's draft prescription for `record`, and the visit's earlier ones. It fills the space under a header.
  * `chart` and `record` come from `useVisitRecord`. The draft is saved on the server after each change.
- * With `hasSubmitButton` false, the caller submits the draft.
+ * `submitPlacement` is `footer`, `inline` for a screen with a footer of its own, or `none` if the caller submits.
  */
-export function PrescriptionPanel({ chart, record, hasSubmitButton = true }) {
+export function PrescriptionPanel({ chart, record, submitPlacement = 'footer' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasPharmacy = useAccess().hasModule('pharmacy');
@@ -49,6 +55,7 @@ export function PrescriptionPanel({ chart, record, hasSubmitButton = true }) {
   const changeLine = (changedIndex, changes) =>
     saveLines(lines.map((line, index) => (index === changedIndex ? { ...line, ...changes } : line)));
 
+  const submitButton = draft && <SubmitDraftButton draft={draft} submit={submit} isSaving={save.isPending} />;
   const actions = (
     <View gap={8} alignSelf="stretch" marginTop={draft ? 0 : 12}>
       <Button
@@ -59,7 +66,13 @@ export function PrescriptionPanel({ chart, record, hasSubmitButton = true }) {
         onPress={() => setOpenSheet('add')}
       />
       {repeatOptions.length > 0 && (
-        <Button icon={RepeatIcon} label={t('prescription.repeatEarlier')} variant="outline" disabled={isBusy} onPress={() => setOpenSheet('repeat')} />
+        <Button
+          icon={RepeatIcon}
+          label={t('prescription.repeatEarlier')}
+          variant="outline"
+          disabled={isBusy}
+          onPress={() => setOpenSheet('repeat')}
+        />
       )}
     </View>
   );
@@ -76,11 +89,18 @@ export function PrescriptionPanel({ chart, record, hasSubmitButton = true }) {
           />
         )}
         {record.prescriptions.length === 0 ? (
-          <EmptyState icon={PillIcon} title={t('prescription.emptyTitle')} message={t(hasPharmacy ? 'prescription.emptyMessage' : 'prescription.emptyWithoutPharmacy')}>
+          <EmptyState
+            icon={PillIcon}
+            title={t('prescription.emptyTitle')}
+            message={t(hasPharmacy ? 'prescription.emptyMessage' : 'prescription.emptyWithoutPharmacy')}
+          >
             {actions}
           </EmptyState>
         ) : (
-          <Section title={t(draft?.replacesId ? 'prescription.revision' : 'prescription.new')} trailing={draft && t('prescription.notSubmitted')}>
+          <Section
+            title={t(draft?.replacesId ? 'prescription.revision' : 'prescription.new')}
+            trailing={draft && t('prescription.notSubmitted')}
+          >
             {draft?.items.map((line, index) => (
               <DraftLineCard
                 key={index}
@@ -92,6 +112,7 @@ export function PrescriptionPanel({ chart, record, hasSubmitButton = true }) {
               />
             ))}
             {actions}
+            {submitPlacement === 'inline' && submitButton}
           </Section>
         )}
         {earlierPrescriptions.length > 0 && (
@@ -100,23 +121,37 @@ export function PrescriptionPanel({ chart, record, hasSubmitButton = true }) {
               <PrescriptionCard
                 key={prescription.id}
                 prescription={prescription}
-                onPress={() => navigation.navigate('Prescription', { patientId, visitId, prescriptionId: prescription.id })}
+                onPress={() =>
+                  navigation.navigate('Prescription', { patientId, visitId, prescriptionId: prescription.id })
+                }
               />
             ))}
           </Section>
         )}
       </ScrollContent>
-      {draft && hasSubmitButton && <SubmitFooter draft={draft} submit={submit} isSaving={save.isPending} />}
+      {submitButton && submitPlacement === 'footer' && <Footer>{submitButton}</Footer>}
 
-      {openSheet === 'add' && hasPharmacy && <MedicinePicker visitId={visitId} patientName={chart.patient.name} onAdd={addLine} onClose={closeSheet} />}
+      {openSheet === 'add' && hasPharmacy && (
+        <MedicinePicker visitId={visitId} patientName={chart.patient.name} onAdd={addLine} onClose={closeSheet} />
+      )}
       {openSheet === 'add' && !hasPharmacy && (
-        <MedicineSheet line={{ name: '' }} subtitle={chart.patient.name} onSave={addLine} onSaved={closeSheet} onClose={closeSheet} />
+        <MedicineSheet
+          line={{ name: '' }}
+          subtitle={chart.patient.name}
+          onSave={addLine}
+          onSaved={closeSheet}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === 'repeat' && (
         <OptionSheet
           title={t('prescription.repeatEarlier')}
           options={repeatOptions}
-          onSelect={(id) => saveLines(appendRepeatedLines(lines, repeatOptions.find(({ value }) => value === id).prescription)).catch(showError)}
+          onSelect={(id) =>
+            saveLines(appendRepeatedLines(lines, repeatOptions.find(({ value }) => value === id).prescription)).catch(
+              showError,
+            )
+          }
           onClose={closeSheet}
         />
       )}
@@ -134,7 +169,9 @@ function listRepeatOptions(chart) {
       label: joinMedicineNames(prescription),
       description: joinDetails(formatDate(prescription.writtenAt), prescription.prescriberName),
     }));
-  return options.filter((option) => options.find(({ label }) => label === option.label) === option).slice(0, MAX_REPEAT_OPTION_COUNT);
+  return options
+    .filter((option) => options.find(({ label }) => label === option.label) === option)
+    .slice(0, MAX_REPEAT_OPTION_COUNT);
 }
 
 function DraftLineCard({ line, patientName, disabled, onChange, onRemove }) {
@@ -149,7 +186,14 @@ function DraftLineCard({ line, patientName, disabled, onChange, onRemove }) {
         <Touchable flex={1} disabled={disabled} onPress={() => setIsEditing(true)}>
           <MedicineLine line={line} />
         </Touchable>
-        <IconButton icon={Trash2Icon} color="$textSecondary" label={t('pharmacy.removeLine', { name: line.name })} marginRight={-12} disabled={disabled} onPress={onRemove} />
+        <IconButton
+          icon={Trash2Icon}
+          color="$textSecondary"
+          label={t('pharmacy.removeLine', { name: line.name })}
+          marginRight={-12}
+          disabled={disabled}
+          onPress={onRemove}
+        />
       </Row>
       {hasPharmacy && !line.itemId && <Text variant="caption">{t('prescription.freeTextHint')}</Text>}
       {line.allergyWarnings.map(({ allergyId, match, substance }) => (
@@ -161,7 +205,9 @@ function DraftLineCard({ line, patientName, disabled, onChange, onRemove }) {
           hint={t('prescription.acknowledgeHint')}
           value={listOpenWarnings([line]).length === 0}
           disabled={disabled}
-          onChange={(isAcknowledged) => onChange({ acknowledgedAllergyIds: isAcknowledged ? allergyIds : [] }).catch(showError)}
+          onChange={(isAcknowledged) =>
+            onChange({ acknowledgedAllergyIds: isAcknowledged ? allergyIds : [] }).catch(showError)
+          }
         />
       )}
       {isEditing && (
@@ -178,7 +224,7 @@ function DraftLineCard({ line, patientName, disabled, onChange, onRemove }) {
   );
 }
 
-function SubmitFooter({ draft, submit, isSaving }) {
+function SubmitDraftButton({ draft, submit, isSaving }) {
   const { t } = useTranslation();
   const isForPharmacy = useAccess().hasModule('pharmacy') && draft.items.some(({ itemId }) => itemId);
   const openWarningCount = listOpenWarnings(draft.items).length;
@@ -188,13 +234,18 @@ function SubmitFooter({ draft, submit, isSaving }) {
     showToast(t(isForPharmacy ? 'prescription.sentToPharmacy' : 'prescription.issuedToast'));
   }
   return (
-    <Footer hint={openWarningCount > 0 && t('prescription.openWarnings', { count: openWarningCount })}>
+    <>
+      {openWarningCount > 0 && (
+        <Text variant="secondary" textAlign="center">
+          {t('prescription.openWarnings', { count: openWarningCount })}
+        </Text>
+      )}
       <Button
         label={t(isForPharmacy ? 'prescription.submitToPharmacy' : 'prescription.issue')}
         disabled={openWarningCount > 0 || isSaving}
         isLoading={submit.isPending}
         onPress={() => submitDraft().catch(showError)}
       />
-    </Footer>
+    </>
   );
 }

@@ -1,6 +1,12 @@
 export { MedicineSheet } from './MedicineSheet';
 export { PickerModal } from './PickerModal';
-export { AllergyWarningNotice, MedicineLine, PrescriptionCard, PrescriptionStatusChip, QuantityFigure } from './PrescriptionCard';
+export {
+  AllergyWarningNotice,
+  MedicineLine,
+  PrescriptionCard,
+  PrescriptionStatusChip,
+  QuantityFigure,
+} from './PrescriptionCard';
 export { PrescriptionExportButtons } from './PrescriptionExportButtons';
 export { PrescriptionPanel } from './PrescriptionPanel';
 export { SuggestionPills } from './SuggestionPills';

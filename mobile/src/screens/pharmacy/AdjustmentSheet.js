@@ -26,7 +26,10 @@ export function AdjustmentSheet({ item, batch, onClose }) {
   const adjustStock = useAdjustStock();
   const form = useApiForm({
     schema,
-    defaultValues: batch.state === 'expired' ? { countedQty: '0', reason: t('stock.adjustReasons.expired') } : { countedQty: '', reason: '' },
+    defaultValues:
+      batch.state === 'expired'
+        ? { countedQty: '0', reason: t('stock.adjustReasons.expired') }
+        : { countedQty: '', reason: '' },
     onSubmit: (values) => adjustStock.mutateAsync({ id, batchId: batch.id, expectedQty: batch.qty, ...values }),
     onSuccess() {
       showToast(t('stock.adjusted'));
@@ -36,19 +39,36 @@ export function AdjustmentSheet({ item, batch, onClose }) {
   const difference = parseInteger(useWatch({ control: form.control, name: 'countedQty' })) - batch.qty;
 
   return (
-    <FormSheet form={form} title={t('stock.adjust')} subtitle={joinDetails(item.name, describeBatch(batch))} submitLabel={t('stock.saveAdjustment')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('stock.adjust')}
+      subtitle={joinDetails(item.name, describeBatch(batch))}
+      submitLabel={t('stock.saveAdjustment')}
+      onClose={onClose}
+    >
       <TextField
         form={form}
         name="countedQty"
         label={t('stock.countedQty')}
         note={t('stock.recordedQty', { qty: formatInteger(batch.qty) })}
-        hint={difference ? t(difference > 0 ? 'stock.adds' : 'stock.removes', { qty: formatInteger(Math.abs(difference)), unit: item.unit }) : undefined}
+        hint={
+          difference
+            ? t(difference > 0 ? 'stock.adds' : 'stock.removes', {
+                qty: formatInteger(Math.abs(difference)),
+                unit: item.unit,
+              })
+            : undefined
+        }
         inputMode="numeric"
         next="reason"
       />
       <View gap={4}>
         <TextField form={form} name="reason" label={t('form.reason')} />
-        <SuggestionPills form={form} name="reason" suggestions={REASONS.map((key) => t(`stock.adjustReasons.${key}`))} />
+        <SuggestionPills
+          form={form}
+          name="reason"
+          suggestions={REASONS.map((key) => t(`stock.adjustReasons.${key}`))}
+        />
       </View>
     </FormSheet>
   );

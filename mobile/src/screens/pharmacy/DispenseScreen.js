@@ -5,7 +5,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button, ErrorNotice, Footer, Notice, PatientHeader, QueryScreen, ReasonSheet, Row, Screen, ScrollContent, SelectPill, showToast, StaleDataNotice, SwitchRow, Text, View,
+  Button,
+  ErrorNotice,
+  Footer,
+  Notice,
+  PatientHeader,
+  QueryScreen,
+  ReasonSheet,
+  Row,
+  Screen,
+  ScrollContent,
+  SelectPill,
+  showToast,
+  StaleDataNotice,
+  SwitchRow,
+  Text,
+  View,
 } from '../../components';
 import { PrescriptionExportButtons } from '../../components/prescriptions';
 import { useDispensePrescription, useDispensing, useReturnPrescription } from '../../hooks/queries/useDispensing';
@@ -37,12 +52,26 @@ function Dispensing({ prescriptionId }) {
         const isWaiting = prescription.status === 'submitted';
         return (
           <Screen>
-            <PatientHeader patient={patient} allergies={getKnownAllergies(detail)} detail={prescription.prescriberName} />
+            <PatientHeader
+              patient={patient}
+              allergies={getKnownAllergies(detail)}
+              detail={prescription.prescriberName}
+            />
             <StaleDataNotice query={query} />
             <ScrollContent gap={10} onRefresh={query.refetch}>
-              {isWaiting ? <WaitingSummary dispensing={dispensing} onChangeLocation={setChosenLocationId} /> : <ResolutionNotice prescription={prescription} />}
+              {isWaiting ? (
+                <WaitingSummary dispensing={dispensing} onChangeLocation={setChosenLocationId} />
+              ) : (
+                <ResolutionNotice prescription={prescription} />
+              )}
               {prescription.items.map((line, index) => (
-                <DispensingCard key={line.id} line={line} stock={lines[index]} status={prescription.status} locationId={locationId} />
+                <DispensingCard
+                  key={line.id}
+                  line={line}
+                  stock={lines[index]}
+                  status={prescription.status}
+                  locationId={locationId}
+                />
               ))}
               {isWaiting && <ReturnButton prescription={prescription} />}
             </ScrollContent>
@@ -50,7 +79,9 @@ function Dispensing({ prescriptionId }) {
               <DispenseFooter dispensing={dispensing} dispense={dispense} isStale={query.isPlaceholderData} />
             ) : (
               <Footer>
-                {prescription.status === 'dispensed' && <PrescriptionExportButtons prescriptionId={prescriptionId} variant="outline" />}
+                {prescription.status === 'dispensed' && (
+                  <PrescriptionExportButtons prescriptionId={prescriptionId} variant="outline" />
+                )}
                 <Button label={t('pharmacy.done')} onPress={() => navigation.goBack()} />
               </Footer>
             )}
@@ -63,7 +94,9 @@ function Dispensing({ prescriptionId }) {
 
 /** Returns the chart's allergies with the one that the patient reported, so that the header never contradicts it. */
 function getKnownAllergies({ allergies, prescription: { reportedAllergy } }) {
-  return reportedAllergy ? { status: 'listed', items: [...allergies.items, { substance: reportedAllergy }] } : allergies;
+  return reportedAllergy
+    ? { status: 'listed', items: [...allergies.items, { substance: reportedAllergy }] }
+    : allergies;
 }
 
 function WaitingSummary({ dispensing: { detail, locationId }, onChangeLocation }) {
@@ -74,7 +107,9 @@ function WaitingSummary({ dispensing: { detail, locationId }, onChangeLocation }
   return (
     <Row justifyContent="space-between">
       <View flex={1}>
-        <Text variant="secondaryStrong">{t('pharmacy.waitingFor', { duration: formatDuration(now - Date.parse(prescription.writtenAt)) })}</Text>
+        <Text variant="secondaryStrong">
+          {t('pharmacy.waitingFor', { duration: formatDuration(now - Date.parse(prescription.writtenAt)) })}
+        </Text>
         <Text variant="secondary">
           {joinDetails(
             prescription.outside ? t('visitChannel.outsidePrescription') : unitName,
@@ -83,7 +118,12 @@ function WaitingSummary({ dispensing: { detail, locationId }, onChangeLocation }
         </Text>
       </View>
       <View maxWidth="45%">
-        <SelectPill title={t('pharmacy.dispenseFrom')} options={options} value={locationId} onChange={onChangeLocation} />
+        <SelectPill
+          title={t('pharmacy.dispenseFrom')}
+          options={options}
+          value={locationId}
+          onChange={onChangeLocation}
+        />
       </View>
     </Row>
   );
@@ -92,7 +132,11 @@ function WaitingSummary({ dispensing: { detail, locationId }, onChangeLocation }
 function ResolutionNotice({ prescription: { status, resolvedByName, resolvedAt, reason } }) {
   const { t } = useTranslation();
   const message = joinDetails(t(`prescription.status.${status}`), resolvedByName, formatRecentTime(resolvedAt), reason);
-  return status === 'dispensed' ? <Notice tone="success" icon={CircleCheckIcon} message={message} /> : <Notice tone="danger" message={message} />;
+  return status === 'dispensed' ? (
+    <Notice tone="success" icon={CircleCheckIcon} message={message} />
+  ) : (
+    <Notice tone="danger" message={message} />
+  );
 }
 
 function ReturnButton({ prescription }) {
@@ -108,7 +152,13 @@ function ReturnButton({ prescription }) {
   }
   return (
     <>
-      <Button variant="outline" icon={Undo2Icon} label={t(`pharmacy.${action}.title`)} marginTop={6} onPress={() => setIsOpen(true)} />
+      <Button
+        variant="outline"
+        icon={Undo2Icon}
+        label={t(`pharmacy.${action}.title`)}
+        marginTop={6}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <ReasonSheet
           title={t(`pharmacy.${action}.title`)}

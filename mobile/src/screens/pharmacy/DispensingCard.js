@@ -28,11 +28,15 @@ export function DispensingCard({ line, stock, status, locationId }) {
             <Text variant="secondary" flex={1}>
               {describeBatch(batch)}
             </Text>
-            <Text variant="secondaryStrong">{t(isWaiting ? 'pharmacy.take' : 'pharmacy.taken', { qty: formatInteger(batch.qty) })}</Text>
+            <Text variant="secondaryStrong">
+              {t(isWaiting ? 'pharmacy.take' : 'pharmacy.taken', { qty: formatInteger(batch.qty) })}
+            </Text>
           </Row>
         ))
       )}
-      {isWaiting && line.itemId && stock.missingQty === 0 && <Text variant="caption">{describeAvailability(t, stock)}</Text>}
+      {isWaiting && line.itemId && stock.missingQty === 0 && (
+        <Text variant="caption">{describeAvailability(t, stock)}</Text>
+      )}
     </Card>
   );
 }
@@ -55,7 +59,11 @@ function Shortfall({ itemId, stock, locationId }) {
   }
   return (
     <>
-      <Notice tone="danger" icon={PackageXIcon} message={`${t('pharmacy.shortBy', { qty: formatInteger(stock.missingQty) })} ${describeAvailability(t, stock)}.`} />
+      <Notice
+        tone="danger"
+        icon={PackageXIcon}
+        message={`${t('pharmacy.shortBy', { qty: formatInteger(stock.missingQty) })} ${describeAvailability(t, stock)}.`}
+      />
       {sources.map((source) => (
         <Row key={source.locationId} minHeight={32}>
           <Text variant="secondary" flex={1}>
@@ -69,7 +77,10 @@ function Shortfall({ itemId, stock, locationId }) {
           <Text variant="secondary" flex={1}>
             {t('pharmacy.noneElsewhere')}
           </Text>
-          <TextButton label={t('stock.receiveGoods')} onPress={() => navigation.navigate('GoodsReceiptForm', { locationId })} />
+          <TextButton
+            label={t('stock.receiveGoods')}
+            onPress={() => navigation.navigate('GoodsReceiptForm', { locationId })}
+          />
         </Row>
       )}
     </>

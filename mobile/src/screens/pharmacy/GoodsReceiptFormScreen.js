@@ -4,7 +4,17 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormScreen, FormSheet, Header, requestConfirmation, Row, SelectField, showToast, TextField, View } from '../../components';
+import {
+  FormScreen,
+  FormSheet,
+  Header,
+  requestConfirmation,
+  Row,
+  SelectField,
+  showToast,
+  TextField,
+  View,
+} from '../../components';
 import { SuggestionPills } from '../../components/prescriptions';
 import { useCreateGoodsReceipt, useGoodsReceipts, useStockLocations } from '../../hooks/queries/useStock';
 import { useApiForm } from '../../hooks/useApiForm';
@@ -21,7 +31,12 @@ import { sumCost } from './StockDocumentCard';
 
 const MAX_SUPPLIER_SUGGESTION_COUNT = 6;
 
-const receiptSchema = z.object({ locationId: requiredChoice, supplier: buildRequiredText(120), invoiceNo: buildRequiredText(60), lines: requiredLines });
+const receiptSchema = z.object({
+  locationId: requiredChoice,
+  supplier: buildRequiredText(120),
+  invoiceNo: buildRequiredText(60),
+  lines: requiredLines,
+});
 
 const lineSchema = z.object({
   batch: buildRequiredText(40).toUpperCase(),
@@ -52,7 +67,13 @@ function GoodsReceiptForm({ initialLocationId }) {
   const createReceipt = useCreateGoodsReceipt();
 
   async function saveReceipt(values) {
-    const lines = values.lines.map(({ itemId, batch, expiry, qty, unitCost }) => ({ itemId, batch, expiry, qty, unitCost }));
+    const lines = values.lines.map(({ itemId, batch, expiry, qty, unitCost }) => ({
+      itemId,
+      batch,
+      expiry,
+      qty,
+      unitCost,
+    }));
     const input = { id, ...values, lines };
     try {
       return await createReceipt.mutateAsync(input);
@@ -60,7 +81,11 @@ function GoodsReceiptForm({ initialLocationId }) {
       if (error.code !== 'invoiceRepeated') throw error;
       const isConfirmed = await requestConfirmation({
         title: t('stock.invoiceRepeatedTitle'),
-        message: t('stock.invoiceRepeatedMessage', { ...values, name: error.details.receivedByName, time: formatDateTime(error.details.receivedAt) }),
+        message: t('stock.invoiceRepeatedMessage', {
+          ...values,
+          name: error.details.receivedByName,
+          time: formatDateTime(error.details.receivedAt),
+        }),
         confirmLabel: t('stock.recordAgain'),
       });
       if (!isConfirmed) throw error;
@@ -79,18 +104,41 @@ function GoodsReceiptForm({ initialLocationId }) {
   const totalCost = sumCost(useWatch({ control: form.control, name: 'lines' }));
 
   return (
-    <FormScreen form={form} header={<Header isModal title={t('stock.goodsReceipt')} />} submitLabel={t('stock.saveReceipt')}>
+    <FormScreen
+      form={form}
+      header={<Header isModal title={t('stock.goodsReceipt')} />}
+      submitLabel={t('stock.saveReceipt')}
+    >
       <SelectField form={form} name="locationId" label={t('stock.location')} options={options} />
       <View gap={4}>
-        <TextField form={form} name="supplier" label={t('stock.supplier')} autoCapitalize="words" autoCorrect={false} next="invoiceNo" />
-        <SuggestionPills form={form} name="supplier" suggestions={[...recentSuppliers].slice(0, MAX_SUPPLIER_SUGGESTION_COUNT)} />
+        <TextField
+          form={form}
+          name="supplier"
+          label={t('stock.supplier')}
+          autoCapitalize="words"
+          autoCorrect={false}
+          next="invoiceNo"
+        />
+        <SuggestionPills
+          form={form}
+          name="supplier"
+          suggestions={[...recentSuppliers].slice(0, MAX_SUPPLIER_SUGGESTION_COUNT)}
+        />
       </View>
-      <TextField form={form} name="invoiceNo" label={t('stock.invoiceNo')} autoCapitalize="characters" autoCorrect={false} />
+      <TextField
+        form={form}
+        name="invoiceNo"
+        label={t('stock.invoiceNo')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       <LinesField
         form={form}
         name="lines"
         trailing={totalCost > 0 ? t('stock.total', { amount: formatMoney(totalCost) }) : undefined}
-        describeLine={(line) => joinDetails(describeBatch(line), t('stock.costEach', { amount: formatMoney(line.unitCost) }))}
+        describeLine={(line) =>
+          joinDetails(describeBatch(line), t('stock.costEach', { amount: formatMoney(line.unitCost) }))
+        }
         Picker={ItemPicker}
         LineSheet={ReceiptLineSheet}
       />
@@ -110,18 +158,37 @@ function ReceiptLineSheet({ line, onSave, onSaved, onClose }) {
   const typedExpiry = parseExpiry(useWatch({ control: form.control, name: 'expiry' }));
   return (
     <FormSheet form={form} title={name} submitLabel={t(qty ? 'common.save' : 'stock.addToReceipt')} onClose={onClose}>
-      <TextField form={form} name="batch" label={t('stock.batch')} autoCapitalize="characters" autoCorrect={false} next="expiry" />
+      <TextField
+        form={form}
+        name="batch"
+        label={t('stock.batch')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        next="expiry"
+      />
       <TextField
         form={form}
         name="expiry"
         label={t('stock.expiry')}
         placeholder={t('stock.expiryPlaceholder')}
-        hint={typedExpiry ? t('stock.usableThrough', { date: formatDate(typedExpiry, 'd MMMM yyyy') }) : t('stock.expiryHint')}
+        hint={
+          typedExpiry
+            ? t('stock.usableThrough', { date: formatDate(typedExpiry, 'd MMMM yyyy') })
+            : t('stock.expiryHint')
+        }
         inputMode="numeric"
         next="qty"
       />
       <Row alignItems="flex-start" gap={10}>
-        <TextField form={form} name="qty" label={t('prescription.quantity')} note={unit} inputMode="numeric" flex={1} next="unitCost" />
+        <TextField
+          form={form}
+          name="qty"
+          label={t('prescription.quantity')}
+          note={unit}
+          inputMode="numeric"
+          flex={1}
+          next="unitCost"
+        />
         <TextField form={form} name="unitCost" label={t('stock.unitCost')} note="Rp" inputMode="numeric" flex={1} />
       </Row>
     </FormSheet>

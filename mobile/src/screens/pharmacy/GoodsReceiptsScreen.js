@@ -23,13 +23,19 @@ export function GoodsReceiptsScreen({ navigation }) {
             trailing={<Text variant="secondaryStrong">{formatMoney(sumCost(receipt.lines))}</Text>}
             onPress={() => setOpenReceipt(receipt)}
           >
-            <Text variant="secondary">{joinDetails(formatDate(receipt.receivedAt), t('stock.lineCount', { count: receipt.lines.length }))}</Text>
+            <Text variant="secondary">
+              {joinDetails(formatDate(receipt.receivedAt), t('stock.lineCount', { count: receipt.lines.length }))}
+            </Text>
           </ListRow>
         )}
         empty={<EmptyState icon={TruckIcon} title={t('stock.noReceipts')} message={t('stock.emptyMessage')} />}
       />
       <Footer>
-        <Button icon={PlusIcon} label={t('stock.recordReceipt')} onPress={() => navigation.navigate('GoodsReceiptForm')} />
+        <Button
+          icon={PlusIcon}
+          label={t('stock.recordReceipt')}
+          onPress={() => navigation.navigate('GoodsReceiptForm')}
+        />
       </Footer>
       {openReceipt && (
         <Sheet title={openReceipt.supplier} subtitle={openReceipt.invoiceNo} onClose={() => setOpenReceipt(null)}>

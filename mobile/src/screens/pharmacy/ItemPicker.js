@@ -23,8 +23,20 @@ export function ItemPicker({ onSelect, onClose, children }) {
       onClose={onClose}
       query={useItems({ search })}
       header={<ListRow icon={PlusIcon} title={t('stock.newItem')} onPress={() => setIsCreating(true)} />}
-      renderItem={(item) => <ListRow title={item.name} subtitle={joinDetails(item.form, item.ingredients)} onPress={() => selectItem(item)} />}
-      empty={<EmptyState icon={BoxesIcon} title={t(search ? 'stock.noMatches' : 'stock.noItems')} message={t('stock.noItemsInPicker')} />}
+      renderItem={(item) => (
+        <ListRow
+          title={item.name}
+          subtitle={joinDetails(item.form, item.ingredients)}
+          onPress={() => selectItem(item)}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon={BoxesIcon}
+          title={t(search ? 'stock.noMatches' : 'stock.noItems')}
+          message={t('stock.noItemsInPicker')}
+        />
+      }
     >
       {isCreating && <ItemSheet initialName={search} onSaved={selectItem} onClose={() => setIsCreating(false)} />}
       {children}

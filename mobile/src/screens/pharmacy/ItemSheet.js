@@ -42,15 +42,42 @@ export function ItemSheet({ item, initialName = '', onSaved, onClose }) {
   });
 
   return (
-    <FormSheet form={form} title={t(item ? 'stock.editItem' : 'stock.newItem')} submitLabel={t('stock.saveItem')} gap={12} onClose={onClose}>
-      <TextField form={form} name="name" label={t('prescription.nameAndStrength')} autoCorrect={false} next="ingredients" />
-      <TextField form={form} name="ingredients" label={t('stock.ingredients')} hint={t('stock.ingredientsHint')} autoCapitalize="none" autoCorrect={false} next="form" />
+    <FormSheet
+      form={form}
+      title={t(item ? 'stock.editItem' : 'stock.newItem')}
+      submitLabel={t('stock.saveItem')}
+      gap={12}
+      onClose={onClose}
+    >
+      <TextField
+        form={form}
+        name="name"
+        label={t('prescription.nameAndStrength')}
+        autoCorrect={false}
+        next="ingredients"
+      />
+      <TextField
+        form={form}
+        name="ingredients"
+        label={t('stock.ingredients')}
+        hint={t('stock.ingredientsHint')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        next="form"
+      />
       <View gap={4}>
         <TextField form={form} name="form" label={t('stock.form')} next="unit" />
         <SuggestionPills form={form} name="form" suggestions={FORMS.map((key) => t(`stock.forms.${key}`))} />
       </View>
       <View gap={4}>
-        <TextField form={form} name="unit" label={t('stock.unit')} note={t('stock.unitNote')} autoCapitalize="none" next="minStock" />
+        <TextField
+          form={form}
+          name="unit"
+          label={t('stock.unit')}
+          note={t('stock.unitNote')}
+          autoCapitalize="none"
+          next="minStock"
+        />
         <SuggestionPills form={form} name="unit" suggestions={UNITS.map((key) => t(`stock.units.${key}`))} />
       </View>
       <Row alignItems="flex-start" gap={10}>

@@ -4,7 +4,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Chip, ErrorState, Header, IconButton, List, ListRow, QueryScreen, Row, Screen, Section, SelectPill, SkeletonRows, StaleDataNotice, Text, View,
+  Chip,
+  ErrorState,
+  Header,
+  IconButton,
+  List,
+  ListRow,
+  QueryScreen,
+  Row,
+  Screen,
+  Section,
+  SelectPill,
+  SkeletonRows,
+  StaleDataNotice,
+  Text,
+  View,
 } from '../../components';
 import { useItemStock, useStockLocations, useStockMoves } from '../../hooks/queries/useStock';
 import { formatExpiry } from '../../utils/expiry';
@@ -33,11 +47,29 @@ export function ItemStockScreen({ route }) {
         <Screen>
           <Header
             title={item.name}
-            subtitle={joinDetails(item.form, item.ingredients, formatMoney(item.price), !item.active && t('stock.notInUse'))}
-            trailing={<IconButton icon={PencilLineIcon} label={t('stock.editItem')} marginRight={-10} onPress={() => setIsEditing(true)} />}
+            subtitle={joinDetails(
+              item.form,
+              item.ingredients,
+              formatMoney(item.price),
+              !item.active && t('stock.notInUse'),
+            )}
+            trailing={
+              <IconButton
+                icon={PencilLineIcon}
+                label={t('stock.editItem')}
+                marginRight={-10}
+                onPress={() => setIsEditing(true)}
+              />
+            }
           />
           <StaleDataNotice query={query} />
-          <LocationStock item={item} levels={levels} locationId={locationId} movesQuery={{ ...movesQuery, refetch }} onChangeLocation={setChosenLocationId} />
+          <LocationStock
+            item={item}
+            levels={levels}
+            locationId={locationId}
+            movesQuery={{ ...movesQuery, refetch }}
+            onChangeLocation={setChosenLocationId}
+          />
           {isEditing && <ItemSheet item={item} onClose={() => setIsEditing(false)} />}
         </Screen>
       )}
@@ -65,7 +97,10 @@ function LocationStock({ item, levels, locationId, movesQuery, onChangeLocation 
           </View>
         </Row>
         <Text variant="display">
-          {formatInteger(level?.qty ?? 0)} <Text color="$textSecondary" letterSpacing={0}>{item.unit}</Text>
+          {formatInteger(level?.qty ?? 0)}{' '}
+          <Text color="$textSecondary" letterSpacing={0}>
+            {item.unit}
+          </Text>
         </Text>
         {elsewhere.length > 0 && <Text variant="secondary">{joinDetails(...elsewhere)}</Text>}
         {level && <StockFlags level={level} />}
@@ -82,7 +117,14 @@ function LocationStock({ item, levels, locationId, movesQuery, onChangeLocation 
   );
   return (
     <>
-      <List query={movesQuery} items={movesQuery.data ?? []} header={header} keyExtractor={({ id }) => String(id)} renderItem={(move) => <MoveRow move={move} />} empty={<NoMoves query={movesQuery} />} />
+      <List
+        query={movesQuery}
+        items={movesQuery.data ?? []}
+        header={header}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={(move) => <MoveRow move={move} />}
+        empty={<NoMoves query={movesQuery} />}
+      />
       {adjustedBatch && <AdjustmentSheet item={item} batch={adjustedBatch} onClose={() => setAdjustedBatchId(null)} />}
     </>
   );

@@ -3,7 +3,18 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, EmptyState, ListRow, Pill, QueryList, Screen, SearchField, showToast, Text, TitleHeader } from '../../components';
+import {
+  Chip,
+  EmptyState,
+  ListRow,
+  Pill,
+  QueryList,
+  Screen,
+  SearchField,
+  showToast,
+  Text,
+  TitleHeader,
+} from '../../components';
 import { useItems } from '../../hooks/queries/useStock';
 import { formatMoney, joinDetails } from '../../utils/format';
 import { ItemSheet } from './ItemSheet';
@@ -24,13 +35,32 @@ export function ItemsScreen({ navigation }) {
           <ListRow
             title={item.name}
             subtitle={joinDetails(item.form, item.ingredients)}
-            trailing={item.active ? <Text variant="secondaryStrong">{formatMoney(item.price)}</Text> : <Chip tone="neutral" label={t('stock.notInUse')} />}
+            trailing={
+              item.active ? (
+                <Text variant="secondaryStrong">{formatMoney(item.price)}</Text>
+              ) : (
+                <Chip tone="neutral" label={t('stock.notInUse')} />
+              )
+            }
             onPress={() => navigation.navigate('ItemStock', { itemId: item.id })}
           />
         )}
-        empty={<EmptyState icon={BoxesIcon} title={t(search ? 'stock.noMatches' : 'stock.noItems')} message={t('stock.noItemsHint')} action={createAction} />}
+        empty={
+          <EmptyState
+            icon={BoxesIcon}
+            title={t(search ? 'stock.noMatches' : 'stock.noItems')}
+            message={t('stock.noItemsHint')}
+            action={createAction}
+          />
+        }
       />
-      {isCreating && <ItemSheet initialName={search} onSaved={({ name }) => showToast(t('stock.itemSaved', { name }))} onClose={() => setIsCreating(false)} />}
+      {isCreating && (
+        <ItemSheet
+          initialName={search}
+          onSaved={({ name }) => showToast(t('stock.itemSaved', { name }))}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -38,7 +38,9 @@ export function LinesField({ form, name, trailing, describeLine, getLineError, P
     setEditedLine(null);
     setIsAdding(false);
   }
-  const lineSheet = editedLine && <LineSheet line={editedLine} onSave={saveLine} onSaved={closeAll} onClose={() => setEditedLine(null)} />;
+  const lineSheet = editedLine && (
+    <LineSheet line={editedLine} onSave={saveLine} onSaved={closeAll} onClose={() => setEditedLine(null)} />
+  );
 
   return (
     <Section title={t('stock.items')} trailing={trailing}>
@@ -60,7 +62,9 @@ export function LinesField({ form, name, trailing, describeLine, getLineError, P
               onPress={() => field.onChange(lines.filter((other) => other !== line))}
             />
           </Row>
-          <FieldMessage error={getLineError?.(line, index) ?? Object.values(fieldState.error?.[index] ?? {})[0]?.message} />
+          <FieldMessage
+            error={getLineError?.(line, index) ?? Object.values(fieldState.error?.[index] ?? {})[0]?.message}
+          />
         </Card>
       ))}
       <Button variant="outline" icon={PlusIcon} label={t('stock.addLine')} onPress={openPicker} />

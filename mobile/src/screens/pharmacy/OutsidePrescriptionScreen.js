@@ -6,15 +6,39 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import {
-  ChoiceField, DateField, EmptyState, FormScreen, FormSheet, Header, ListRow, PatientHeader, QueryList, requestConfirmation, Screen, SearchField, Text, TextField, View,
+  ChoiceField,
+  DateField,
+  EmptyState,
+  FormScreen,
+  FormSheet,
+  Header,
+  ListRow,
+  PatientHeader,
+  QueryList,
+  requestConfirmation,
+  Screen,
+  SearchField,
+  Text,
+  TextField,
+  View,
 } from '../../components';
 import { MedicineSheet } from '../../components/prescriptions';
-import { useCreatePharmacyPatient, usePharmacyPatientSearch, useRecordOutsidePrescription } from '../../hooks/queries/useDispensing';
+import {
+  useCreatePharmacyPatient,
+  usePharmacyPatientSearch,
+  useRecordOutsidePrescription,
+} from '../../hooks/queries/useDispensing';
 import { useApiForm } from '../../hooks/useApiForm';
 import { createId } from '../../lib/adapters';
 import { formatDate, formatIdentity, getLocalDate, joinDetails } from '../../utils/format';
 import { describeRegimen, toLineInput } from '../../utils/prescription';
-import { buildFieldError, buildOptionalText, buildRequiredText, calendarDate, requiredChoice } from '../../utils/schemas';
+import {
+  buildFieldError,
+  buildOptionalText,
+  buildRequiredText,
+  calendarDate,
+  requiredChoice,
+} from '../../utils/schemas';
 import { ItemPicker } from './ItemPicker';
 import { LinesField, requiredLines } from './LinesField';
 import { PharmacyUnitGate } from './PharmacyUnitGate';
@@ -25,7 +49,11 @@ const patientSchema = z.object({
   sex: requiredChoice,
 });
 
-const prescriptionSchema = z.object({ prescriberName: buildRequiredText(120), reportedAllergy: buildOptionalText(120), items: requiredLines });
+const prescriptionSchema = z.object({
+  prescriberName: buildRequiredText(120),
+  reportedAllergy: buildOptionalText(120),
+  items: requiredLines,
+});
 
 /** Finds or registers the patient, then takes the prescription and opens it for dispensing. */
 export function OutsidePrescriptionScreen() {
@@ -53,11 +81,27 @@ function PatientStep({ onSelect }) {
       <QueryList
         query={usePharmacyPatientSearch(search)}
         renderItem={(patient) => (
-          <ListRow title={patient.name} subtitle={joinDetails(formatIdentity(patient), t('patient.born', { date: formatDate(patient.birthDate) }))} onPress={() => onSelect(patient)} />
+          <ListRow
+            title={patient.name}
+            subtitle={joinDetails(formatIdentity(patient), t('patient.born', { date: formatDate(patient.birthDate) }))}
+            onPress={() => onSelect(patient)}
+          />
         )}
-        empty={<EmptyState icon={UserSearchIcon} title={t(search ? 'pharmacy.noPatientFound' : 'pharmacy.findPatient')} message={t('pharmacy.findPatientHint')} />}
+        empty={
+          <EmptyState
+            icon={UserSearchIcon}
+            title={t(search ? 'pharmacy.noPatientFound' : 'pharmacy.findPatient')}
+            message={t('pharmacy.findPatientHint')}
+          />
+        }
       />
-      {isRegistering && <NewPatientSheet initialName={/\d/.test(search) ? '' : search} onSaved={onSelect} onClose={() => setIsRegistering(false)} />}
+      {isRegistering && (
+        <NewPatientSheet
+          initialName={/\d/.test(search) ? '' : search}
+          onSaved={onSelect}
+          onClose={() => setIsRegistering(false)}
+        />
+      )}
     </Screen>
   );
 }
@@ -70,17 +114,38 @@ function NewPatientSheet({ initialName, onSaved, onClose }) {
     try {
       return await createPatient.mutateAsync({ id, ...values });
     } catch (error) {
-      const confirmation = { title: t('pharmacy.similarPatientTitle'), message: t('pharmacy.similarPatientMessage'), confirmLabel: t('pharmacy.differentPerson') };
+      const confirmation = {
+        title: t('pharmacy.similarPatientTitle'),
+        message: t('pharmacy.similarPatientMessage'),
+        confirmLabel: t('pharmacy.differentPerson'),
+      };
       if (error.code !== 'possibleDuplicate' || !(await requestConfirmation(confirmation))) throw error;
       return createPatient.mutateAsync({ id, ...values, allowDuplicate: true });
     }
   }
-  const form = useApiForm({ schema: patientSchema, defaultValues: { name: initialName, birthDate: '', sex: null }, onSubmit: registerPatient, onSuccess: onSaved });
+  const form = useApiForm({
+    schema: patientSchema,
+    defaultValues: { name: initialName, birthDate: '', sex: null },
+    onSubmit: registerPatient,
+    onSuccess: onSaved,
+  });
   return (
     <FormSheet form={form} title={t('pharmacy.newPatient')} submitLabel={t('pharmacy.savePatient')} onClose={onClose}>
-      <TextField form={form} name="name" label={t('patient.name')} autoCapitalize="words" autoCorrect={false} next="birthDate" />
+      <TextField
+        form={form}
+        name="name"
+        label={t('patient.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        next="birthDate"
+      />
       <DateField form={form} name="birthDate" label={t('patient.birthDate')} />
-      <ChoiceField form={form} name="sex" label={t('patient.sex')} options={['female', 'male'].map((value) => ({ value, label: t(`sex.${value}`) }))} />
+      <ChoiceField
+        form={form}
+        name="sex"
+        label={t('patient.sex')}
+        options={['female', 'male'].map((value) => ({ value, label: t(`sex.${value}`) }))}
+      />
     </FormSheet>
   );
 }
@@ -93,15 +158,40 @@ function OutsidePrescriptionForm({ patient }) {
   const form = useApiForm({
     schema: prescriptionSchema,
     defaultValues: { prescriberName: '', reportedAllergy: '', items: [] },
-    onSubmit: (values) => recordPrescription.mutateAsync({ id, patientId: patient.id, ...values, items: values.items.map(toLineInput) }),
+    onSubmit: (values) =>
+      recordPrescription.mutateAsync({ id, patientId: patient.id, ...values, items: values.items.map(toLineInput) }),
     onSuccess: () => navigation.replace('Dispense', { prescriptionId: id }),
   });
   return (
-    <FormScreen form={form} header={<PatientHeader isModal patient={patient} />} submitLabel={t('pharmacy.saveOutside')}>
+    <FormScreen
+      form={form}
+      header={<PatientHeader isModal patient={patient} />}
+      submitLabel={t('pharmacy.saveOutside')}
+    >
       <Text variant="heading">{t('visitChannel.outsidePrescription')}</Text>
-      <TextField form={form} name="prescriberName" label={t('pharmacy.prescribingDoctor')} autoCapitalize="words" autoCorrect={false} next="reportedAllergy" />
-      <TextField form={form} name="reportedAllergy" label={t('pharmacy.reportedAllergy')} hint={t('pharmacy.reportedAllergyHint')} isOptional autoCorrect={false} />
-      <LinesField form={form} name="items" describeLine={describeRegimen} Picker={ItemPicker} LineSheet={MedicineSheet} />
+      <TextField
+        form={form}
+        name="prescriberName"
+        label={t('pharmacy.prescribingDoctor')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        next="reportedAllergy"
+      />
+      <TextField
+        form={form}
+        name="reportedAllergy"
+        label={t('pharmacy.reportedAllergy')}
+        hint={t('pharmacy.reportedAllergyHint')}
+        isOptional
+        autoCorrect={false}
+      />
+      <LinesField
+        form={form}
+        name="items"
+        describeLine={describeRegimen}
+        Picker={ItemPicker}
+        LineSheet={MedicineSheet}
+      />
     </FormScreen>
   );
 }

@@ -14,7 +14,9 @@ export function PharmacyUnitGate({ title, children }) {
   return (
     <Screen>
       <TitleHeader title={title} />
-      <QueryView query={homeQuery}>{() => <EmptyState icon={StoreIcon} title={t('stock.noPharmacyUnit')} message={t('errors.noPharmacyUnit')} />}</QueryView>
+      <QueryView query={homeQuery}>
+        {() => <EmptyState icon={StoreIcon} title={t('stock.noPharmacyUnit')} message={t('errors.noPharmacyUnit')} />}
+      </QueryView>
     </Screen>
   );
 }

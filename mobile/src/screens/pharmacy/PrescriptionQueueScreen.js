@@ -4,7 +4,21 @@ import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, ChoicePills, EmptyState, Footer, PillRow, QueryList, Row, Screen, Text, TitleHeader, Touchable, View } from '../../components';
+import {
+  Button,
+  Chip,
+  ChoicePills,
+  EmptyState,
+  Footer,
+  PillRow,
+  QueryList,
+  Row,
+  Screen,
+  Text,
+  TitleHeader,
+  Touchable,
+  View,
+} from '../../components';
 import { usePrescriptionQueue } from '../../hooks/queries/useDispensing';
 import { useNow } from '../../hooks/useNow';
 import { formatDate, formatDuration, formatIdentity, formatTime, joinDetails } from '../../utils/format';
@@ -24,21 +38,44 @@ export function PrescriptionQueueScreen({ navigation }) {
     <Screen>
       <TitleHeader
         title={t('pharmacy.queue')}
-        trailing={waitingCount ? joinDetails(`${waitingCount}${query.hasNextPage ? '+' : ''}`, t('pharmacy.oldestFirst')) : null}
+        trailing={
+          waitingCount ? joinDetails(`${waitingCount}${query.hasNextPage ? '+' : ''}`, t('pharmacy.oldestFirst')) : null
+        }
       >
         <PillRow>
-          <ChoicePills options={STATUSES.map((value) => ({ value, label: t(`pharmacy.queueFilter.${value}`) }))} value={status} onChange={setStatus} />
+          <ChoicePills
+            options={STATUSES.map((value) => ({ value, label: t(`pharmacy.queueFilter.${value}`) }))}
+            value={status}
+            onChange={setStatus}
+          />
         </PillRow>
       </TitleHeader>
       <QueryList
         query={query}
         extraData={now}
         keyExtractor={({ prescription }) => prescription.id}
-        renderItem={(item) => <QueueRow {...item} now={now} onPress={() => navigation.navigate('Dispense', { prescriptionId: item.prescription.id })} />}
-        empty={<EmptyState icon={PillIcon} title={t(`pharmacy.queueEmpty.${status}`)} message={t(`pharmacy.queueEmptyHint.${status}`)} />}
+        renderItem={(item) => (
+          <QueueRow
+            {...item}
+            now={now}
+            onPress={() => navigation.navigate('Dispense', { prescriptionId: item.prescription.id })}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={PillIcon}
+            title={t(`pharmacy.queueEmpty.${status}`)}
+            message={t(`pharmacy.queueEmptyHint.${status}`)}
+          />
+        }
       />
       <Footer borderTopWidth={0} backgroundColor="$background">
-        <Button variant="outline" icon={PlusIcon} label={t('pharmacy.recordOutside')} onPress={() => navigation.navigate('OutsidePrescription')} />
+        <Button
+          variant="outline"
+          icon={PlusIcon}
+          label={t('pharmacy.recordOutside')}
+          onPress={() => navigation.navigate('OutsidePrescription')}
+        />
       </Footer>
     </Screen>
   );
@@ -50,7 +87,14 @@ function QueueRow({ prescription, patient, unitName, unitKind, now, onPress }) {
   const waitingMs = now - Date.parse(writtenAt);
   const hasAllergyWarning = items.some(({ allergyWarnings }) => allergyWarnings.length > 0);
   return (
-    <Touchable onPress={onPress} flexDirection="row" gap={12} paddingVertical={12} borderBottomWidth={1} borderColor="$border">
+    <Touchable
+      onPress={onPress}
+      flexDirection="row"
+      gap={12}
+      paddingVertical={12}
+      borderBottomWidth={1}
+      borderColor="$border"
+    >
       <View width={62}>
         <Text variant="heading" fontSize={17} lineHeight={22}>
           {formatTime(resolvedAt ?? writtenAt)}
@@ -69,7 +113,10 @@ function QueueRow({ prescription, patient, unitName, unitKind, now, onPress }) {
             {patient.name}
           </Text>
           <View maxWidth="45%">
-            <Chip tone={unitKind === 'emergency' ? 'warning' : 'info'} label={outside ? t('pharmacy.outside') : t(`unitKind.${unitKind}`)} />
+            <Chip
+              tone={unitKind === 'emergency' ? 'warning' : 'info'}
+              label={outside ? t('pharmacy.outside') : t(`unitKind.${unitKind}`)}
+            />
           </View>
         </Row>
         <Text variant="secondary">{formatIdentity(patient)}</Text>

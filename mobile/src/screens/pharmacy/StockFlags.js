@@ -11,7 +11,13 @@ export function StockFlags({ level: { item, belowMinimum, expiredQty, incomingQt
   const flags = [
     belowMinimum && { tone: 'warning', label: t('stock.belowMinimum', { qty: formatInteger(item.minStock) }) },
     expiredQty > 0 && { tone: 'danger', label: t('stock.expiredQty', { qty: formatInteger(expiredQty) }) },
-    expiringBatch && { tone: 'caution', label: t('stock.expiringQty', { qty: formatInteger(expiringBatch.qty), expiry: formatExpiry(expiringBatch.expiry) }) },
+    expiringBatch && {
+      tone: 'caution',
+      label: t('stock.expiringQty', {
+        qty: formatInteger(expiringBatch.qty),
+        expiry: formatExpiry(expiringBatch.expiry),
+      }),
+    },
     incomingQty > 0 && { tone: 'info', label: t('stock.incomingQty', { qty: formatInteger(incomingQty) }) },
     outgoingQty > 0 && { tone: 'info', label: t('stock.outgoingQty', { qty: formatInteger(outgoingQty) }) },
   ].filter(Boolean);

@@ -15,11 +15,16 @@ export function StockRow({ level, ...rowProps }) {
       title={level.item.name}
       subtitle={
         nextBatch
-          ? joinDetails(describeBatch(nextBatch), laterBatches.length > 0 && t('stock.moreBatches', { count: laterBatches.length }))
+          ? joinDetails(
+              describeBatch(nextBatch),
+              laterBatches.length > 0 && t('stock.moreBatches', { count: laterBatches.length }),
+            )
           : t('prescription.outOfStock')
       }
       alignItems="flex-start"
-      trailing={<QuantityFigure qty={level.qty} unit={level.item.unit} color={level.belowMinimum ? '$warning' : '$text'} />}
+      trailing={
+        <QuantityFigure qty={level.qty} unit={level.item.unit} color={level.belowMinimum ? '$warning' : '$text'} />
+      }
       {...rowProps}
     >
       <StockFlags level={level} />

@@ -5,7 +5,19 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ChoicePills, EmptyState, Footer, PillRow, QueryList, Row, Screen, SearchField, SelectPill, TitleHeader } from '../../components';
+import {
+  Button,
+  ChoicePills,
+  EmptyState,
+  Footer,
+  PillRow,
+  QueryList,
+  Row,
+  Screen,
+  SearchField,
+  SelectPill,
+  TitleHeader,
+} from '../../components';
 import { useStockLevels, useStockLocations } from '../../hooks/queries/useStock';
 import { PharmacyUnitGate } from './PharmacyUnitGate';
 import { StockRow } from './StockRow';
@@ -14,7 +26,11 @@ const FILTERS = ['all', 'belowMinimum', 'expiring', 'expired'];
 
 export function StockScreen() {
   const { t } = useTranslation();
-  return <PharmacyUnitGate title={t('stock.title')}>{(pharmacyUnitId) => <StockList initialLocationId={pharmacyUnitId} />}</PharmacyUnitGate>;
+  return (
+    <PharmacyUnitGate title={t('stock.title')}>
+      {(pharmacyUnitId) => <StockList initialLocationId={pharmacyUnitId} />}
+    </PharmacyUnitGate>
+  );
 }
 
 function StockList({ initialLocationId }) {
@@ -30,12 +46,21 @@ function StockList({ initialLocationId }) {
 
   return (
     <Screen>
-      <TitleHeader title={t('stock.title')} trailing={<SelectPill title={t('stock.location')} options={options} value={locationId} onChange={setLocationId} />}>
+      <TitleHeader
+        title={t('stock.title')}
+        trailing={
+          <SelectPill title={t('stock.location')} options={options} value={locationId} onChange={setLocationId} />
+        }
+      >
         {!hasNoStock && (
           <>
             <SearchField placeholder={t('stock.searchPlaceholder')} onSearch={setSearch} />
             <PillRow>
-              <ChoicePills options={FILTERS.map((value) => ({ value, label: t(`stock.filters.${value}`) }))} value={filter} onChange={setFilter} />
+              <ChoicePills
+                options={FILTERS.map((value) => ({ value, label: t(`stock.filters.${value}`) }))}
+                value={filter}
+                onChange={setFilter}
+              />
             </PillRow>
           </>
         )}
@@ -43,7 +68,12 @@ function StockList({ initialLocationId }) {
       <QueryList
         query={query}
         keyExtractor={({ item }) => item.id}
-        renderItem={(level) => <StockRow level={level} onPress={() => navigation.navigate('ItemStock', { itemId: level.item.id, locationId })} />}
+        renderItem={(level) => (
+          <StockRow
+            level={level}
+            onPress={() => navigation.navigate('ItemStock', { itemId: level.item.id, locationId })}
+          />
+        )}
         empty={
           hasNoStock ? (
             <EmptyState
@@ -53,7 +83,11 @@ function StockList({ initialLocationId }) {
               action={{ label: t('stock.recordReceipt'), icon: PlusIcon, onPress: openReceiptForm }}
             />
           ) : (
-            <EmptyState icon={PackageOpenIcon} title={t(search ? 'stock.noMatches' : `stock.noneInFilter.${filter}`)} message={t('stock.noneInFilterHint')} />
+            <EmptyState
+              icon={PackageOpenIcon}
+              title={t(search ? 'stock.noMatches' : `stock.noneInFilter.${filter}`)}
+              message={t('stock.noneInFilterHint')}
+            />
           )
         }
       />
@@ -61,7 +95,13 @@ function StockList({ initialLocationId }) {
         <Footer borderTopWidth={0} backgroundColor="$background">
           <Row>
             <Button flex={1} icon={PlusIcon} label={t('stock.receiveGoods')} onPress={openReceiptForm} />
-            <Button flex={1} variant="outline" icon={ArrowLeftRightIcon} label={t('stock.transfer')} onPress={() => navigation.navigate('TransferForm', { fromUnitId: locationId })} />
+            <Button
+              flex={1}
+              variant="outline"
+              icon={ArrowLeftRightIcon}
+              label={t('stock.transfer')}
+              onPress={() => navigation.navigate('TransferForm', { fromUnitId: locationId })}
+            />
           </Row>
         </Footer>
       )}

@@ -5,7 +5,16 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { EmptyState, FormScreen, FormSheet, Header, QueryScreen, SelectField, showToast, TextField } from '../../components';
+import {
+  EmptyState,
+  FormScreen,
+  FormSheet,
+  Header,
+  QueryScreen,
+  SelectField,
+  showToast,
+  TextField,
+} from '../../components';
 import { PickerModal } from '../../components/prescriptions';
 import { useItemStock, useSendTransfer, useStockLevels, useStockLocations } from '../../hooks/queries/useStock';
 import { useApiForm } from '../../hooks/useApiForm';
@@ -19,7 +28,10 @@ import { StockRow } from './StockRow';
 
 const transferSchema = z
   .object({ fromUnitId: requiredChoice, toUnitId: requiredChoice, lines: requiredLines })
-  .refine(({ fromUnitId, toUnitId }) => fromUnitId !== toUnitId, { ...buildFieldError('sameLocation'), path: ['toUnitId'] });
+  .refine(({ fromUnitId, toUnitId }) => fromUnitId !== toUnitId, {
+    ...buildFieldError('sameLocation'),
+    path: ['toUnitId'],
+  });
 
 const lineSchema = z.object({ qty: buildQuantity(1, MAX_STOCK_QTY) });
 
@@ -31,7 +43,11 @@ export function TransferFormScreen({ route }) {
     <PharmacyUnitGate title={t('stock.stockTransfer')}>
       {(pharmacyUnitId) => {
         const units = { fromUnitId: fromUnitId ?? pharmacyUnitId, toUnitId };
-        return itemId ? <PresetTransferForm units={units} itemId={itemId} qty={Number(qty)} /> : <TransferForm defaultValues={{ ...units, lines: [] }} />;
+        return itemId ? (
+          <PresetTransferForm units={units} itemId={itemId} qty={Number(qty)} />
+        ) : (
+          <TransferForm defaultValues={{ ...units, lines: [] }} />
+        );
       }}
     </PharmacyUnitGate>
   );
@@ -41,7 +57,9 @@ function PresetTransferForm({ units, itemId, qty }) {
   const { t } = useTranslation();
   return (
     <QueryScreen query={useItemStock(itemId)} title={t('stock.stockTransfer')} isModal>
-      {({ item: { name, unit, form } }) => <TransferForm defaultValues={{ ...units, lines: [{ itemId, name, unit, form, qty }] }} />}
+      {({ item: { name, unit, form } }) => (
+        <TransferForm defaultValues={{ ...units, lines: [{ itemId, name, unit, form, qty }] }} />
+      )}
     </QueryScreen>
   );
 }
@@ -55,7 +73,8 @@ function TransferForm({ defaultValues }) {
   const form = useApiForm({
     schema: transferSchema,
     defaultValues,
-    onSubmit: (values) => sendTransfer.mutateAsync({ id, ...values, lines: values.lines.map(({ itemId, qty }) => ({ itemId, qty })) }),
+    onSubmit: (values) =>
+      sendTransfer.mutateAsync({ id, ...values, lines: values.lines.map(({ itemId, qty }) => ({ itemId, qty })) }),
     onSuccess({ toUnitName }) {
       showToast(t('stock.transferSent', { location: toUnitName }));
       navigation.popTo('Transfers');
@@ -71,9 +90,19 @@ function TransferForm({ defaultValues }) {
   }
 
   return (
-    <FormScreen form={form} header={<Header isModal title={t('stock.stockTransfer')} subtitle={t('stock.transferHint')} />} submitLabel={t('stock.sendTransfer')}>
+    <FormScreen
+      form={form}
+      header={<Header isModal title={t('stock.stockTransfer')} subtitle={t('stock.transferHint')} />}
+      submitLabel={t('stock.sendTransfer')}
+    >
       <SelectField form={form} name="fromUnitId" label={t('stock.from')} options={options} />
-      <SelectField form={form} name="toUnitId" label={t('stock.to')} options={options.filter(({ value }) => value !== fromUnitId)} emptyMessage={t('stock.noOtherLocation')} />
+      <SelectField
+        form={form}
+        name="toUnitId"
+        label={t('stock.to')}
+        options={options.filter(({ value }) => value !== fromUnitId)}
+        emptyMessage={t('stock.noOtherLocation')}
+      />
       <LinesField
         form={form}
         name="lines"
@@ -92,7 +121,13 @@ function StockPicker({ locationId, onSelect, onClose, children }) {
   const { getName } = useStockLocations();
   const [search, setSearch] = useState('');
   function selectLevel({ item: { id, name, unit, form }, qty }) {
-    onSelect({ itemId: id, name, unit, form, source: t('stock.qtyAt', { qty: formatInteger(qty), location: getName(locationId) }) });
+    onSelect({
+      itemId: id,
+      name,
+      unit,
+      form,
+      source: t('stock.qtyAt', { qty: formatInteger(qty), location: getName(locationId) }),
+    });
   }
   return (
     <PickerModal
@@ -104,7 +139,13 @@ function StockPicker({ locationId, onSelect, onClose, children }) {
       query={useStockLevels({ locationId, search })}
       keyExtractor={({ item }) => item.id}
       renderItem={(level) => <StockRow level={level} disabled={level.qty === 0} onPress={() => selectLevel(level)} />}
-      empty={<EmptyState icon={PackageOpenIcon} title={t(search ? 'stock.noMatches' : 'stock.emptyTitle')} message={t('stock.noneAtSource')} />}
+      empty={
+        <EmptyState
+          icon={PackageOpenIcon}
+          title={t(search ? 'stock.noMatches' : 'stock.emptyTitle')}
+          message={t('stock.noneAtSource')}
+        />
+      }
     >
       {children}
     </PickerModal>
@@ -113,9 +154,20 @@ function StockPicker({ locationId, onSelect, onClose, children }) {
 
 function TransferLineSheet({ line: { name, unit, source, qty = '' }, onSave, onSaved, onClose }) {
   const { t } = useTranslation();
-  const form = useApiForm({ schema: lineSchema, defaultValues: { qty: String(qty) }, onSubmit: onSave, onSuccess: onSaved });
+  const form = useApiForm({
+    schema: lineSchema,
+    defaultValues: { qty: String(qty) },
+    onSubmit: onSave,
+    onSuccess: onSaved,
+  });
   return (
-    <FormSheet form={form} title={name} subtitle={source} submitLabel={t(qty ? 'common.save' : 'stock.addToTransfer')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={name}
+      subtitle={source}
+      submitLabel={t(qty ? 'common.save' : 'stock.addToTransfer')}
+      onClose={onClose}
+    >
       <TextField form={form} name="qty" label={t('prescription.quantity')} note={unit} inputMode="numeric" autoFocus />
     </FormSheet>
   );

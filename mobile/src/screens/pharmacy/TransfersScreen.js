@@ -4,7 +4,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button, Chip, ChoicePills, EmptyState, Footer, PillRow, QueryList, requestConfirmation, Screen, showError, showToast, Text, TitleHeader,
+  Button,
+  Chip,
+  ChoicePills,
+  EmptyState,
+  Footer,
+  PillRow,
+  QueryList,
+  requestConfirmation,
+  Screen,
+  showError,
+  showToast,
+  Text,
+  TitleHeader,
 } from '../../components';
 import { useReceiveTransfer, useTransfers } from '../../hooks/queries/useStock';
 import { useAccess } from '../../hooks/useAccess';
@@ -22,13 +34,23 @@ export function TransfersScreen({ navigation }) {
     <Screen>
       <TitleHeader title={t('tiles.transfers.title')}>
         <PillRow>
-          <ChoicePills options={STATUSES.map((value) => ({ value, label: t(`stock.transferFilter.${value}`) }))} value={status} onChange={setStatus} />
+          <ChoicePills
+            options={STATUSES.map((value) => ({ value, label: t(`stock.transferFilter.${value}`) }))}
+            value={status}
+            onChange={setStatus}
+          />
         </PillRow>
       </TitleHeader>
       <QueryList
         query={useTransfers(status)}
         renderItem={(transfer) => <TransferCard key={transfer.id} transfer={transfer} />}
-        empty={<EmptyState icon={ArrowLeftRightIcon} title={t(`stock.noTransfers.${status}`)} message={t('stock.noTransfersHint')} />}
+        empty={
+          <EmptyState
+            icon={ArrowLeftRightIcon}
+            title={t(`stock.noTransfers.${status}`)}
+            message={t('stock.noTransfersHint')}
+          />
+        }
       />
       {isPharmacist && (
         <Footer>
@@ -42,7 +64,16 @@ export function TransfersScreen({ navigation }) {
 function TransferCard({ transfer }) {
   const { t } = useTranslation();
   const receiveTransfer = useReceiveTransfer(transfer.id);
-  const { status, fromUnitName, toUnitName: location, sentByName, sentAt, receivedByName, receivedAt, lines } = transfer;
+  const {
+    status,
+    fromUnitName,
+    toUnitName: location,
+    sentByName,
+    sentAt,
+    receivedByName,
+    receivedAt,
+    lines,
+  } = transfer;
 
   async function confirmAndReceive() {
     const isConfirmed = await requestConfirmation({
@@ -64,9 +95,17 @@ function TransferCard({ transfer }) {
       lines={lines}
     >
       {status === 'sent' ? (
-        <Button variant="outline" label={t('stock.receiveAt', { location })} marginTop={2} isLoading={receiveTransfer.isPending} onPress={() => confirmAndReceive().catch(showError)} />
+        <Button
+          variant="outline"
+          label={t('stock.receiveAt', { location })}
+          marginTop={2}
+          isLoading={receiveTransfer.isPending}
+          onPress={() => confirmAndReceive().catch(showError)}
+        />
       ) : (
-        <Text variant="caption">{t('stock.receivedBy', { name: receivedByName, time: formatRecentTime(receivedAt) })}</Text>
+        <Text variant="caption">
+          {t('stock.receivedBy', { name: receivedByName, time: formatRecentTime(receivedAt) })}
+        </Text>
       )}
     </StockDocumentCard>
   );

@@ -18,7 +18,12 @@ export function MedicinesTab() {
   const canPrescribe = useAccess().hasRole('doctor') && Boolean(activeRecord);
   const openPrescription = useOpenPrescription(chart.patient.id);
   const prescriptions = listChartPrescriptions(chart);
-  const loadEarlierAction = { label: t('prescription.loadEarlier'), variant: 'outline', isLoading: query.isFetching, onPress: () => query.fetchNextPage() };
+  const loadEarlierAction = {
+    label: t('prescription.loadEarlier'),
+    variant: 'outline',
+    isLoading: query.isFetching,
+    onPress: () => query.fetchNextPage(),
+  };
 
   return (
     <View flex={1}>
@@ -45,7 +50,9 @@ export function MedicinesTab() {
           <Button
             icon={PlusIcon}
             label={t('prescription.write')}
-            onPress={() => navigation.navigate('Prescribe', { patientId: chart.patient.id, visitId: activeRecord.visit.id })}
+            onPress={() =>
+              navigation.navigate('Prescribe', { patientId: chart.patient.id, visitId: activeRecord.visit.id })
+            }
           />
         </Footer>
       )}
@@ -65,7 +72,9 @@ function RunningCourses({ prescriptions }) {
               key={id}
               title={name}
               subtitle={joinDetails(dose, frequency)}
-              trailing={<Text variant="secondary">{t('prescription.until', { date: formatDate(lastDate, 'd MMM') })}</Text>}
+              trailing={
+                <Text variant="secondary">{t('prescription.until', { date: formatDate(lastDate, 'd MMM') })}</Text>
+              }
             />
           ))}
         </Section>

@@ -3,7 +3,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button, ChartHeader, DetailRow, ErrorNotice, Footer, NotAllowedState, QueryScreen, ReasonSheet, Screen, ScrollContent, showToast, StaleDataNotice, Text, View,
+  Button,
+  ChartHeader,
+  DetailRow,
+  ErrorNotice,
+  Footer,
+  NotAllowedState,
+  QueryScreen,
+  ReasonSheet,
+  Screen,
+  ScrollContent,
+  showToast,
+  StaleDataNotice,
+  Text,
+  View,
 } from '../../components';
 import { PrescriptionCard, PrescriptionExportButtons } from '../../components/prescriptions';
 import { useVisitRecord } from '../../hooks/queries/useChart';
@@ -27,7 +40,11 @@ export function PrescriptionScreen({ route }) {
           <Screen>
             <ChartHeader chart={chart} record={record} />
             <StaleDataNotice query={query} />
-            {prescription ? <PrescriptionContent record={record} prescription={prescription} onRefresh={query.refetch} /> : <NotAllowedState />}
+            {prescription ? (
+              <PrescriptionContent record={record} prescription={prescription} onRefresh={query.refetch} />
+            ) : (
+              <NotAllowedState />
+            )}
           </Screen>
         );
       }}
@@ -56,7 +73,12 @@ function PrescriptionContent({ record, prescription, onRefresh }) {
         <PrescriptionCard prescription={prescription} />
         <View>
           {reportedAllergy && <DetailRow label={t('pharmacy.reportedAllergy')} value={reportedAllergy} />}
-          {resolvedAt && <DetailRow label={t(`prescription.status.${status}`)} value={joinDetails(resolvedByName, formatDateTime(resolvedAt))} />}
+          {resolvedAt && (
+            <DetailRow
+              label={t(`prescription.status.${status}`)}
+              value={joinDetails(resolvedByName, formatDateTime(resolvedAt))}
+            />
+          )}
           {status === 'cancelled' && <DetailRow label={t('form.reason')} value={reason} />}
         </View>
         {isDoctor && ['submitted', 'returned'].includes(status) && (
@@ -88,10 +110,15 @@ function ReviseFooter({ record, prescription }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { draft, lines, save } = usePrescriptionDraft(record);
-  const openDraft = () => navigation.replace('Prescribe', { patientId: record.visit.patientId, visitId: record.visit.id });
+  const openDraft = () =>
+    navigation.replace('Prescribe', { patientId: record.visit.patientId, visitId: record.visit.id });
   function startRevision() {
     if (draft?.replacesId === prescription.id) openDraft();
-    else save.mutate({ items: appendRepeatedLines(lines, prescription), replacesId: prescription.id }, { onSuccess: openDraft });
+    else
+      save.mutate(
+        { items: appendRepeatedLines(lines, prescription), replacesId: prescription.id },
+        { onSuccess: openDraft },
+      );
   }
   return (
     <Footer>

@@ -16,7 +16,13 @@ export function ReturnedPrescriptionsScreen() {
         query={useReturnedPrescriptions()}
         keyExtractor={({ prescription }) => prescription.id}
         renderItem={(item) => <ReturnedRow {...item} />}
-        empty={<EmptyState icon={Undo2Icon} title={t('prescription.noneReturned')} message={t('prescription.noneReturnedHint')} />}
+        empty={
+          <EmptyState
+            icon={Undo2Icon}
+            title={t('prescription.noneReturned')}
+            message={t('prescription.noneReturnedHint')}
+          />
+        }
       />
     </Screen>
   );
@@ -25,12 +31,18 @@ export function ReturnedPrescriptionsScreen() {
 function ReturnedRow({ prescription, patient, unitName }) {
   const openPrescription = useOpenPrescription(patient.id);
   return (
-    <ListRow title={patient.name} subtitle={joinDetails(formatIdentity(patient), unitName)} onPress={() => openPrescription(prescription)}>
+    <ListRow
+      title={patient.name}
+      subtitle={joinDetails(formatIdentity(patient), unitName)}
+      onPress={() => openPrescription(prescription)}
+    >
       <Text variant="secondary">{joinMedicineNames(prescription)}</Text>
       <Text variant="secondaryStrong" color="$danger" marginTop={4}>
         {prescription.reason}
       </Text>
-      <Text variant="caption">{joinDetails(prescription.resolvedByName, formatRecentTime(prescription.resolvedAt))}</Text>
+      <Text variant="caption">
+        {joinDetails(prescription.resolvedByName, formatRecentTime(prescription.resolvedAt))}
+      </Text>
     </ListRow>
   );
 }

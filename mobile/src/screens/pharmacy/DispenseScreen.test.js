@@ -1,0 +1,83 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildLine,
+  buildPage,
+  buildPrescription,
+  buildPrescriptionDetail,
+  paracetamol,
+  penicillinWarning,
+} from '../../../test/pharmacyFixtures';
+import { listRequestBodies, mockServer, press, renderApp } from '../../../test/renderApp';
+
+const DISPENSING_URL = '/prescriptions/prescription-1/dispensing';
+const DISPENSE_URL = '/prescriptions/prescription-1/dispense';
+const COVERED_LINE = {
+  batches: [{ batch: 'PC-2403', expiry: '2099-03-31', qty: 15 }],
+  availableQty: 20,
+  missingQty: 0,
+  expiredQty: 0,
+  elsewhere: [],
+};
+const SHORT_LINE = { ...COVERED_LINE, availableQty: 12, missingQty: 3, elsewhere: [{ locationId: 'ward', qty: 40 }] };
+
+function buildDispensing(line, prescription) {
+  return { detail: buildPrescriptionDetail(prescription), locationId: 'pharmacy', lines: [line] };
+}
+
+function openPrescription(dispensing) {
+  mockServer.onGet(DISPENSING_URL).reply(200, dispensing);
+  return renderApp({ path: 'prescriptions/prescription-1', roles: ['pharmacist'] });
+}
+
+test('shows the new shortfall when another pharmacist took the stock first', async () => {
+  mockServer.onGet(DISPENSING_URL).replyOnce(200, buildDispensing(COVERED_LINE));
+  mockServer.onPost(DISPENSE_URL).reply(409, { code: 'stockShortfall', message: 'short' });
+  await openPrescription(buildDispensing(SHORT_LINE));
+  await press('Dispense');
+  expect(await screen.findByText('Short by 3. 12 in stock here.')).toBeOnTheScreen();
+});
+
+test('starts a transfer of the missing quantity from the location that has it', async () => {
+  mockServer.onGet('/items/item-1/stock').reply(200, { item: paracetamol, levels: [] });
+  await openPrescription(buildDispensing(SHORT_LINE));
+  await press('Start a transfer');
+  await press('Send transfer');
+  await waitFor(() =>
+    expect(listRequestBodies('post', '/transfers')).toMatchObject([
+      { fromUnitId: 'ward', toUnitId: 'pharmacy', lines: [{ itemId: 'item-1', qty: 3 }] },
+    ]),
+  );
+});
+
+test('requires the pharmacist to acknowledge an open allergy warning', async () => {
+  await openPrescription(
+    buildDispensing(COVERED_LINE, buildPrescription({ items: [buildLine({ allergyWarnings: [penicillinWarning] })] })),
+  );
+  expect(await screen.findByRole('button', { name: 'Dispense' })).toBeDisabled();
+  await press('Dispense despite the allergy', 'switch');
+  await press('Dispense');
+  await waitFor(() =>
+    expect(listRequestBodies('post', DISPENSE_URL)).toEqual([
+      { locationId: 'pharmacy', acknowledgedAllergyIds: ['allergy-1'] },
+    ]),
+  );
+});
+
+test('shows a reported allergy in place of "No known allergies"', async () => {
+  await openPrescription(buildDispensing(COVERED_LINE, buildPrescription({ outside: true, reportedAllergy: 'Sulfa' })));
+  expect(await screen.findByText('Allergy: Sulfa')).toBeOnTheScreen();
+});
+
+test('offers Retry when the queue cannot be loaded', async () => {
+  mockServer.onGet('/prescriptions').networkErrorOnce();
+  mockServer.onGet('/prescriptions').reply(200, buildPage([]));
+  await renderApp({ path: 'prescriptions', roles: ['pharmacist'] });
+  await press('Retry');
+  expect(await screen.findByText('Nobody is waiting')).toBeOnTheScreen();
+});
+
+test('refuses a link to the queue when the pharmacy module is off', async () => {
+  await renderApp({ path: 'prescriptions', roles: ['pharmacist'], modules: ['outpatient'] });
+  expect(await screen.findByText('Not available at this facility')).toBeOnTheScreen();
+});
