@@ -15,7 +15,7 @@ import {
 } from '../../utils/format';
 import { buildPrescriptionSummaries } from '../../utils/prescriptionDocument';
 import { describeScore, describeValues } from '../../utils/vitalsText';
-import { listFilledSections } from '../encounter/noteSections';
+import { listFilledSections } from '../../utils/note';
 import { buildOrderRows } from '../orders/ordersDocument';
 
 const t = (...parameters) => i18n.t(...parameters);
