@@ -4,6 +4,7 @@ import ActivityIcon from 'lucide-react-native/icons/activity';
 import ListChecksIcon from 'lucide-react-native/icons/list-checks';
 import MessageSquareTextIcon from 'lucide-react-native/icons/message-square-text';
 import NotebookPenIcon from 'lucide-react-native/icons/notebook-pen';
+import PillIcon from 'lucide-react-native/icons/pill';
 import ScissorsIcon from 'lucide-react-native/icons/scissors';
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import TrashIcon from 'lucide-react-native/icons/trash-2';
@@ -34,6 +35,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useEncounterDraft } from '../../hooks/useEncounterDraft';
 import { findEntry } from '../../offline/uploads';
 import { SOAP_FIELDS } from '../../utils/note';
+import { PrescriptionTab } from '../prescriptions/PrescriptionTab';
 import { DiagnosisTab, ProceduresTab } from './codeTabs';
 import { EncounterContext, useEncounterContext } from './EncounterContext';
 import { NoteScreen } from './NoteScreen';
@@ -48,9 +50,7 @@ const editorTabs = [
   { name: 'vitals', icon: ActivityIcon, component: EditorVitalsTab, fields: [] },
   { name: 'diagnosis', icon: StethoscopeIcon, component: DiagnosisTab, fields: ['diagnoses'] },
   { name: 'procedures', icon: ScissorsIcon, component: ProceduresTab, fields: ['procedures'] },
-
-  // Prescription
-
+  { name: 'prescription', icon: PillIcon, component: PrescriptionTab, fields: [] },
   { name: 'progressNote', icon: NotebookPenIcon, component: ProgressNoteTab, fields: SOAP_FIELDS },
   { name: 'plan', icon: ListChecksIcon, component: PlanTab, fields: ['carePlan'] },
 ];
