@@ -102,7 +102,7 @@ test('prescribing', async ({ app, capture, facility, t }) => {
   });
 
   await app.signIn(facility.doctor.email, `/patients/${patient.id}`);
-  await app.press(t('chart.writeNote'));
+  await app.press(t('encounter.write'));
   await app.openTab(t('encounter.tabs.prescription'));
   await capture('prescription-3-empty');
   await app.press(t('prescription.addMedicine'));

@@ -7,13 +7,14 @@ import { useSignEncounter } from '../../hooks/queries/useEncounters';
 import { vibrateSuccess } from '../../lib/haptics';
 import { formatIdentity, joinDetails } from '../../utils/format';
 import { isNoteEmpty } from '../../utils/note';
+import { UnsentPrescriptionNotice } from '../prescriptions/PrescriptionEntries';
 import { useEncounterContext } from './EncounterContext';
 import { NoteContent } from './NoteContent';
 
 /** Shows exactly what will be signed. */
 export function ReviewSheet({ onSigned, onClose }) {
   const { t } = useTranslation();
-  const { form, writer, chart } = useEncounterContext();
+  const { form, writer, chart, record } = useEncounterContext();
   const [note] = useState(() => form.getValues());
   const signEncounter = useSignEncounter(chart.patient.id, writer);
   const isEmpty = isNoteEmpty(note);
@@ -44,6 +45,7 @@ export function ReviewSheet({ onSigned, onClose }) {
         </>
       }
     >
+      <UnsentPrescriptionNotice record={record} onOpen={onClose} />
       <NoteContent note={note} backgroundColor="$background" />
     </Sheet>
   );

@@ -26,8 +26,11 @@ export function PrescriptionEntries({ record }) {
   ));
 }
 
-/** Points to a draft or returned prescription of `record`, which the patient would otherwise leave without. */
-export function UnsentPrescriptionNotice({ record }) {
+/**
+ * Points to a draft or returned prescription of `record`, which the patient would otherwise leave without.
+ * `onOpen` runs before the prescription opens, so that a sheet can close.
+ */
+export function UnsentPrescriptionNotice({ record, onOpen }) {
   const { t } = useTranslation();
   const openPrescription = useOpenPrescription(record.visit.patientId);
   const prescription = record.prescriptions.find(({ status }) => status === 'draft' || status === 'returned');
@@ -38,7 +41,10 @@ export function UnsentPrescriptionNotice({ record }) {
       icon={PillIcon}
       message={t(`prescription.unsent.${prescription.status}`)}
       actionLabel={t('common.view')}
-      onPress={() => openPrescription(prescription)}
+      onPress={() => {
+        onOpen?.();
+        openPrescription(prescription);
+      }}
     />
   );
 }
