@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, useRef } from 'react';
 
 import { CARE_UNIT_KINDS } from '../../constants/roles';
 import { getHome, listBeds, listDoctors } from '../../services/facility.service';
@@ -22,7 +22,18 @@ const homeOptions = {
 
 /** Keeps Home's data, and with it the alerts and the membership, current on every screen. Mounted once. */
 export function useHomePolling() {
-  useQuery({ ...homeOptions, refetchInterval: POLL_INTERVAL_MS, notifyOnChangeProps: [] });
+  const queryClient = useQueryClient();
+  const { isError, isSuccess } = useQuery({ ...homeOptions, refetchInterval: POLL_INTERVAL_MS });
+
+  // The first poll that succeeds after an outage also refreshes what the user is looking at.
+  const hasFailedRef = useRef(false);
+  useEffect(() => {
+    if (isError) hasFailedRef.current = true;
+    if (isSuccess && hasFailedRef.current) {
+      hasFailedRef.current = false;
+      queryClient.invalidateQueries();
+    }
+  }, [isError, isSuccess, queryClient]);
 }
 
 /** Reads the data that `useHomePolling` fetches, without a request of its own. */

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { invalidateScreenQueries } from '../../lib/queryClient';
 import { subscribeToUploads, uploadEntries } from '../../offline/uploads';
-import { useIsOffline } from '../../store/connection';
+import { useConnectionStore } from '../../store/connection';
 import { addEntryToRecord, addReadingToListItem } from '../../utils/chart';
 import { chartKeys, updateCachedItems, updateCachedRecord } from './useChart';
 import { patientKeys } from './usePatients';
@@ -30,7 +30,7 @@ function cacheUploadedRecord(queryClient, { kind, patient }, stored) {
 /** Uploads the queue at start, when the connection changes, and at intervals. */
 export function useUploader() {
   const queryClient = useQueryClient();
-  const isOffline = useIsOffline();
+  const isConnected = useConnectionStore((state) => state.isConnected);
 
   useEffect(
     () => subscribeToUploads((entry, stored) => cacheUploadedRecord(queryClient, entry, stored)),
@@ -38,8 +38,8 @@ export function useUploader() {
   );
 
   useEffect(() => {
-    if (!isOffline) uploadEntries();
+    uploadEntries();
     const timer = setInterval(uploadEntries, RETRY_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isOffline]);
+  }, [isConnected]);
 }
