@@ -29,7 +29,10 @@ module.exports = [
     },
   },
   { files: ['**/*.test.js', 'mobile/test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
-  { files: ['*.js', 'mobile/*.config.js', 'e2e/**', 'server/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['*.js', '.ci/*.js', 'mobile/*.config.js', 'e2e/**', 'server/**'],
+    languageOptions: { globals: globals.node },
+  },
   // Playwright's fixtures call a function named `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ];
