@@ -47,7 +47,9 @@ test('patient', async ({ app, capture, t }) => {
 });
 
 test('link, booking and review', async ({ app, capture, facility, t }) => {
-  const patient = await facility.createPatient({ name: 'Raden Roro Ayu Kusumaningtyas Prawirodirdjo Notonegoro Putri' });
+  const patient = await facility.createPatient({
+    name: 'Raden Roro Ayu Kusumaningtyas Prawirodirdjo Notonegoro Putri',
+  });
   await app.signIn(facility.doctor.email, '/consults');
   await capture('consults-13-empty');
   await app.press(t('consults.book.title'));
@@ -56,7 +58,10 @@ test('link, booking and review', async ({ app, capture, facility, t }) => {
   const email = `ayu@${facility.domain}`;
   await app.fill({ [t('consults.account.email')]: email, [t('consults.account.emailAgain')]: email });
   await app.press(t('consults.account.link'));
-  await app.page.getByRole('radio', { name: /^\d\d:\d\d$/ }).first().click();
+  await app.page
+    .getByRole('radio', { name: /^\d\d:\d\d$/ })
+    .first()
+    .click();
   await capture('consults-15-book');
   await app.press(t('consults.book.submit'));
   await app.press(t('consults.start.title'));

@@ -36,7 +36,13 @@ export function mockRoom(consult, roomFields) {
     messages: [],
     appendMessage(fields) {
       const sequence = state.messages.length + 1;
-      state.messages.push({ id: `message-${sequence}`, sequence, senderId: consult.doctorId, at: getMinutesAgo(0), ...fields });
+      state.messages.push({
+        id: `message-${sequence}`,
+        sequence,
+        senderId: consult.doctorId,
+        at: getMinutesAgo(0),
+        ...fields,
+      });
       return state.messages.at(-1);
     },
   };

@@ -43,7 +43,12 @@ const STYLES = new Markup(`
  * Returns an HTML page on the facility's letterhead, for the `sharePdf` and `printPdf` adapters.
  * `body` is a `markup` template, which may use h2, p, table and the classes secondary, number and danger.
  */
-export function buildDocument({ title, body, facility = getMembership().facility, displayName = getMembership().displayName }) {
+export function buildDocument({
+  title,
+  body,
+  facility = getMembership().facility,
+  displayName = getMembership().displayName,
+}) {
   return markup`<!doctype html>
     <html><head><meta charset="utf-8"><title>${title}</title><style>${STYLES}</style></head><body>
       <header>

@@ -93,7 +93,10 @@ export async function changeConsult(consultId, action, input) {
  * @returns {Promise<Schemas['ConsultMessagePage']>}
  */
 export async function listConsultMessages(consultId, afterSequence, signal) {
-  const response = await httpClient.get(`/consults/${consultId}/messages`, { params: { after: afterSequence }, signal });
+  const response = await httpClient.get(`/consults/${consultId}/messages`, {
+    params: { after: afterSequence },
+    signal,
+  });
   return response.data;
 }
 

@@ -28,7 +28,8 @@ export function getDayPart(instant, timeZone) {
 
 /** Returns `{ slotAt, isTaken }` for each quarter of an hour of `dayPart` on `date` that has not passed at `now`. */
 export function listSlots({ date, dayPart, durationMinutes, bookedSlots, now, timeZone }) {
-  const partStart = Date.parse(toInstant(date, '00:00', timeZone)) + DAY_PARTS.indexOf(dayPart) * DAY_PART_HOURS * HOUR_MS;
+  const partStart =
+    Date.parse(toInstant(date, '00:00', timeZone)) + DAY_PARTS.indexOf(dayPart) * DAY_PART_HOURS * HOUR_MS;
   const intervalMs = SLOT_INTERVAL_MINUTES * MINUTE_MS;
   return Array.from({ length: (DAY_PART_HOURS * HOUR_MS) / intervalMs }, (_, index) => partStart + index * intervalMs)
     .filter((start) => start + intervalMs > now)

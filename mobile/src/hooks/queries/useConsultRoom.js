@@ -34,7 +34,11 @@ export function useConsultRoom(consultId, { pollsPrescriptions = false } = {}) {
 
 /** Appends the new messages to `knownMessages`. Only polled messages advance the position, so none is skipped. */
 async function fetchNewMessages(consultId, knownMessages, signal) {
-  const { items, hasMore, ...state } = await listConsultMessages(consultId, knownMessages.at(-1)?.sequence ?? 0, signal);
+  const { items, hasMore, ...state } = await listConsultMessages(
+    consultId,
+    knownMessages.at(-1)?.sequence ?? 0,
+    signal,
+  );
   const messages = [...knownMessages, ...items];
   return hasMore ? fetchNewMessages(consultId, messages, signal) : { ...state, messages };
 }
@@ -134,6 +138,9 @@ export function useShareMyPrescription({ consult, facilityAddress }, prescriptio
   const facility = { name: facilityName, address: facilityAddress, timeZone };
   return useMutation({
     meta: { invalidates: false },
-    mutationFn: () => getAdapters().sharePdf(buildPrescriptionDocument({ prescription, patient }, { facility, displayName: patient.name })),
+    mutationFn: () =>
+      getAdapters().sharePdf(
+        buildPrescriptionDocument({ prescription, patient }, { facility, displayName: patient.name }),
+      ),
   });
 }

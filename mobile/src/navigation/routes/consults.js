@@ -13,8 +13,20 @@ export const consultsRoutes = [
   { name: 'Consults', component: ConsultsScreen, path: 'consults', ...doctorAccess },
   { name: 'ConsultPatientSearch', component: ConsultPatientSearchScreen, path: 'consults/new', ...doctorAccess },
   { name: 'ConsultRoom', component: ConsultRoomScreen, path: 'consults/:consultId', ...doctorAccess },
-  { name: 'MoveConsult', component: MoveConsultScreen, path: 'consults/:consultId/move', isModal: true, ...doctorAccess },
-  { name: 'BookConsult', component: BookConsultScreen, path: 'patients/:patientId/consults/new', isModal: true, ...doctorAccess },
+  {
+    name: 'MoveConsult',
+    component: MoveConsultScreen,
+    path: 'consults/:consultId/move',
+    isModal: true,
+    ...doctorAccess,
+  },
+  {
+    name: 'BookConsult',
+    component: BookConsultScreen,
+    path: 'patients/:patientId/consults/new',
+    isModal: true,
+    ...doctorAccess,
+  },
   {
     name: 'ConsultAccount',
     component: ConsultAccountScreen,

@@ -28,8 +28,20 @@ export const chartActions = [
 
   // Moves
 
-  { labelKey: 'consults.book.title', icon: MessagesSquareIcon, route: 'BookConsult', roles: ['doctor'], modules: ['telemedicine'] },
-  { labelKey: 'consults.account.title', icon: AtSignIcon, route: 'ConsultAccount', roles: ['doctor', 'clerk'], modules: ['telemedicine'] },
+  {
+    labelKey: 'consults.book.title',
+    icon: MessagesSquareIcon,
+    route: 'BookConsult',
+    roles: ['doctor'],
+    modules: ['telemedicine'],
+  },
+  {
+    labelKey: 'consults.account.title',
+    icon: AtSignIcon,
+    route: 'ConsultAccount',
+    roles: ['doctor', 'clerk'],
+    modules: ['telemedicine'],
+  },
 
   { labelKey: 'chart.visitRecord', icon: FileTextIcon, route: 'VisitRecord', needsActiveVisit: true },
   { labelKey: 'patient.details', icon: ContactIcon, route: 'PatientDetails' },

@@ -32,7 +32,12 @@ function SlotSummary({ form }) {
 
 function SlotFormScreen({ form, patient, title, hint, submitLabel, movedConsultId, children }) {
   return (
-    <FormScreen form={form} header={<PatientHeader isModal patient={patient} />} footer={<SlotSummary form={form} />} submitLabel={submitLabel}>
+    <FormScreen
+      form={form}
+      header={<PatientHeader isModal patient={patient} />}
+      footer={<SlotSummary form={form} />}
+      submitLabel={submitLabel}
+    >
       <View gap={2}>
         <Text variant="heading">{title}</Text>
         <Text variant="secondary">{hint}</Text>
@@ -49,7 +54,9 @@ export function BookConsultScreen({ route }) {
   const query = usePatientAccount(route.params.patientId);
   return (
     <QueryScreen query={query} title={t('consults.book.title')} isModal>
-      {({ patient, link }) => (link ? <BookingForm patient={patient} email={link.email} /> : <AccountLinkForm patient={patient} />)}
+      {({ patient, link }) =>
+        link ? <BookingForm patient={patient} email={link.email} /> : <AccountLinkForm patient={patient} />
+      }
     </QueryScreen>
   );
 }
@@ -64,7 +71,8 @@ function BookingForm({ patient, email }) {
   const form = useApiForm({
     schema: onlyUnitId ? slotSchema : slotSchema.extend({ unitId: requiredChoice }),
     defaultValues: { slotAt: null, durationMinutes: DEFAULT_DURATION_MINUTES, unitId: null },
-    onSubmit: (values) => bookConsult.mutateAsync({ id: consultId, patientId: patient.id, unitId: onlyUnitId, ...values }),
+    onSubmit: (values) =>
+      bookConsult.mutateAsync({ id: consultId, patientId: patient.id, unitId: onlyUnitId, ...values }),
     onSuccess() {
       showToast(t('consults.book.done'));
       navigation.replace('ConsultRoom', { consultId });

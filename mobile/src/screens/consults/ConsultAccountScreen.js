@@ -41,7 +41,13 @@ const schema = z
   });
 
 // The phone would suggest the staff member's own address.
-const emailInputProps = { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off', maxLength: 254 };
+const emailInputProps = {
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  autoComplete: 'off',
+  maxLength: 254,
+};
 
 export function ConsultAccountScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -128,8 +134,20 @@ export function AccountLinkForm({ patient }) {
         <Text variant="title">{t('consults.account.linkTitle')}</Text>
         <Text color="$textSecondary">{t('consults.account.linkHint')}</Text>
       </View>
-      <TextField form={form} name="email" label={t('consults.account.email')} next="emailConfirmation" {...emailInputProps} />
-      <TextField form={form} name="emailConfirmation" label={t('consults.account.emailAgain')} contextMenuHidden {...emailInputProps} />
+      <TextField
+        form={form}
+        name="email"
+        label={t('consults.account.email')}
+        next="emailConfirmation"
+        {...emailInputProps}
+      />
+      <TextField
+        form={form}
+        name="emailConfirmation"
+        label={t('consults.account.emailAgain')}
+        contextMenuHidden
+        {...emailInputProps}
+      />
       <ChoiceField form={form} name="language" label={t('consults.account.language')} options={LANGUAGE_OPTIONS} />
       <Notice tone="caution" message={t('consults.account.warning')} />
     </FormScreen>

@@ -24,7 +24,7 @@ export function ConsultEditor({ consult, tab, isEnding, onCloseReview }) {
     return (
       <DraftScope {...query.data}>
         {tab === 'note' && <EditorTabs initialTab="progressNote" isEmbedded />}
-        {tab === 'prescription' && <PrescriptionPanel {...query.data} hasSubmitButton={false} />}
+        {tab === 'prescription' && <PrescriptionPanel {...query.data} submitPlacement="none" />}
         {isEnding && <EndConsultSheet consult={consult} onClose={onCloseReview} />}
       </DraftScope>
     );

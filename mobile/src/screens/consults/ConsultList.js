@@ -27,7 +27,9 @@ function getDisplayStatus(consult, participant, now) {
 export function ConsultStatusChip({ consult, participant }) {
   const { t } = useTranslation();
   const status = getDisplayStatus(consult, participant, useNow());
-  return <Chip tone={STATUS_TONES[status]} label={`${status === 'live' ? '• ' : ''}${t(`consults.status.${status}`)}`} />;
+  return (
+    <Chip tone={STATUS_TONES[status]} label={`${status === 'live' ? '• ' : ''}${t(`consults.status.${status}`)}`} />
+  );
 }
 
 export function PeriodPills({ period, onChange }) {
@@ -45,7 +47,14 @@ function ConsultRow({ consult, participant, onPress }) {
   const { patient, slotAt, timeZone } = consult;
   const isDoctor = participant === 'doctor';
   return (
-    <Touchable onPress={onPress} flexDirection="row" gap={14} paddingVertical={14} borderBottomWidth={1} borderColor="$border">
+    <Touchable
+      onPress={onPress}
+      flexDirection="row"
+      gap={14}
+      paddingVertical={14}
+      borderBottomWidth={1}
+      borderColor="$border"
+    >
       <View minWidth={40} alignItems="center" aria-hidden>
         <Text variant="figure">{formatDate(slotAt, 'd', timeZone)}</Text>
         <Text variant="label">{formatDate(slotAt, 'MMM', timeZone)}</Text>
@@ -61,10 +70,19 @@ function ConsultRow({ consult, participant, onPress }) {
           {joinDetails(formatConsultDay(slotAt, timeZone), formatSlotTimes(consult))}
         </Text>
         <Text variant="secondary">
-          {isDoctor ? formatIdentity(patient) : joinDetails(t('consults.forPatient', { name: patient.name }), consult.facilityName)}
+          {isDoctor
+            ? formatIdentity(patient)
+            : joinDetails(t('consults.forPatient', { name: patient.name }), consult.facilityName)}
         </Text>
         {consult.status === 'live' && (
-          <View marginTop={8} minHeight={44} alignItems="center" justifyContent="center" borderRadius="$control" backgroundColor="$text">
+          <View
+            marginTop={8}
+            minHeight={44}
+            alignItems="center"
+            justifyContent="center"
+            borderRadius="$control"
+            backgroundColor="$text"
+          >
             <Text variant="strong" color="$background">
               {t(isDoctor ? 'consults.returnToRoom' : 'consults.join')}
             </Text>
@@ -81,7 +99,9 @@ export function ConsultList({ participant, period, onSelect }) {
   return (
     <QueryList
       query={useConsults(participant, period)}
-      renderItem={(consult) => <ConsultRow consult={consult} participant={participant} onPress={() => onSelect(consult)} />}
+      renderItem={(consult) => (
+        <ConsultRow consult={consult} participant={participant} onPress={() => onSelect(consult)} />
+      )}
       empty={
         <EmptyState
           icon={MessagesSquareIcon}

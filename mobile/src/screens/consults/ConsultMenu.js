@@ -32,7 +32,9 @@ function ClosingRow({ consult, action, textKey, icon, onClose }) {
       },
     });
   }
-  return <ListRow icon={icon} title={t(`consults.${textKey}.title`)} disabled={change.isPending} onPress={requestChange} />;
+  return (
+    <ListRow icon={icon} title={t(`consults.${textKey}.title`)} disabled={change.isPending} onPress={requestChange} />
+  );
 }
 
 /** The doctor's other actions on a consult. */
@@ -51,19 +53,38 @@ export function ConsultMenu({ consult }) {
 
   return (
     <>
-      <IconButton icon={EllipsisVerticalIcon} label={t('consults.more')} marginRight={-16} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon={EllipsisVerticalIcon}
+        label={t('consults.more')}
+        marginRight={-16}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <Sheet title={consult.patient.name} subtitle={formatSlot(consult)} gap={0} onClose={closeMenu}>
-          <ListRow icon={ClipboardListIcon} title={t('consults.openChart')} onPress={() => openScreen('Chart', { patientId })} />
+          <ListRow
+            icon={ClipboardListIcon}
+            title={t('consults.openChart')}
+            onPress={() => openScreen('Chart', { patientId })}
+          />
           {consult.status === 'booked' ? (
-            <ListRow icon={CalendarClockIcon} title={t('consults.move.title')} onPress={() => openScreen('MoveConsult', { consultId: consult.id })} />
+            <ListRow
+              icon={CalendarClockIcon}
+              title={t('consults.move.title')}
+              onPress={() => openScreen('MoveConsult', { consultId: consult.id })}
+            />
           ) : (
-            <ListRow icon={CalendarClockIcon} title={t('consults.book.another')} onPress={() => openScreen('BookConsult', { patientId })} />
+            <ListRow
+              icon={CalendarClockIcon}
+              title={t('consults.book.another')}
+              onPress={() => openScreen('BookConsult', { patientId })}
+            />
           )}
           {isConsultOpen(consult) && Date.parse(consult.slotAt) <= now && (
             <ClosingRow consult={consult} action="no-show" textKey="noShow" icon={UserXIcon} onClose={closeMenu} />
           )}
-          {isConsultOpen(consult) && <ClosingRow consult={consult} action="cancel" textKey="cancel" icon={CalendarXIcon} onClose={closeMenu} />}
+          {isConsultOpen(consult) && (
+            <ClosingRow consult={consult} action="cancel" textKey="cancel" icon={CalendarXIcon} onClose={closeMenu} />
+          )}
         </Sheet>
       )}
     </>

@@ -4,7 +4,20 @@ import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, ErrorNotice, Footer, Notice, PatientHeader, QueryScreen, Row, Screen, Text, TextButton, View } from '../../components';
+import {
+  Button,
+  EmptyState,
+  ErrorNotice,
+  Footer,
+  Notice,
+  PatientHeader,
+  QueryScreen,
+  Row,
+  Screen,
+  Text,
+  TextButton,
+  View,
+} from '../../components';
 import { useConsultChat, useConsultRoom } from '../../hooks/queries/useConsultRoom';
 import { useChangeConsult } from '../../hooks/queries/useConsults';
 import { useNow } from '../../hooks/useNow';
@@ -56,14 +69,22 @@ function DoctorRoom({ room: { consult, allergies }, refetchRoom }) {
         onPressAllergies={() => navigation.navigate('Allergies', { patientId: patient.id })}
         trailing={
           <Row gap={0}>
-            <ConsultStatusChip consult={{ ...consult, patientJoinedAt: chat.query.data?.patientJoinedAt }} participant="doctor" />
+            <ConsultStatusChip
+              consult={{ ...consult, patientJoinedAt: chat.query.data?.patientJoinedAt }}
+              participant="doctor"
+            />
             <ConsultMenu consult={consult} />
           </Row>
         }
       />
       {status === 'booked' && <StartBar consult={consult} />}
       {status === 'live' && (
-        <RoomTabs tabs={['chat', 'note', 'prescription']} selectedTab={selectedTab} unreadCount={unreadCount} onSelect={setSelectedTab}>
+        <RoomTabs
+          tabs={['chat', 'note', 'prescription']}
+          selectedTab={selectedTab}
+          unreadCount={unreadCount}
+          onSelect={setSelectedTab}
+        >
           <TextButton label={t('consults.end.short')} color="$accent" onPress={() => setIsEnding(true)} />
         </RoomTabs>
       )}
@@ -72,14 +93,30 @@ function DoctorRoom({ room: { consult, allergies }, refetchRoom }) {
         <MessageList
           consult={consult}
           chat={chat}
-          empty={<EmptyState icon={MessagesSquareIcon} title={t('consults.chat.emptyTitle')} message={t('consults.chat.emptyForDoctor')} />}
+          empty={
+            <EmptyState
+              icon={MessagesSquareIcon}
+              title={t('consults.chat.emptyTitle')}
+              message={t('consults.chat.emptyForDoctor')}
+            />
+          }
         />
       )}
-      {status === 'live' && <ConsultEditor consult={consult} tab={selectedTab} isEnding={isEnding} onCloseReview={() => setIsEnding(false)} />}
+      {status === 'live' && (
+        <ConsultEditor
+          consult={consult}
+          tab={selectedTab}
+          isEnding={isEnding}
+          onCloseReview={() => setIsEnding(false)}
+        />
+      )}
       <MessageComposer chat={chat} isHidden={!isChatVisible || !isConsultOpen(consult)} />
       {status === 'ended' && (
         <Footer>
-          <Button label={t('consults.openRecord')} onPress={() => navigation.navigate('VisitRecord', { patientId: patient.id, visitId })} />
+          <Button
+            label={t('consults.openRecord')}
+            onPress={() => navigation.navigate('VisitRecord', { patientId: patient.id, visitId })}
+          />
         </Footer>
       )}
     </Screen>
@@ -97,7 +134,13 @@ function StartBar({ consult }) {
           <Text variant="secondaryStrong">{formatSlot(consult)}</Text>
           <Text variant="secondary">{t(isTooEarly ? 'consults.start.tooEarly' : 'consults.start.hint')}</Text>
         </View>
-        <Button label={t('consults.start.title')} minHeight={44} disabled={isTooEarly} isLoading={startConsult.isPending} onPress={() => startConsult.mutate()} />
+        <Button
+          label={t('consults.start.title')}
+          minHeight={44}
+          disabled={isTooEarly}
+          isLoading={startConsult.isPending}
+          onPress={() => startConsult.mutate()}
+        />
       </Row>
       <ErrorNotice error={startConsult.error} />
     </View>
@@ -111,7 +154,11 @@ function ContactNotice({ consult }) {
   if (!consult.linkRemoved && !isUninformed) return null;
   return (
     <View paddingHorizontal="$screen" paddingTop={8}>
-      <Notice tone="caution" icon={MailWarningIcon} message={t(consult.linkRemoved ? 'consults.linkRemoved' : 'consults.emailFailed')} />
+      <Notice
+        tone="caution"
+        icon={MailWarningIcon}
+        message={t(consult.linkRemoved ? 'consults.linkRemoved' : 'consults.emailFailed')}
+      />
     </View>
   );
 }

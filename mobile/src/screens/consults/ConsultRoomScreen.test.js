@@ -10,7 +10,9 @@ const END_URL = '/consults/consult-1/end';
 async function openRoom({ consult = buildConsult(), encounters = [], adapters } = {}) {
   const state = mockRoom(consult, { allergies: { status: 'noneKnown', items: [] } });
   mockServer.onGet('/patients/patient-1/history').reply(200, buildChart({ items: [buildRecord({ encounters })] }));
-  mockServer.onPut(/^\/encounters\//).reply(({ url, data }) => [200, buildNote({ ...JSON.parse(data), id: url.split('/')[2], status: 'draft' })]);
+  mockServer
+    .onPut(/^\/encounters\//)
+    .reply(({ url, data }) => [200, buildNote({ ...JSON.parse(data), id: url.split('/')[2], status: 'draft' })]);
   await renderApp({ path: 'consults/consult-1', roles: ['doctor'], adapters });
   await screen.findByText('No messages yet');
   return state;
@@ -31,7 +33,9 @@ test('ends the consult with the uploaded version of the note and the chosen outc
   await waitFor(() => expect(listRequestBodies('post', END_URL)).toHaveLength(1));
   const { url, data } = mockServer.history.put.at(-1);
   expect(JSON.parse(data).assessment).toBe('Contact dermatitis');
-  expect(listRequestBodies('post', END_URL)).toEqual([{ encounterId: url.split('/')[2], version: JSON.parse(data).version, outcome: 'referred' }]);
+  expect(listRequestBodies('post', END_URL)).toEqual([
+    { encounterId: url.split('/')[2], version: JSON.parse(data).version, outcome: 'referred' },
+  ]);
 });
 
 test('does not end a consult without a note', async () => {
@@ -46,7 +50,9 @@ test('ends with a note that was signed from the chart', async () => {
   await openRoom({ encounters: [buildNote({ version: 3 })] });
   await press('End and sign');
   await press('Sign and end consult');
-  await waitFor(() => expect(listRequestBodies('post', END_URL)).toMatchObject([{ encounterId: 'note-1', version: 3 }]));
+  await waitFor(() =>
+    expect(listRequestBodies('post', END_URL)).toMatchObject([{ encounterId: 'note-1', version: 3 }]),
+  );
 });
 
 test('does not end the consult if the phone does not confirm its owner', async () => {

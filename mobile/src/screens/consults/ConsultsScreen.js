@@ -21,7 +21,11 @@ export function ConsultsScreen({ navigation }) {
         onSelect={({ id }) => navigation.navigate('ConsultRoom', { consultId: id })}
       />
       <Footer>
-        <Button icon={CalendarPlusIcon} label={t('consults.book.title')} onPress={() => navigation.navigate('ConsultPatientSearch')} />
+        <Button
+          icon={CalendarPlusIcon}
+          label={t('consults.book.title')}
+          onPress={() => navigation.navigate('ConsultPatientSearch')}
+        />
       </Footer>
     </Screen>
   );

@@ -2,7 +2,19 @@ import LockIcon from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, ChoicePills, ErrorNotice, Notice, Row, Section, Sheet, showToast, Text, View } from '../../components';
+import {
+  Button,
+  Card,
+  ChoicePills,
+  ErrorNotice,
+  Notice,
+  Row,
+  Section,
+  Sheet,
+  showToast,
+  Text,
+  View,
+} from '../../components';
 import { AllergyWarningNotice, MedicineLine } from '../../components/prescriptions';
 import { useEndConsult, useIsPrescriptionSaving } from '../../hooks/queries/useConsultRoom';
 import { vibrateSuccess } from '../../lib/haptics';
@@ -83,7 +95,12 @@ export function EndConsultSheet({ consult, onClose }) {
       </Section>
       <Section title={t('finishVisit.outcome')}>
         <Row flexWrap="wrap" gap={6}>
-          <ChoicePills isLarge options={OUTCOMES.map((value) => ({ value, label: t(`consults.end.outcomes.${value}`) }))} value={outcome} onChange={setOutcome} />
+          <ChoicePills
+            isLarge
+            options={OUTCOMES.map((value) => ({ value, label: t(`consults.end.outcomes.${value}`) }))}
+            value={outcome}
+            onChange={setOutcome}
+          />
         </Row>
       </Section>
     </Sheet>

@@ -62,7 +62,14 @@ function Photo({ image, patient }) {
       >
         <AttachmentImage key={image.id} path={image.path} uri={image.uri} label="" contentFit="cover" />
       </Touchable>
-      {isOpen && <ImageViewer images={[image]} title={patient.name} subtitle={formatIdentity(patient)} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <ImageViewer
+          images={[image]}
+          title={patient.name}
+          subtitle={formatIdentity(patient)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }
@@ -101,7 +108,9 @@ function StoredAttachment({ consult, attachment }) {
   return (
     <DocumentCard
       fileName={fileName}
-      detail={openDocument.isPending ? t('consults.chat.opening') : joinDetails('PDF', `${Math.ceil(byteCount / 1024)} KB`)}
+      detail={
+        openDocument.isPending ? t('consults.chat.opening') : joinDetails('PDF', `${Math.ceil(byteCount / 1024)} KB`)
+      }
       disabled={openDocument.isPending}
       onPress={() => openDocument.mutate(attachment, { onError: showError })}
     />
@@ -125,7 +134,11 @@ export function OutboxBubble({ consult, entry, onRetry, onRemove }) {
   const isRefused = error?.status < 500;
   return (
     <View>
-      <Bubble isOwn text={text} status={status === 'sent' ? formatTime(entry.at, consult.timeZone) : t(`consults.chat.${status}`)}>
+      <Bubble
+        isOwn
+        text={text}
+        status={status === 'sent' ? formatTime(entry.at, consult.timeZone) : t(`consults.chat.${status}`)}
+      >
         {file && isImageType(file.mimeType) && <Photo image={{ id, uri: file.uri }} patient={consult.patient} />}
         {file && !isImageType(file.mimeType) && <DocumentCard disabled fileName={file.name} detail="PDF" />}
       </Bubble>

@@ -20,8 +20,20 @@ function FilePreview({ file, onRemove }) {
   const isImage = isImageType(file.mimeType);
   return (
     <Row gap={12}>
-      <View width={52} height={52} alignItems="center" justifyContent="center" overflow="hidden" borderRadius={10} backgroundColor="$infoBackground">
-        {isImage ? <AttachmentImage key={file.uri} uri={file.uri} label="" contentFit="cover" /> : <Icon icon={FileTextIcon} size={24} color="$info" />}
+      <View
+        width={52}
+        height={52}
+        alignItems="center"
+        justifyContent="center"
+        overflow="hidden"
+        borderRadius={10}
+        backgroundColor="$infoBackground"
+      >
+        {isImage ? (
+          <AttachmentImage key={file.uri} uri={file.uri} label="" contentFit="cover" />
+        ) : (
+          <Icon icon={FileTextIcon} size={24} color="$info" />
+        )}
       </View>
       <View flex={1}>
         <Text variant="secondaryStrong" numberOfLines={1}>
@@ -70,7 +82,14 @@ export function MessageComposer({ chat, isHidden }) {
       {isMenuOpen && (
         <PillRow>
           {Object.entries({ camera: CameraIcon, library: ImageIcon, document: FileTextIcon }).map(([source, icon]) => (
-            <Pill key={source} isLarge icon={icon} label={t(`consults.chat.sources.${source}`)} disabled={isPicking} onPress={() => attachFrom(source)} />
+            <Pill
+              key={source}
+              isLarge
+              icon={icon}
+              label={t(`consults.chat.sources.${source}`)}
+              disabled={isPicking}
+              onPress={() => attachFrom(source)}
+            />
           ))}
         </PillRow>
       )}

@@ -9,7 +9,11 @@ import { formatConsultDay } from '../../utils/consult';
 import { formatTime, getLocalDate } from '../../utils/format';
 import { MessageBubble, OutboxBubble } from './MessageBubble';
 
-const SCROLL_BEHAVIOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3, animateAutoScrollToBottom: false };
+const SCROLL_BEHAVIOR = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.3,
+  animateAutoScrollToBottom: false,
+};
 
 /** Returns the list's rows: the messages in order, with a caption for each other day and event, then the outbox. */
 function buildRows({ consult, messages, patientJoinedAt, outbox, t }) {
@@ -25,7 +29,8 @@ function buildRows({ consult, messages, patientJoinedAt, outbox, t }) {
   let currentDate = getLocalDate(Date.now(), timeZone);
   function appendRow(row) {
     const date = getLocalDate(row.at, timeZone);
-    if (date !== currentDate) rows.push({ id: `day-${row.id}`, type: 'caption', text: formatConsultDay(row.at, timeZone) });
+    if (date !== currentDate)
+      rows.push({ id: `day-${row.id}`, type: 'caption', text: formatConsultDay(row.at, timeZone) });
     currentDate = date;
     rows.push(row);
   }
@@ -61,9 +66,17 @@ export function MessageList({ consult, chat, empty }) {
   }, [lastEntryId]);
 
   function renderRow({ item: { type, text, message, entry } }) {
-    if (type === 'message') return <MessageBubble consult={consult} message={message} isOwn={message.senderId === userId} />;
+    if (type === 'message')
+      return <MessageBubble consult={consult} message={message} isOwn={message.senderId === userId} />;
     if (type === 'outbox') {
-      return <OutboxBubble consult={consult} entry={entry} onRetry={() => chat.retryEntry(entry)} onRemove={() => chat.removeEntry(entry)} />;
+      return (
+        <OutboxBubble
+          consult={consult}
+          entry={entry}
+          onRetry={() => chat.retryEntry(entry)}
+          onRemove={() => chat.removeEntry(entry)}
+        />
+      );
     }
     return (
       <Text variant="secondary" color="$textMuted" textAlign="center" marginTop={12}>

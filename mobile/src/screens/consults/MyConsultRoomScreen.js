@@ -22,7 +22,11 @@ export function MyConsultRoomScreen({ route }) {
     return (
       <Screen>
         <Header title={t('consults.myTitle')} />
-        <EmptyState icon={LockKeyholeIcon} title={t('consults.noAccess.title')} message={t('consults.noAccess.message')} />
+        <EmptyState
+          icon={LockKeyholeIcon}
+          title={t('consults.noAccess.title')}
+          message={t('consults.noAccess.message')}
+        />
       </Screen>
     );
   }
@@ -58,7 +62,13 @@ function PatientRoom({ query }) {
         <MessageList
           consult={consult}
           chat={chat}
-          empty={<EmptyState icon={MessagesSquareIcon} title={t('consults.chat.emptyTitle')} message={t('consults.chat.emptyForPatient')} />}
+          empty={
+            <EmptyState
+              icon={MessagesSquareIcon}
+              title={t('consults.chat.emptyTitle')}
+              message={t('consults.chat.emptyForPatient')}
+            />
+          }
         />
       ) : (
         <MyPrescriptions query={query} />
@@ -66,7 +76,9 @@ function PatientRoom({ query }) {
       <MessageComposer chat={chat} isHidden={!isConsultOpen(consult)} />
       {!isConsultOpen(consult) && tab === 'chat' && (
         <Footer hint={t('consults.closedForPatient', { facility: consult.facilityName })}>
-          {prescriptions.length > 0 && <Button label={t('consults.prescription.view')} onPress={() => setTab('prescription')} />}
+          {prescriptions.length > 0 && (
+            <Button label={t('consults.prescription.view')} onPress={() => setTab('prescription')} />
+          )}
         </Footer>
       )}
     </Screen>

@@ -2,7 +2,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { focusManager } from '@tanstack/react-query';
 
 import { createTestAdapters } from '../../../test/adapters';
-import { buildConsult, buildPatientSession, mockConsultList, mockRoom, PATIENT_USER_ID } from '../../../test/consultFixtures';
+import {
+  buildConsult,
+  buildPatientSession,
+  mockConsultList,
+  mockRoom,
+  PATIENT_USER_ID,
+} from '../../../test/consultFixtures';
 import { buildSession } from '../../../test/fixtures';
 import { fill, listRequestBodies, mockServer, press, renderApp } from '../../../test/renderApp';
 import { MESSAGE_POLL_INTERVAL_MS } from '../../hooks/queries/useConsultRoom';
@@ -18,7 +24,17 @@ const prescription = {
   status: 'submitted',
   forPharmacy: true,
   writtenAt: '2027-01-10T12:10:00Z',
-  items: [{ id: 'line-1', name: 'Cetirizine 10 mg', qty: 7, dose: '1 tablet', frequency: 'Once a day', days: 7, allergyWarnings: [] }],
+  items: [
+    {
+      id: 'line-1',
+      name: 'Cetirizine 10 mg',
+      qty: 7,
+      dose: '1 tablet',
+      frequency: 'Once a day',
+      days: 7,
+      allergyWarnings: [],
+    },
+  ],
 };
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
@@ -146,7 +162,11 @@ test('refuses a document above 15 MB before the upload', async () => {
 test('offers the prescription and where to collect it once the doctor ends the consult', async () => {
   const state = mockRoom(buildConsult());
   await openRoom(state);
-  state.room = { consult: { ...state.room.consult, status: 'ended' }, prescriptions: [prescription], facilityAddress: 'Jl. Kenanga 1' };
+  state.room = {
+    consult: { ...state.room.consult, status: 'ended' },
+    prescriptions: [prescription],
+    facilityAddress: 'Jl. Kenanga 1',
+  };
   await advancePollIntervals(1);
   await press('See your prescription');
   expect(await screen.findByText(/Collect it at the pharmacy of RS Uji, Jl. Kenanga 1/)).toBeOnTheScreen();

@@ -23,7 +23,11 @@ export function MyConsultsScreen({ navigation }) {
         title={t('consults.myTitle')}
         trailing={
           isPatientOnly(session) && (
-            <IconButton icon={CircleUserIcon} label={t('tabs.account')} onPress={() => navigation.navigate('Account')} />
+            <IconButton
+              icon={CircleUserIcon}
+              label={t('tabs.account')}
+              onPress={() => navigation.navigate('Account')}
+            />
           )
         }
       >
@@ -48,7 +52,11 @@ export function PatientAccountRow() {
   useSessionRefresh();
   if (!session.isPatient) return null;
   return isPatientOnly(session) ? (
-    <ListRow icon={HospitalIcon} title={t('consults.staffAccess')} onPress={() => navigation.navigate('FacilityPicker')} />
+    <ListRow
+      icon={HospitalIcon}
+      title={t('consults.staffAccess')}
+      onPress={() => navigation.navigate('FacilityPicker')}
+    />
   ) : (
     <ListRow
       icon={MessagesSquareIcon}

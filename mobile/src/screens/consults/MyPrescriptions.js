@@ -72,7 +72,11 @@ export function MyPrescriptions({ query }) {
       <StaleDataNotice query={query} />
       <ScrollContent gap={28} onRefresh={query.refetch}>
         {room.prescriptions.length === 0 && (
-          <EmptyState icon={PillIcon} title={t('consults.prescription.noneTitle')} message={t('consults.prescription.noneMessage')} />
+          <EmptyState
+            icon={PillIcon}
+            title={t('consults.prescription.noneTitle')}
+            message={t('consults.prescription.noneMessage')}
+          />
         )}
         {room.prescriptions.map((prescription) => (
           <PrescriptionWithDirections key={prescription.id} room={room} prescription={prescription} />

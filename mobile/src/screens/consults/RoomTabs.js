@@ -13,7 +13,11 @@ export function RoomTabs({ tabs, selectedTab, unreadCount = 0, onSelect, childre
             <Pill
               key={tab}
               role="tab"
-              label={tab === 'chat' && unreadCount > 0 ? t('consults.tabs.unreadChat', { count: unreadCount }) : t(`consults.tabs.${tab}`)}
+              label={
+                tab === 'chat' && unreadCount > 0
+                  ? t('consults.tabs.unreadChat', { count: unreadCount })
+                  : t(`consults.tabs.${tab}`)
+              }
               isSelected={tab === selectedTab}
               {...(tab === 'chat' && unreadCount > 0 && { borderColor: '$accent' })}
               onPress={() => onSelect(tab)}

@@ -2,7 +2,18 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoicePills, ErrorNotice, Field, PillRow, Row, SkeletonBlock, Text, TextButton, Touchable, View } from '../../components';
+import {
+  ChoicePills,
+  ErrorNotice,
+  Field,
+  PillRow,
+  Row,
+  SkeletonBlock,
+  Text,
+  TextButton,
+  Touchable,
+  View,
+} from '../../components';
 import { useBookedSlots } from '../../hooks/queries/useConsults';
 import { useNow } from '../../hooks/useNow';
 import { getDayPart, listSlots } from '../../utils/consult';
@@ -133,7 +144,10 @@ export function SlotFields({ form, movedConsultId }) {
       <Field label={t('consults.book.time')} note={timeZone} error={fieldState.error?.message}>
         <PillRow>
           <ChoicePills
-            options={['morning', 'afternoon', 'evening', 'night'].map((value) => ({ value, label: t(`consults.book.dayParts.${value}`) }))}
+            options={['morning', 'afternoon', 'evening', 'night'].map((value) => ({
+              value,
+              label: t(`consults.book.dayParts.${value}`),
+            }))}
             value={dayPart}
             onChange={setDayPart}
           />
