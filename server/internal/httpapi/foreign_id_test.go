@@ -48,15 +48,17 @@ func TestForeignIDInOneFieldIsRefused(t *testing.T) {
 	})
 }
 
-// listRecordIDs returns the ID of facility, of the users who belong to it alone, and of its rows in every table.
+// listRecordIDs returns the ID of facility, and the IDs of members and of rows in any table that only facility has.
 func listRecordIDs(t *testing.T, facility *apptest.Facility) []string {
 	var sql string
 	err := facility.Server.Pool.QueryRow(t.Context(), `
-		SELECT string_agg(format('SELECT id::text FROM %I WHERE facility_id = $1', table_name), ' UNION ALL ')
+		SELECT string_agg(format('SELECT id, facility_id FROM %I', table_name), ' UNION ALL ')
 		FROM information_schema.columns id JOIN information_schema.columns tenant USING (table_schema, table_name)
 		WHERE table_schema = 'public' AND id.column_name = 'id' AND id.data_type = 'uuid' AND tenant.column_name = 'facility_id'`).Scan(&sql)
 	require.NoError(t, err)
-	rows, err := facility.Server.Pool.Query(t.Context(), sql+" UNION ALL SELECT user_id::text FROM members GROUP BY user_id HAVING every(facility_id = $1)", facility.ID)
+	rows, err := facility.Server.Pool.Query(t.Context(), `
+		SELECT id::text FROM (`+sql+` UNION ALL SELECT user_id, facility_id FROM members) records
+		GROUP BY id HAVING every(facility_id = $1)`, facility.ID)
 	require.NoError(t, err)
 	ids, err := pgx.CollectRows(rows, pgx.RowTo[string])
 	require.NoError(t, err)
