@@ -98,7 +98,7 @@ CREATE INDEX ON visits (facility_id, patient_id, opened_at DESC, id DESC);
 CREATE INDEX ON visits (facility_id, opened_at DESC, id DESC);
 CREATE INDEX ON visits (facility_id, unit_id, opened_at) WHERE status IN ('registered', 'inCare', 'awaitingPayment');
 CREATE INDEX ON visits (facility_id, patient_id) WHERE status NOT IN ('closed', 'cancelled');
-CREATE INDEX ON visits (facility_id, unit_id, opened_at DESC, id DESC) WHERE status = 'closed';
+CREATE INDEX ON visits (facility_id, unit_id, status, opened_at DESC, id DESC);
 CREATE INDEX ON visits (facility_id, doctor_id, unit_id, opened_at DESC, id DESC) WHERE status = 'closed';
 
 CREATE VIEW visit_details AS

@@ -65,7 +65,7 @@ CREATE TABLE orders (
   FOREIGN KEY (facility_id, stopped_by) REFERENCES members,
   FOREIGN KEY (facility_id, reviewed_by) REFERENCES members
 );
-CREATE INDEX ON orders (facility_id, visit_id);
+CREATE INDEX ON orders (facility_id, visit_id) INCLUDE (id, test_id, status, ordered_at, reviewed_at);
 CREATE INDEX ON orders (facility_id, ordered_at) WHERE status IN ('ordered', 'inProgress');
 CREATE INDEX ON orders (facility_id, completed_at) WHERE status IN ('resulted', 'rejected') AND reviewed_at IS NULL;
 CREATE INDEX ON orders (facility_id, completed_at DESC, id DESC) WHERE completed_at IS NOT NULL;

@@ -45,7 +45,7 @@ DELETE FROM beds WHERE facility_id = $1 AND id = $2 RETURNING name;
 
 -- name: ListMembers :many
 SELECT sqlc.embed(m), u.email,
-  EXISTS (SELECT FROM audit_entries e WHERE e.facility_id = m.facility_id AND e.user_id = m.user_id OFFSET 0) AS has_signed_in
+  ((SELECT min(e.at) FROM audit_entries e WHERE e.facility_id = m.facility_id AND e.user_id = m.user_id) IS NOT NULL)::boolean AS has_signed_in
 FROM members m JOIN users u ON u.id = m.user_id
 WHERE m.facility_id = @facility_id AND (sqlc.narg(user_id)::uuid IS NULL OR m.user_id = sqlc.narg(user_id)::uuid)
 ORDER BY m.active DESC, lower(m.display_name);
