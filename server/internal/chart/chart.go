@@ -15,6 +15,7 @@ import (
 	"selasar.id/server/internal/audit"
 	"selasar.id/server/internal/cursor"
 	"selasar.id/server/internal/order"
+	"selasar.id/server/internal/parallel"
 	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/replay"
 	"selasar.id/server/internal/store"
@@ -40,41 +41,58 @@ func (s *Service) GetHistory(ctx context.Context, actor access.Actor, patientID 
 		return api.Chart{}, err
 	}
 	queries := store.New(s.pool)
-	chart, err := loadOverview(ctx, queries, actor, patientID)
+	row, err := queries.GetPatient(ctx, store.GetPatientParams{FacilityID: actor.FacilityID, ID: patientID})
 	if err != nil {
-		return api.Chart{}, err
+		return api.Chart{}, fmt.Errorf("get patient %s: %w", patientID, err)
 	}
-	patientID = chart.Patient.ID
+	action := "chart.open"
+	if params.Prefetch != nil && *params.Prefetch {
+		action = "chart.prefetch"
+	}
 
+	var chart api.Chart
+	err = parallel.Run(
+		func() error { return addOverview(ctx, queries, row, &chart) },
+		func() error { return addVisitPage(ctx, queries, actor, row.ID, position, &chart) },
+		func() error {
+			return audit.Record(ctx, queries, actor, audit.Entry{Action: action, ResourceID: row.ID, PatientID: &row.ID, At: s.now()})
+		},
+	)
+	return chart, err
+}
+
+// addVisitPage sets the visits that follow position, and on the first page also the active visits and earlier orders.
+func addVisitPage(ctx context.Context, queries *store.Queries, actor access.Actor, patientID uuid.UUID, position cursor.Position, chart *api.Chart) (err error) {
+	isFirstPage := position == cursor.Latest
 	var visitRows []store.VisitDetail
-	if params.Cursor == nil {
+	if isFirstPage {
 		if visitRows, err = queries.ListVisitsInCare(ctx, store.ListVisitsInCareParams{FacilityID: actor.FacilityID, PatientID: patientID}); err != nil {
-			return api.Chart{}, fmt.Errorf("list active visits of patient %s: %w", patientID, err)
+			return fmt.Errorf("list active visits of patient %s: %w", patientID, err)
 		}
 	}
 	endedRows, err := queries.ListEndedVisits(ctx, store.ListEndedVisitsParams{
 		FacilityID: actor.FacilityID, PatientID: patientID, BeforeTime: position.Time, BeforeID: position.ID, RowLimit: endedVisitPageSize + 1,
 	})
 	if err != nil {
-		return api.Chart{}, fmt.Errorf("list ended visits of patient %s: %w", patientID, err)
+		return fmt.Errorf("list ended visits of patient %s: %w", patientID, err)
 	}
 	endedRows, chart.NextCursor = cursor.CutPage(endedRows, endedVisitPageSize, func(row store.VisitDetail) cursor.Position {
 		return cursor.Position{Time: row.OpenedAt, ID: row.ID}
 	})
-	if chart.Items, err = loadVisitRecords(ctx, queries, actor, append(visitRows, endedRows...)); err != nil {
-		return api.Chart{}, err
-	}
-	if params.Cursor == nil && chart.NextCursor != nil {
-		if chart.EarlierOrders, err = order.ListEarlierOrders(ctx, queries, actor, patientID, chart.Items); err != nil {
-			return api.Chart{}, err
-		}
-	}
+	visitRows = append(visitRows, endedRows...)
 
-	action := "chart.open"
-	if params.Prefetch != nil && *params.Prefetch {
-		action = "chart.prefetch"
-	}
-	return chart, audit.Record(ctx, queries, actor, audit.Entry{Action: action, ResourceID: patientID, PatientID: &patientID, At: s.now()})
+	return parallel.Run(
+		func() (err error) {
+			chart.Items, err = loadVisitRecords(ctx, queries, actor, visitRows)
+			return err
+		},
+		func() (err error) {
+			if isFirstPage && chart.NextCursor != nil {
+				chart.EarlierOrders, err = order.ListEarlierOrders(ctx, queries, actor, patientID, listVisitIDs(visitRows))
+			}
+			return err
+		},
+	)
 }
 
 // GetVisitRecord returns a chart whose only item is visitID.
@@ -84,8 +102,12 @@ func (s *Service) GetVisitRecord(ctx context.Context, actor access.Actor, visitI
 	if err != nil {
 		return api.Chart{}, fmt.Errorf("get visit %s: %w", visitID, err)
 	}
-	chart, err := loadOverview(ctx, queries, actor, row.PatientID)
+	patientRow, err := queries.GetPatient(ctx, store.GetPatientParams{FacilityID: actor.FacilityID, ID: row.PatientID})
 	if err != nil {
+		return api.Chart{}, fmt.Errorf("get patient %s: %w", row.PatientID, err)
+	}
+	var chart api.Chart
+	if err := addOverview(ctx, queries, patientRow, &chart); err != nil {
 		return api.Chart{}, err
 	}
 	if chart.Items, err = loadVisitRecords(ctx, queries, actor, []store.VisitDetail{row}); err != nil {
@@ -117,25 +139,21 @@ func (s *Service) RecordChartOpen(ctx context.Context, actor access.Actor, input
 	})
 }
 
-// loadOverview returns the parts of a chart that belong to the patient rather than to one visit.
-func loadOverview(ctx context.Context, queries *store.Queries, actor access.Actor, patientID uuid.UUID) (api.Chart, error) {
-	row, err := queries.GetPatient(ctx, store.GetPatientParams{FacilityID: actor.FacilityID, ID: patientID})
-	if err != nil {
-		return api.Chart{}, fmt.Errorf("get patient %s: %w", patientID, err)
-	}
-	chart := api.Chart{Patient: patient.Convert(row)}
+// addOverview sets the parts of chart that belong to the patient in row rather than to one visit.
+func addOverview(ctx context.Context, queries *store.Queries, row store.Patient, chart *api.Chart) (err error) {
+	chart.Patient = patient.Convert(row)
 	if chart.Allergies, err = patient.GetAllergies(ctx, queries, row); err != nil {
-		return api.Chart{}, err
+		return err
 	}
-	if chart.VisitCount, err = queries.CountPatientVisits(ctx, store.CountPatientVisitsParams{FacilityID: actor.FacilityID, PatientID: row.ID}); err != nil {
-		return api.Chart{}, fmt.Errorf("count visits of patient %s: %w", row.ID, err)
+	if chart.VisitCount, err = queries.CountPatientVisits(ctx, store.CountPatientVisitsParams{FacilityID: row.FacilityID, PatientID: row.ID}); err != nil {
+		return fmt.Errorf("count visits of patient %s: %w", row.ID, err)
 	}
-	diagnosisRows, err := queries.ListPastDiagnoses(ctx, store.ListPastDiagnosesParams{FacilityID: actor.FacilityID, PatientID: row.ID})
+	diagnosisRows, err := queries.ListPastDiagnoses(ctx, store.ListPastDiagnosesParams{FacilityID: row.FacilityID, PatientID: row.ID})
 	if err != nil {
-		return api.Chart{}, fmt.Errorf("list past diagnoses of patient %s: %w", row.ID, err)
+		return fmt.Errorf("list past diagnoses of patient %s: %w", row.ID, err)
 	}
 	chart.PastDiagnoses = store.ConvertRows(diagnosisRows, func(diagnosis store.ListPastDiagnosesRow) api.PastDiagnosis {
 		return api.PastDiagnosis{Icd10: diagnosis.Icd10, Text: diagnosis.Text, LastRecordedAt: diagnosis.LastRecordedAt, VisitID: diagnosis.VisitID}
 	})
-	return chart, nil
+	return nil
 }

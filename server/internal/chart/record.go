@@ -11,6 +11,7 @@ import (
 	"selasar.id/server/internal/alert"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/order"
+	"selasar.id/server/internal/parallel"
 	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/store"
 	"selasar.id/server/internal/visit"
@@ -19,37 +20,42 @@ import (
 
 // loadVisitRecords adds the clinical entries to visitRows, with a query count that does not depend on their number.
 func loadVisitRecords(ctx context.Context, queries *store.Queries, actor access.Actor, visitRows []store.VisitDetail) ([]api.VisitRecord, error) {
-	visitIDs := store.ConvertRows(visitRows, func(row store.VisitDetail) uuid.UUID { return row.ID })
+	visitIDs := listVisitIDs(visitRows)
 
-	readingRows, err := queries.ListLatestVitalSigns(ctx, store.ListLatestVitalSignsParams{
-		FacilityID: actor.FacilityID, VisitIds: visitIDs, IncludeVoided: true, RowLimit: vitals.PageSize + 1,
-	})
-	if err != nil {
-		return nil, fmt.Errorf("list readings of visits: %w", err)
-	}
-	readings := store.GroupRows(readingRows, func(row store.VitalSignDetail) uuid.UUID { return row.VisitID })
-
-	orders, err := order.ListForVisits(ctx, queries, actor, visitIDs)
-	if err != nil {
-		return nil, err
-	}
-
-	moves, err := visit.ListMoves(ctx, queries, actor, visitIDs)
-	if err != nil {
-		return nil, err
-	}
-
-	alerts, err := alert.ListForVisits(ctx, queries, actor, visitIDs)
-	if err != nil {
-		return nil, err
-	}
-
-	prescriptions, err := prescription.ListForVisits(ctx, queries, actor, visitIDs)
-	if err != nil {
-		return nil, err
-	}
-
-	encounters, err := encounter.ListForVisits(ctx, queries, actor, visitIDs)
+	var (
+		readings      store.Groups[store.VitalSignDetail]
+		orders        store.Groups[api.Order]
+		moves         store.Groups[api.VisitMove]
+		alerts        store.Groups[api.Alert]
+		prescriptions store.Groups[api.Prescription]
+		encounters    store.Groups[api.Encounter]
+	)
+	err := parallel.Run(
+		func() (err error) {
+			readings, err = listReadings(ctx, queries, actor, visitIDs)
+			return err
+		},
+		func() (err error) {
+			orders, err = order.ListForVisits(ctx, queries, actor, visitIDs)
+			return err
+		},
+		func() (err error) {
+			moves, err = visit.ListMoves(ctx, queries, actor, visitIDs)
+			return err
+		},
+		func() (err error) {
+			alerts, err = alert.ListForVisits(ctx, queries, actor, visitIDs)
+			return err
+		},
+		func() (err error) {
+			prescriptions, err = prescription.ListForVisits(ctx, queries, actor, visitIDs)
+			return err
+		},
+		func() (err error) {
+			encounters, err = encounter.ListForVisits(ctx, queries, actor, visitIDs)
+			return err
+		},
+	)
 	if err != nil {
 		return nil, err
 	}
@@ -71,4 +77,18 @@ func loadVisitRecords(ctx context.Context, queries *store.Queries, actor access.
 			Encounters:   encounters.Get(row.ID),
 		}
 	}), nil
+}
+
+func listReadings(ctx context.Context, queries *store.Queries, actor access.Actor, visitIDs []uuid.UUID) (store.Groups[store.VitalSignDetail], error) {
+	rows, err := queries.ListLatestVitalSigns(ctx, store.ListLatestVitalSignsParams{
+		FacilityID: actor.FacilityID, VisitIds: visitIDs, IncludeVoided: true, RowLimit: vitals.PageSize + 1,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("list readings of visits: %w", err)
+	}
+	return store.GroupRows(rows, func(row store.VitalSignDetail) uuid.UUID { return row.VisitID }), nil
+}
+
+func listVisitIDs(visitRows []store.VisitDetail) []uuid.UUID {
+	return store.ConvertRows(visitRows, func(row store.VisitDetail) uuid.UUID { return row.ID })
 }

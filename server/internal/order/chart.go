@@ -30,11 +30,11 @@ func ListForVisits(ctx context.Context, queries *store.Queries, actor access.Act
 	return store.GroupRows(store.ConvertRows(rows, convertOrder), func(order api.Order) uuid.UUID { return order.VisitID }), nil
 }
 
-// ListEarlierOrders returns the orders outside loadedVisits that are open, new, or among the latest results of their test.
-func ListEarlierOrders(ctx context.Context, queries *store.Queries, actor access.Actor, patientID uuid.UUID, loadedVisits []api.VisitRecord) ([]api.Order, error) {
+// ListEarlierOrders returns the orders outside loadedVisitIDs that are open, new, or among the latest results of their test.
+func ListEarlierOrders(ctx context.Context, queries *store.Queries, actor access.Actor, patientID uuid.UUID, loadedVisitIDs []uuid.UUID) ([]api.Order, error) {
 	rows, err := queries.ListEarlierOrders(ctx, store.ListEarlierOrdersParams{
 		FacilityID: actor.FacilityID, PatientID: patientID, ResultsPerTest: resultsPerTest, RowLimit: maxEarlierOrderCount,
-		LoadedVisitIds: store.ConvertRows(loadedVisits, func(record api.VisitRecord) uuid.UUID { return record.Visit.ID }),
+		LoadedVisitIds: loadedVisitIDs,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list earlier orders of patient %s: %w", patientID, err)

@@ -8,6 +8,7 @@ import (
 
 	"selasar.id/server/api"
 	"selasar.id/server/internal/access"
+	"selasar.id/server/internal/parallel"
 	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/store"
 	"selasar.id/server/internal/visit"
@@ -57,6 +58,13 @@ func addClinicalSummaries(ctx context.Context, queries *store.Queries, actor acc
 		return nil
 	}
 
+	return parallel.Run(
+		func() error { return addClinicalFlags(ctx, queries, actor, visitIDs, summaries) },
+		func() error { return addLatestReadings(ctx, queries, actor, visitIDs, summaries) },
+	)
+}
+
+func addClinicalFlags(ctx context.Context, queries *store.Queries, actor access.Actor, visitIDs []uuid.UUID, summaries map[uuid.UUID]*api.ClinicalSummary) error {
 	flagRows, err := queries.ListVisitClinicalFlags(ctx, store.ListVisitClinicalFlagsParams{FacilityID: actor.FacilityID, VisitIds: visitIDs})
 	if err != nil {
 		return fmt.Errorf("list clinical flags of visits: %w", err)
@@ -67,7 +75,10 @@ func addClinicalSummaries(ctx context.Context, queries *store.Queries, actor acc
 			summaries[row.VisitID].Diagnosis = &row.Diagnosis
 		}
 	}
+	return nil
+}
 
+func addLatestReadings(ctx context.Context, queries *store.Queries, actor access.Actor, visitIDs []uuid.UUID, summaries map[uuid.UUID]*api.ClinicalSummary) error {
 	readingRows, err := queries.ListLatestVitalSigns(ctx, store.ListLatestVitalSignsParams{FacilityID: actor.FacilityID, VisitIds: visitIDs, RowLimit: 2})
 	if err != nil {
 		return fmt.Errorf("list latest readings of visits: %w", err)

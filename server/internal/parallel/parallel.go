@@ -1,0 +1,26 @@
+// Package parallel runs the independent reads of one request at the same time.
+package parallel
+
+import (
+	"fmt"
+	"runtime/debug"
+
+	"golang.org/x/sync/errgroup"
+)
+
+// Run runs tasks concurrently, waits for all of them, and returns the first error. The tasks must query a pool, not a
+// transaction. A panic becomes an error, because the router cannot recover one from another goroutine.
+func Run(tasks ...func() error) error {
+	var group errgroup.Group
+	for _, task := range tasks {
+		group.Go(func() (err error) {
+			defer func() {
+				if value := recover(); value != nil {
+					err = fmt.Errorf("panic: %v\n%s", value, debug.Stack())
+				}
+			}()
+			return task()
+		})
+	}
+	return group.Wait()
+}
