@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"io/fs"
 	"log/slog"
 	"net"
 	"net/http"
@@ -31,7 +32,10 @@ var statusByKind = map[apperr.Kind]int{
 	apperr.KindUnavailable:     http.StatusServiceUnavailable,
 }
 
-var errServiceUnavailable = apperr.New(apperr.KindUnavailable, "serviceUnavailable", "the database is unreachable or the request timed out")
+var (
+	errServiceUnavailable = apperr.New(apperr.KindUnavailable, "serviceUnavailable", "the database is unreachable or the request timed out")
+	errStorageUnavailable = apperr.New(apperr.KindUnavailable, "storageUnavailable", "a file in the attachment directory cannot be read or written")
+)
 
 func writeError(c *gin.Context, err error) {
 	refusal := classifyError(err)
@@ -79,6 +83,9 @@ func classifyError(err error) *apperr.Error {
 	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok {
 		return classifySQLState(pgError.Code)
 	}
+	if _, isFileError := errors.AsType[*fs.PathError](err); isFileError {
+		return errStorageUnavailable
+	}
 	if _, isNetworkError := errors.AsType[net.Error](err); isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, context.Canceled) {
 		return errServiceUnavailable
 	}
@@ -95,7 +102,7 @@ func classifySQLState(sqlState string) *apperr.Error {
 		return apperr.NewConflict("duplicate", "a record with the same unique value exists")
 	case sqlState == pgerrcode.CharacterNotInRepertoire || sqlState == pgerrcode.UntranslatableCharacter:
 		return apperr.New(apperr.KindInvalid, "invalidInput", "text must be UTF-8 without NUL characters")
-	case pgerrcode.IsOperatorIntervention(sqlState) || pgerrcode.IsConnectionException(sqlState):
+	case pgerrcode.IsOperatorIntervention(sqlState) || pgerrcode.IsConnectionException(sqlState) || pgerrcode.IsInsufficientResources(sqlState):
 		return errServiceUnavailable
 	default:
 		return nil
