@@ -24,8 +24,8 @@ var uuidPattern = regexp.MustCompile(`[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}`
 // serverFaultCodes blame the server or its database. Other codes of status 503 report an outside system's refusal.
 var serverFaultCodes = []string{"internal", "serviceUnavailable"}
 
-// sessionCases are valid requests of the operations that need no role.
-var sessionCases = map[string]accessCase{
+// casesWithoutRole are valid requests of the operations that take input but need no role.
+var casesWithoutRole = map[string]accessCase{
 	"requestSignInCode": {roles: allRoles, build: func(_ *testing.T, f *apptest.Facility) accessRequest {
 		return accessRequest{method: http.MethodPost, path: "/auth/request-code", body: api.SignInCodeInput{Email: f.Nurse.Email}}
 	}},
@@ -39,11 +39,28 @@ var sessionCases = map[string]accessCase{
 		input := api.FacilityInput{ID: uuid.New(), Name: "Klinik Sehat", Type: api.FacilityTypeClinic, TimeZone: api.TimeZoneWIB, AdminName: "Hendra"}
 		return accessRequest{method: http.MethodPost, path: "/facilities", body: input}
 	}},
+
+	"listMyConsults": {roles: allRoles, build: func(*testing.T, *apptest.Facility) accessRequest {
+		return accessRequest{method: http.MethodGet, path: "/my-consults?period=past"}
+	}},
+	"getConsultRoom":      buildRoomCase(http.MethodGet, "", func(*testing.T) any { return nil }),
+	"listConsultMessages": buildRoomCase(http.MethodGet, "/messages", func(*testing.T) any { return nil }),
+	"sendConsultMessage": buildRoomCase(http.MethodPost, "/messages", func(*testing.T) any {
+		return api.ConsultMessageInput{ID: uuid.New(), Text: "Selamat malam"}
+	}),
+	"uploadConsultAttachment": buildRoomCase(http.MethodPost, "/attachments", func(t *testing.T) any { return buildPDFUpload(t) }),
+}
+
+func buildRoomCase(method, suffix string, buildBody func(*testing.T) any) accessCase {
+	return accessCase{roles: []api.Role{api.RoleDoctor}, build: func(t *testing.T, f *apptest.Facility) accessRequest {
+		consult := f.StartConsult(t, f.CreateLinkedPatient(t).PatientID)
+		return accessRequest{method: method, path: buildConsultPath(consult, suffix), body: buildBody(t)}
+	}}
 }
 
 func runForEachCase(t *testing.T, test func(t *testing.T, operationID string, target *mutationTarget)) {
 	cases := maps.Clone(accessCases)
-	maps.Copy(cases, sessionCases)
+	maps.Copy(cases, casesWithoutRole)
 	for operationID, testCase := range cases {
 		t.Run(operationID, func(t *testing.T) {
 			t.Parallel()
@@ -56,7 +73,7 @@ func TestMalformedInputIsNoServerError(t *testing.T) {
 	t.Parallel()
 	runForEachCase(t, func(t *testing.T, operationID string, target *mutationTarget) {
 		for _, field := range listInputFields(t, operationID, target.request) {
-			for _, value := range listHostileValues(field, field.getValue(t, target.request)) {
+			for _, value := range listExtremeValues(field, field.getValue(t, target.request)) {
 				response := target.send(t, field.replaceValue(t, target.request, value))
 				assert.NotContains(t, serverFaultCodes, response.Error.Code, "%s = %.60q", field, fmt.Sprint(value))
 			}
@@ -67,8 +84,16 @@ func TestMalformedInputIsNoServerError(t *testing.T) {
 	})
 }
 
-// listHostileValues returns values that break the field's schema, and extreme ones that the schema allows.
-func listHostileValues(field inputField, validValue any) []any {
+func TestMalformedInvoiceTokenIsRefused(t *testing.T) {
+	t.Parallel()
+	client := apptest.NewServer(t).NewClient("")
+	for _, token := range []string{"%00", "%ff", strings.Repeat("a", 5000)} {
+		assert.Contains(t, []int{http.StatusBadRequest, http.StatusNotFound}, client.Send(t, http.MethodGet, "/invoices/"+token, nil).Status, "%.10s", token)
+	}
+}
+
+// listExtremeValues returns values that break the field's schema, and extreme ones that the schema allows.
+func listExtremeValues(field inputField, validValue any) []any {
 	schema := field.schema
 	values := []any{nil, map[string]any{"unknown": 1}}
 	switch {
