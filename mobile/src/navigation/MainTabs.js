@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import CircleUserIcon from 'lucide-react-native/icons/circle-user';
 import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
 import HouseIcon from 'lucide-react-native/icons/house';
+import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
 import SearchIcon from 'lucide-react-native/icons/search';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import UsersIcon from 'lucide-react-native/icons/users';
@@ -12,6 +13,7 @@ import { ORDER_MODULES } from '../constants/orders';
 import { CLINICIANS, CLINICIANS_AND_CLERKS } from '../constants/roles';
 import { useAccess } from '../hooks/useAccess';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { BillListScreen } from '../screens/billing/BillListScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { OrderQueueScreen } from '../screens/orders/OrderQueueScreen';
 import { PatientListScreen } from '../screens/patients/PatientListScreen';
@@ -53,7 +55,14 @@ const roleTabs = [
 
   // Pharmacy
 
-  // Billing
+  {
+    name: 'BillsTab',
+    labelKey: 'tabs.bills',
+    icon: ReceiptTextIcon,
+    component: BillListScreen,
+    roles: ['cashier'],
+    modules: ['billing'],
+  },
 
   // Administration
 

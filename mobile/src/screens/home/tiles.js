@@ -4,6 +4,9 @@ import BedDoubleIcon from 'lucide-react-native/icons/bed-double';
 import FileChartIcon from 'lucide-react-native/icons/file-chart-line';
 import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
 import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
+import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
+import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 
@@ -82,13 +85,29 @@ export const tiles = [
 
   // Pharmacy
 
-  // Billing
+  {
+    key: 'bills',
+    icon: ReceiptTextIcon,
+    route: 'Bills',
+    roles: ['cashier'],
+    modules: ['billing'],
+    countKey: 'openBills',
+  },
+  { key: 'claims', icon: ShieldCheckIcon, route: 'Claims', roles: ['cashier'], modules: ['insurance'] },
 
   // Teleconsultation
 
   // Administration
 
-  // Sync status
+  {
+    key: 'syncStatus',
+    icon: RefreshCwIcon,
+    route: 'SyncStatus',
+    roles: ['admin', 'clerk'],
+    modules: ['nationalSync', 'insurance'],
+    countKey: 'failedSyncJobs',
+    isUrgent: true,
+  },
 ];
 
 /** The HomeCounts that the row of figures shows, in order, where the server sends them. */
