@@ -201,7 +201,12 @@ paths:
       operationId: listVisits
       summary: List the visits opened on one day, latest first
       parameters:
-        - { name: date, in: query, description: Defaults to the facility's today, schema: { type: string, format: date } }
+        - {
+            name: date,
+            in: query,
+            description: Defaults to the facility's today,
+            schema: { type: string, format: date },
+          }
         - { name: status, in: query, schema: { $ref: '#/components/schemas/VisitStatus' } }
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -437,8 +442,208 @@ paths:
           description: The best 30 matches
           content: { application/json: { schema: { $ref: '#/components/schemas/CodeMatchList' } } }
         default: { $ref: '#/components/responses/Error' }
+  /patients/{id}/record-matches:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: searchPatientRecord
+      summary: Search a patient's notes, diagnoses, procedures, orders, results and prescriptions (audited)
+      parameters:
+        - { name: search, in: query, required: true, schema: { type: string, pattern: '\S', maxLength: 100 } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page, newest first
+          content: { application/json: { schema: { $ref: '#/components/schemas/RecordMatchList' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Price list, orders and results ---
+  /price-list:
+    get:
+      operationId: listPriceListEntries
+      summary: List the price list and the test catalogue
+      responses:
+        '200':
+          description: All active entries, by name
+          content: { application/json: { schema: { $ref: '#/components/schemas/PriceList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /price-list/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: savePriceListEntry
+      summary: Create or replace an entry; existing orders and charges keep their copies
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PriceListEntryInput' } } }
+      responses:
+        '200':
+          description: The entry
+          content: { application/json: { schema: { $ref: '#/components/schemas/PriceListEntry' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removePriceListEntry
+      summary: Deactivate an entry
+      responses:
+        '204': { description: Deactivated }
+        default: { $ref: '#/components/responses/Error' }
+  /starter-tests:
+    post:
+      operationId: loadStarterTests
+      summary: Add the common tests that the catalogue lacks, without prices
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/StarterTestsInput' } } }
+      responses:
+        '200':
+          description: All active entries, by name
+          content: { application/json: { schema: { $ref: '#/components/schemas/PriceList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /tests:
+    get:
+      operationId: listOrderableTests
+      summary: List the tests that can be ordered
+      responses:
+        '200':
+          description: The active tests of the enabled modules, by name
+          content: { application/json: { schema: { $ref: '#/components/schemas/PriceList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders:
+    get:
+      operationId: listOrders
+      summary: List the caller's orders
+      description: |
+        Lab staff get the orders of their units' kinds. Doctors and nurses get those of their units and patients.
+        `open` (the default) sorts urgent first, then oldest first; the others sort newest first. `unreviewed` is for
+        doctors, and has the results and rejections of the tests that they ordered or whose visit they attend.
+      parameters:
+        - { name: status, in: query, schema: { $ref: '#/components/schemas/OrderFilter' } }
+        - { name: kind, in: query, schema: { $ref: '#/components/schemas/OrderKind' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/OrderQueue' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createOrders
+      summary: Order one or more tests, and charge them
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/OrderInput' } } }
+      responses:
+        '201':
+          description: One order per test
+          content: { application/json: { schema: { $ref: '#/components/schemas/OrderList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getOrder
+      summary: Get an order with its patient, earlier versions and previous result (audited)
+      responses:
+        '200':
+          description: The order
+          content: { application/json: { schema: { $ref: '#/components/schemas/OrderRecord' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}/start:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: startOrder
+      summary: Record that the specimen was taken or the examination began
+      responses:
+        '200':
+          description: The order
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}/cancel:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: cancelOrder
+      summary: Cancel an open order and void its charge
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReasonInput' } } }
+      responses:
+        '200':
+          description: The order
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}/reject:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: rejectOrder
+      summary: Reject an open order and void its charge
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReasonInput' } } }
+      responses:
+        '200':
+          description: The order
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}/results:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: recordResult
+      summary: Release a result or its correction, flag its values, and raise or withdraw its alert
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ResultInput' } } }
+      responses:
+        '201':
+          description: The order
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}/images:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: uploadOrderImage
+      summary: Upload a JPEG or PNG image for use in `imageIds`
+      requestBody:
+        required: true
+        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/AttachmentInput' } } }
+      responses:
+        '201':
+          description: The stored image
+          content: { application/json: { schema: { $ref: '#/components/schemas/Attachment' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}/images/{imageId}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+      - { name: imageId, in: path, required: true, schema: { type: string, format: uuid } }
+    get:
+      operationId: getOrderImage
+      summary: Download an image of an order (audited)
+      responses:
+        '200':
+          description: The image
+          content: { image/*: { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
+  /result-reviews:
+    post:
+      operationId: reviewResults
+      summary: Mark the versions that the doctor saw as reviewed, all or none
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ResultReviewInput' } } }
+      responses:
+        '204': { description: Recorded }
+        default: { $ref: '#/components/responses/Error' }
+  /patients/{id}/orders:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: listPatientOrders
+      summary: List a patient's orders across visits, newest first (audited)
+      parameters:
+        - name: analyte
+          in: query
+          description: Only results that have a value with this name, in any letter case
+          schema: { type: string, maxLength: 80 }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/OrderPage' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Attachments ---
 
@@ -552,7 +757,12 @@ paths:
       operationId: listAuditEntries
       summary: List the audit log, latest first
       parameters:
-        - { name: mrn, in: query, description: Includes the records merged with it, schema: { type: string, maxLength: 20 } }
+        - {
+            name: mrn,
+            in: query,
+            description: Includes the records merged with it,
+            schema: { type: string, maxLength: 20 },
+          }
         - { name: user, in: query, schema: { type: string, format: uuid } }
         - { name: from, in: query, description: The first local date, schema: { type: string, format: date } }
         - { name: to, in: query, description: The last local date, schema: { type: string, format: date } }
@@ -637,6 +847,17 @@ paths:
 
   # --- Pharmacy ---
   /prescriptions:
+    get:
+      operationId: listPrescriptions
+      summary: List waiting prescriptions, oldest first, or dispensed ones, latest first
+      parameters:
+        - { name: status, in: query, schema: { $ref: '#/components/schemas/PrescriptionQueueFilter' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/PrescriptionQueue' } } }
+        default: { $ref: '#/components/responses/Error' }
     post:
       operationId: submitPrescription
       summary: Submit a prescription, in place of the caller's draft if `id` names one
@@ -691,16 +912,842 @@ paths:
           description: The prescription
           content: { application/json: { schema: { $ref: '#/components/schemas/Prescription' } } }
         default: { $ref: '#/components/responses/Error' }
+  /prescriptions/{id}/dispensing:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getDispensing
+      summary: Get a prescription with the batches that dispensing takes or took (audited)
+      parameters:
+        - {
+            name: location,
+            in: query,
+            description: Defaults to the caller's first pharmacy unit,
+            schema: { type: string, format: uuid },
+          }
+      responses:
+        '200':
+          description: The prescription and its batches
+          content: { application/json: { schema: { $ref: '#/components/schemas/Dispensing' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /prescriptions/{id}/dispense:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: dispensePrescription
+      summary: Deduct every item, earliest expiry first, and charge the visit
+      description: Gets 409 `stockShortfall`, with `details.shortfalls`, unless unexpired stock covers every item.
+      requestBody:
+        required: false
+        content: { application/json: { schema: { $ref: '#/components/schemas/DispenseInput' } } }
+      responses:
+        '200':
+          description: The prescription and the batches taken
+          content: { application/json: { schema: { $ref: '#/components/schemas/Dispensing' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /prescriptions/{id}/return:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: returnPrescription
+      summary: Return a prescription to its prescriber, or cancel an outside one
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReasonInput' } } }
+      responses:
+        '200':
+          description: The prescription
+          content: { application/json: { schema: { $ref: '#/components/schemas/Prescription' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /returned-prescriptions:
+    get:
+      operationId: listReturnedPrescriptions
+      summary: List the caller's prescriptions that the pharmacy returned
+      responses:
+        '200':
+          description: All of them, oldest first
+          content: { application/json: { schema: { $ref: '#/components/schemas/PrescriptionQueue' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /outside-prescriptions:
+    post:
+      operationId: recordOutsidePrescription
+      summary: Open a visit for an outside doctor's prescription and queue it
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/OutsidePrescriptionInput' } } }
+      responses:
+        '201':
+          description: The prescription
+          content: { application/json: { schema: { $ref: '#/components/schemas/Prescription' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pharmacy-patients:
+    get:
+      operationId: searchPharmacyPatients
+      summary: Find the patient of an outside prescription
+      parameters:
+        - { name: search, in: query, required: true, schema: { type: string, maxLength: 100 } }
+      responses:
+        '200':
+          description: The best 20 matches
+          content: { application/json: { schema: { $ref: '#/components/schemas/PharmacyPatientList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createPharmacyPatient
+      summary: Register the patient of an outside prescription
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PharmacyPatientInput' } } }
+      responses:
+        '201':
+          description: The patient
+          content: { application/json: { schema: { $ref: '#/components/schemas/PatientIdentity' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /medicines:
+    get:
+      operationId: searchMedicines
+      summary: Find items to prescribe, with their availability and allergy warnings
+      parameters:
+        - { name: search, in: query, schema: { type: string, maxLength: 100 } }
+        - { name: visit, in: query, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: The first 30 matches, by name
+          content: { application/json: { schema: { $ref: '#/components/schemas/MedicineList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /items:
+    get:
+      operationId: listItems
+      summary: List items by name
+      parameters:
+        - { name: search, in: query, schema: { type: string, maxLength: 100 } }
+        - { name: includeInactive, in: query, schema: { type: boolean } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/ItemList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createItem
+      summary: Add an item
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ItemInput' } } }
+      responses:
+        '201':
+          description: The item
+          content: { application/json: { schema: { $ref: '#/components/schemas/Item' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /items/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: updateItem
+      summary: Change an item
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ItemInput' } } }
+      responses:
+        '200':
+          description: The item
+          content: { application/json: { schema: { $ref: '#/components/schemas/Item' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /items/{id}/stock:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getItemStock
+      summary: Get an item with its batches at every location
+      responses:
+        '200':
+          description: The item and its stock
+          content: { application/json: { schema: { $ref: '#/components/schemas/ItemStock' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /items/{id}/moves:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: listStockMoves
+      summary: List an item's moves at a location, latest first
+      parameters:
+        - {
+            name: location,
+            in: query,
+            description: Defaults to the caller's first pharmacy unit,
+            schema: { type: string, format: uuid },
+          }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/StockMoveList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /stock:
+    get:
+      operationId: listStock
+      summary: List the items that a location holds or has held, by name
+      parameters:
+        - {
+            name: location,
+            in: query,
+            description: Defaults to the caller's first pharmacy unit,
+            schema: { type: string, format: uuid },
+          }
+        - { name: search, in: query, schema: { type: string, maxLength: 100 } }
+        - { name: filter, in: query, schema: { $ref: '#/components/schemas/StockFilter' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/StockList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /stock-adjustments:
+    post:
+      operationId: adjustStock
+      summary: Set a batch to its counted quantity
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/StockAdjustmentInput' } } }
+      responses:
+        '201':
+          description: The move
+          content: { application/json: { schema: { $ref: '#/components/schemas/StockMove' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /goods-receipts:
+    get:
+      operationId: listGoodsReceipts
+      summary: List goods receipts, latest first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/GoodsReceiptList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createGoodsReceipt
+      summary: Add a delivery to stock
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/GoodsReceiptInput' } } }
+      responses:
+        '201':
+          description: The receipt
+          content: { application/json: { schema: { $ref: '#/components/schemas/GoodsReceipt' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /transfers:
+    get:
+      operationId: listTransfers
+      summary: List transfers, latest first; a nurse gets those sent to their units
+      parameters:
+        - {
+            name: status,
+            in: query,
+            description: Defaults to `sent`,
+            schema: { $ref: '#/components/schemas/TransferStatus' },
+          }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/TransferList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: sendTransfer
+      summary: Take stock out of a location, earliest expiry first
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/TransferInput' } } }
+      responses:
+        '201':
+          description: The transfer
+          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /transfers/{id}/receive:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: receiveTransfer
+      summary: Add a transfer's batches to its destination
+      responses:
+        '200':
+          description: The transfer
+          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Billing ---
+  /bills:
+    get:
+      operationId: listBills
+      summary: List or search bills, with today's totals
+      parameters:
+        - { name: filter, in: query, schema: { $ref: '#/components/schemas/BillFilter' } }
+        - name: search
+          in: query
+          description: A name, a patient's number or a bill number. It overrides `filter`.
+          schema: { type: string, maxLength: 120 }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of bills
+          content: { application/json: { schema: { $ref: '#/components/schemas/BillList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /bills/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getBill
+      summary: Read a bill
+      responses:
+        '200':
+          description: The bill
+          content: { application/json: { schema: { $ref: '#/components/schemas/Bill' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /bills/{id}/lines:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: addBillLine
+      summary: Add a line to an open bill
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BillLineInput' } } }
+      responses:
+        '200':
+          description: The bill
+          content: { application/json: { schema: { $ref: '#/components/schemas/Bill' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /bill-lines/{id}/price:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: priceBillLine
+      summary: Set the price of an unpriced line
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BillLinePriceInput' } } }
+      responses:
+        '200':
+          description: The bill
+          content: { application/json: { schema: { $ref: '#/components/schemas/Bill' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /bill-lines/{id}/void:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: voidBillLine
+      summary: Void a line of an unsettled bill
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BillLineVoidInput' } } }
+      responses:
+        '200':
+          description: The bill
+          content: { application/json: { schema: { $ref: '#/components/schemas/Bill' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /bills/{id}/invoice:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: issueInvoice
+      summary: Issue the online invoice, or renew an expired one; the bill becomes `pending`
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/InvoiceInput' } } }
+      responses:
+        '200':
+          description: The bill
+          content: { application/json: { schema: { $ref: '#/components/schemas/Bill' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /bills/{id}/pay:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: payBill
+      summary: Settle a bill by cash, a confirmed transfer or a claim, and close its visit
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PaymentInput' } } }
+      responses:
+        '200':
+          description: The bill
+          content: { application/json: { schema: { $ref: '#/components/schemas/Bill' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /invoices/{token}:
+    parameters: [{ name: token, in: path, required: true, schema: { type: string, maxLength: 64 } }]
+    get:
+      operationId: getInvoicePage
+      summary: Show the online invoice to anyone who has its address
+      security: []
+      parameters:
+        - { name: lang, in: query, schema: { type: string, enum: [id, en] } }
+      responses:
+        '200':
+          description: The page, which also reports an unknown or expired address
+          headers: { Content-Security-Policy: { required: true, schema: { type: string } } }
+          content: { text/html: { schema: { type: string } } }
+        default: { $ref: '#/components/responses/Error' }
+  /billing-settings:
+    get:
+      operationId: getBillingSettings
+      summary: Read the payment details that invoices show
+      responses:
+        '200':
+          description: The settings
+          content: { application/json: { schema: { $ref: '#/components/schemas/BillingSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: saveBankAccount
+      summary: Set or clear the bank account
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BankAccount' } } }
+      responses:
+        '200':
+          description: The settings
+          content: { application/json: { schema: { $ref: '#/components/schemas/BillingSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /billing-settings/qris:
+    get:
+      operationId: getQrisImage
+      summary: Download the QRIS image
+      responses:
+        '200':
+          description: The image
+          content: { image/*: { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: uploadQrisImage
+      summary: Replace the QRIS image
+      requestBody:
+        required: true
+        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/AttachmentInput' } } }
+      responses:
+        '200':
+          description: The settings
+          content: { application/json: { schema: { $ref: '#/components/schemas/BillingSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removeQrisImage
+      summary: Remove the QRIS image
+      responses:
+        '200':
+          description: The settings
+          content: { application/json: { schema: { $ref: '#/components/schemas/BillingSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /claims:
+    get:
+      operationId: listClaims
+      summary: List prepared claims with what each still lacks
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of claims, newest first
+          content: { application/json: { schema: { $ref: '#/components/schemas/ClaimList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /claims/export:
+    post:
+      operationId: exportClaims
+      summary: Export the claims prepared in a date range as CSV; each patient is audited
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ClaimExportInput' } } }
+      responses:
+        '200':
+          description: The file
+          content: { application/json: { schema: { $ref: '#/components/schemas/ClaimExport' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Insurance ---
+  /insurance/eligibility:
+    post:
+      operationId: checkEligibility
+      summary: Look a participant up at the insurer
+      description: Without an answer, the code is `insurerNotConnected`, `insurerCredentialsRejected` or `insurerUnreachable`.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/EligibilityInput' } } }
+      responses:
+        '200':
+          description: The insurer's answer
+          content: { application/json: { schema: { $ref: '#/components/schemas/Eligibility' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /insurance/settings:
+    get:
+      operationId: getInsuranceSettings
+      summary: Read whether the insurer is connected; secrets are never returned
+      responses:
+        '200':
+          description: The settings
+          content: { application/json: { schema: { $ref: '#/components/schemas/InsuranceSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: saveInsuranceCredentials
+      summary: Replace the facility's insurer credentials
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/InsuranceCredentialsInput' } } }
+      responses:
+        '200':
+          description: The settings
+          content: { application/json: { schema: { $ref: '#/components/schemas/InsuranceSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /insurance/settings/test:
+    post:
+      operationId: testInsuranceConnection
+      summary: Send one lookup with the stored credentials
+      responses:
+        '204': { description: The insurer accepted the credentials }
+        default: { $ref: '#/components/responses/Error' }
+  /visits/{id}/insurance:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getVisitInsurance
+      summary: Read a visit's payer, eligibility and SEP
+      responses:
+        '200':
+          description: The visit's insurance
+          content: { application/json: { schema: { $ref: '#/components/schemas/VisitInsurance' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /visits/{id}/insurance/recheck:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: recheckEligibility
+      summary: Check an insurance visit's eligibility again
+      responses:
+        '200':
+          description: The visit's insurance
+          content: { application/json: { schema: { $ref: '#/components/schemas/VisitInsurance' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /visits/{id}/insurance/sep:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: setSep
+      summary: Store the SEP number and queue its verification
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SepInput' } } }
+      responses:
+        '200':
+          description: The visit's insurance
+          content: { application/json: { schema: { $ref: '#/components/schemas/VisitInsurance' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /visits/{id}/payer:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: changePayer
+      summary: Change the payer until the bill is settled
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PayerInput' } } }
+      responses:
+        '200':
+          description: The visit's insurance
+          content: { application/json: { schema: { $ref: '#/components/schemas/VisitInsurance' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- National platform and sync jobs ---
+  /sync-jobs:
+    get:
+      operationId: listSyncJobs
+      summary: List the facility's jobs, newest first, or one visit's jobs in the order of their creation
+      parameters:
+        - { name: visit, in: query, schema: { type: string, format: uuid } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of jobs
+          content: { application/json: { schema: { $ref: '#/components/schemas/SyncJobList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /sync-jobs/{id}/retry:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: retrySyncJob
+      summary: Make a job due now, with a new retry schedule, if its last attempt failed
+      responses:
+        '200':
+          description: The job
+          content: { application/json: { schema: { $ref: '#/components/schemas/SyncJob' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /sync-jobs/retry-all:
+    post:
+      operationId: retryAllSyncJobs
+      summary: Retry every matching job whose last attempt failed
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SyncRetryInput' } } }
+      responses:
+        '200':
+          description: The number of jobs retried
+          content: { application/json: { schema: { $ref: '#/components/schemas/SyncRetryResult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /sync-visits:
+    get:
+      operationId: listSyncVisits
+      summary: List the visits that have a job with `status`, newest first; `sent` lists those that have no other job
+      parameters:
+        - { name: status, in: query, required: true, schema: { $ref: '#/components/schemas/SyncStatus' } }
+        - { name: target, in: query, schema: { $ref: '#/components/schemas/SyncTarget' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of visits, and the facility's job counts
+          content: { application/json: { schema: { $ref: '#/components/schemas/SyncVisitList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /national/settings:
+    get:
+      operationId: getNationalSettings
+      summary: Get the connection state and the clinicians' national IDs
+      responses:
+        '200':
+          description: The settings, without the credentials
+          content: { application/json: { schema: { $ref: '#/components/schemas/NationalSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /national/credentials:
+    put:
+      operationId: saveNationalCredentials
+      summary: Replace the organization ID and the credentials
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NationalCredentialsInput' } } }
+      responses:
+        '204': { description: Saved }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteNationalCredentials
+      summary: Remove the credentials
+      responses:
+        '204': { description: Removed }
+        default: { $ref: '#/components/responses/Error' }
+  /national/connection-test:
+    post:
+      operationId: testNationalConnection
+      summary: Read the facility's Organization with the stored credentials
+      responses:
+        '200':
+          description: The result
+          content: { application/json: { schema: { $ref: '#/components/schemas/NationalConnectionResult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /national/clinicians/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    put:
+      operationId: setClinicianNationalId
+      summary: Set a member's national ID, or remove it with a blank value
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ClinicianNationalIDInput' } } }
+      responses:
+        '204': { description: Saved }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- Teleconsultation ---
+  /patients/{id}/account-link:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getPatientAccount
+      summary: Get the account that may join a patient's consults
+      responses:
+        '200':
+          description: The patient and their link
+          content: { application/json: { schema: { $ref: '#/components/schemas/PatientAccount' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createAccountLink
+      summary: Link an email to a patient who has no link
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AccountLinkInput' } } }
+      responses:
+        '201':
+          description: The patient and their link
+          content: { application/json: { schema: { $ref: '#/components/schemas/PatientAccount' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removeAccountLink
+      summary: End the linked account's access and cancel its booked consults
+      responses:
+        '204': { description: Removed }
+        default: { $ref: '#/components/responses/Error' }
+  /my-consults:
+    get:
+      operationId: listMyConsults
+      summary: List the caller's consults as a patient, in every facility
+      parameters:
+        - { name: period, in: query, required: true, schema: { $ref: '#/components/schemas/ConsultPeriod' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /booked-slots:
+    get:
+      operationId: listBookedSlots
+      summary: List the caller's booked and live slots on one of the facility's days
+      parameters:
+        - { name: date, in: query, required: true, schema: { type: string, format: date } }
+      responses:
+        '200':
+          description: All slots, earliest first
+          content: { application/json: { schema: { $ref: '#/components/schemas/BookedSlotList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults:
+    get:
+      operationId: listConsults
+      summary: List the caller's consults as a doctor
+      parameters:
+        - { name: period, in: query, required: true, schema: { $ref: '#/components/schemas/ConsultPeriod' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: bookConsult
+      summary: Book a slot of the caller and email the patient
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ConsultInput' } } }
+      responses:
+        '201':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: getConsultRoom
+      summary: Get a consult as its doctor (audited) or its patient
+      responses:
+        '200':
+          description: The room
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultRoom' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/move:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: moveConsult
+      summary: Give a booked consult another slot and email the patient
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ConsultSlotInput' } } }
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/cancel:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: cancelConsult
+      summary: Cancel a consult that has no clinical entry and email the patient
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/no-show:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: markConsultNoShow
+      summary: Record that the patient did not attend a slot that has begun
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/start:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: startConsult
+      summary: Make a consult live and open its visit
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/end:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: endConsult
+      summary: Sign the note, submit the prescription and finish the visit in one transaction
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/EndConsultInput' } } }
+      responses:
+        '200':
+          description: The consult
+          content: { application/json: { schema: { $ref: '#/components/schemas/Consult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/messages:
+    parameters: [$ref: '#/components/parameters/ID']
+    get:
+      operationId: listConsultMessages
+      summary: Poll for the messages after a sequence number
+      description: The patient's first poll from 15 minutes before the slot sets `patientJoinedAt`.
+      parameters:
+        - name: after
+          in: query
+          schema: { type: integer, minimum: 0, maximum: 1000000 }
+          x-go-type-skip-optional-pointer: true
+      responses:
+        '200':
+          description: Up to 200 messages, oldest first
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultMessagePage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: sendConsultMessage
+      summary: Send a message in a booked or live consult
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ConsultMessageInput' } } }
+      responses:
+        '201':
+          description: The message
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConsultMessage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/attachments:
+    parameters: [$ref: '#/components/parameters/ID']
+    post:
+      operationId: uploadConsultAttachment
+      summary: Upload a JPEG, PNG or PDF for a message to refer to
+      requestBody:
+        required: true
+        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/AttachmentInput' } } }
+      responses:
+        '201':
+          description: The attachment
+          content: { application/json: { schema: { $ref: '#/components/schemas/Attachment' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /consults/{id}/attachments/{attachmentId}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+      - { name: attachmentId, in: path, required: true, schema: { type: string, format: uuid } }
+    get:
+      operationId: getConsultAttachment
+      summary: Download an attachment of a consult
+      responses:
+        '200':
+          description: The file
+          content: { '*/*': { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # --- AI assistance ---
+  /ai/soap-draft:
+    post:
+      operationId: draftSoapNote
+      summary: Get an AI draft of a SOAP note (audited, not stored)
+      description: Any failure is 503 `aiUnavailable`, with an `AiFailureReason` in `details.reason`.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SoapDraftInput' } } }
+      responses:
+        '200':
+          description: The draft
+          content: { application/json: { schema: { $ref: '#/components/schemas/SoapDraft' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /ai/history-summary:
+    post:
+      operationId: summarizeHistory
+      summary: Get an AI summary of a patient's record (audited, not stored)
+      description: Fails as draftSoapNote does.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/HistorySummaryInput' } } }
+      responses:
+        '200':
+          description: The summary, which has no points if the record has no entries
+          content: { application/json: { schema: { $ref: '#/components/schemas/HistorySummary' } } }
+        default: { $ref: '#/components/responses/Error' }
 
 components:
   securitySchemes:
@@ -760,12 +1807,13 @@ components:
         facilityId: { type: string, format: uuid }
     Session:
       type: object
-      required: [token, user, memberships]
+      required: [token, user, memberships, isPatient]
       properties:
         token: { type: string }
         user: { $ref: '#/components/schemas/User' }
         facilityId: { type: string, format: uuid, description: The facility that `token` is scoped to }
         memberships: { type: array, items: { $ref: '#/components/schemas/Membership' } }
+        isPatient: { type: boolean, description: The user's email is linked to a patient record }
     User:
       type: object
       required: [id, email]
@@ -884,6 +1932,7 @@ components:
         unreviewedResults: { type: integer }
         visitsToday: { type: integer }
         pendingPrescriptions: { type: integer }
+        returnedPrescriptions: { type: integer }
         lowStockItems: { type: integer }
         incomingTransfers: { type: integer }
         openBills: { type: integer }
@@ -1021,12 +2070,19 @@ components:
         patient: { $ref: '#/components/schemas/Patient' }
         allergies: { $ref: '#/components/schemas/Allergies' }
         pastDiagnoses: { type: array, items: { $ref: '#/components/schemas/PastDiagnosis' } }
+        earlierOrders:
+          type: array
+          items: { $ref: '#/components/schemas/Order' }
+          description: |
+            First page only, newest first: up to 50 orders of the visits beyond `items` that are open, new, or among the
+            patient's latest 4 results of their test.
+          x-go-type-skip-optional-pointer: true
         visitCount: { type: integer }
         items: { type: array, items: { $ref: '#/components/schemas/VisitRecord' } }
         nextCursor: { type: string, nullable: true }
     VisitRecord:
       type: object
-      required: [visit, pregnant, spo2Scale, vitals, alerts, encounters, prescriptions]
+      required: [visit, pregnant, spo2Scale, vitals, orders, alerts, encounters, prescriptions]
       properties:
         visit: { $ref: '#/components/schemas/Visit' }
         outcome: { $ref: '#/components/schemas/VisitOutcome' }
@@ -1035,6 +2091,7 @@ components:
         pregnant: { type: boolean }
         spo2Scale: { type: integer }
         vitals: { type: array, items: { $ref: '#/components/schemas/VitalSign' }, description: The latest 50 }
+        orders: { type: array, items: { $ref: '#/components/schemas/Order' }, description: Newest first }
         vitalsCursor: { type: string, description: Continues `vitals` in listVitals }
         alerts: { type: array, items: { $ref: '#/components/schemas/Alert' } }
         encounters:
@@ -1306,6 +2363,28 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/CodeMatch' } }
         listImported: { type: boolean, description: False if only the synonym table and recent codes were searched }
+    RecordEntryKind: { type: string, enum: [note, diagnosis, procedure, order, result, prescription] }
+    RecordEntryStatus: { type: string, enum: [draft, cancelled, rejected, returned] }
+    RecordMatch:
+      type: object
+      description: '`status` is absent for an entry that stands.'
+      required: [id, visitId, unitName, kind, at, excerpt]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        unitName: { type: string }
+        kind: { $ref: '#/components/schemas/RecordEntryKind' }
+        status: { $ref: '#/components/schemas/RecordEntryStatus' }
+        at: { type: string, format: date-time }
+        code: { type: string }
+        title: { type: string }
+        excerpt: { type: array, items: { type: string }, description: Up to 3 lines }
+    RecordMatchList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/RecordMatch' } }
+        nextCursor: { type: string, nullable: true }
 
     # --- Price list, orders and results ---
     Analyte:
@@ -1330,6 +2409,180 @@ components:
         number: { type: number, format: double, description: Present only if `value` is a plain number }
         rangeLow: { type: number, format: double }
         rangeHigh: { type: number, format: double }
+    PriceListKind: { type: string, enum: [consultation, bedDay, procedure, test] }
+    OrderKind: { type: string, enum: [lab, radiology] }
+    PriceListEntryInput:
+      type: object
+      required: [kind, name]
+      properties:
+        kind: { $ref: '#/components/schemas/PriceListKind' }
+        name: { type: string, pattern: '\S', maxLength: 120 }
+        price: { type: integer, format: int64, minimum: 0, maximum: 1000000000, description: Whole rupiah }
+        unitId: { type: string, format: uuid, description: Required for a consultation or a bed day }
+        icd9cm: { type: string, pattern: '^[0-9]{2}(\.[0-9]{1,3})?$', description: Required for a procedure }
+        orderKind: { $ref: '#/components/schemas/OrderKind' }
+        category: { type: string, maxLength: 60 }
+        analytes:
+          type: array
+          maxItems: 60
+          items: { $ref: '#/components/schemas/Analyte' }
+          x-go-type-skip-optional-pointer: true
+    PriceListEntry:
+      type: object
+      required: [id, kind, name, analytes]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/PriceListKind' }
+        name: { type: string }
+        price: { type: integer, format: int64, description: Absent until the admin sets it }
+        unitId: { type: string, format: uuid }
+        icd9cm: { type: string }
+        orderKind: { $ref: '#/components/schemas/OrderKind' }
+        category: { type: string }
+        analytes: { type: array, items: { $ref: '#/components/schemas/Analyte' } }
+    PriceList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PriceListEntry' } }
+    StarterTestsInput:
+      type: object
+      required: [language]
+      properties:
+        language: { $ref: '#/components/schemas/Language' }
+    OrderStatus: { type: string, enum: [ordered, inProgress, resulted, cancelled, rejected] }
+    OrderFilter: { type: string, enum: [open, completed, unreviewed] }
+    OrderInput:
+      type: object
+      required: [id, visitId, testIds]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        testIds: { type: array, minItems: 1, maxItems: 30, uniqueItems: true, items: { type: string, format: uuid } }
+        urgent: { type: boolean, x-go-type-skip-optional-pointer: true }
+        note: { type: string, maxLength: 1000 }
+    Order:
+      type: object
+      required: [id, visitId, testId, kind, test, urgent, status, orderedByName, orderedAt]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        testId: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/OrderKind' }
+        test: { type: string }
+        category: { type: string }
+        urgent: { type: boolean }
+        note: { type: string }
+        status: { $ref: '#/components/schemas/OrderStatus' }
+        orderedByName: { type: string }
+        orderedAt: { type: string, format: date-time }
+        startedAt: { type: string, format: date-time, description: The date of the result's values }
+        completedAt: { type: string, format: date-time, description: 'The latest result, cancellation or rejection' }
+        result: { $ref: '#/components/schemas/Result' }
+        stoppedByName: { type: string, description: Who cancelled or rejected it }
+        stopReason: { type: string }
+        reviewedByName: { type: string }
+        reviewedAt: { type: string, format: date-time, description: A result or rejection is new while this is absent }
+    OrderList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Order' } }
+    OrderPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Order' } }
+        nextCursor: { type: string, nullable: true }
+    OrderQueueItem:
+      type: object
+      required: [order, patient, unitName]
+      properties:
+        order: { $ref: '#/components/schemas/Order' }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        unitName: { type: string }
+        bed: { type: string }
+    OrderQueue:
+      type: object
+      required: [items, nextCursor, kinds]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/OrderQueueItem' } }
+        nextCursor: { type: string, nullable: true }
+        kinds: { type: array, items: { $ref: '#/components/schemas/OrderKind' }, description: What the caller may list }
+    OrderRecord:
+      type: object
+      description: '`allergies` is sent to doctors and nurses only.'
+      required: [order, patient, unitName, analytes, earlierResults]
+      properties:
+        order: { $ref: '#/components/schemas/Order' }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        unitName: { type: string }
+        bed: { type: string }
+        analytes:
+          type: array
+          items: { $ref: '#/components/schemas/Analyte' }
+          description: The catalogue's rows, each with the `range` for this patient's sex
+        earlierResults:
+          type: array
+          items: { $ref: '#/components/schemas/Result' }
+          description: The versions that were corrected, newest first
+        allergies: { $ref: '#/components/schemas/Allergies' }
+        previousOrder: { $ref: '#/components/schemas/Order' }
+    ResultValueInput:
+      type: object
+      required: [name, value]
+      properties:
+        name: { type: string, pattern: '\S', maxLength: 80 }
+        value: { type: string, pattern: '\S', maxLength: 80 }
+        unit: { type: string, maxLength: 30 }
+        range: { type: string, maxLength: 60 }
+        critical: { type: boolean, x-go-type-skip-optional-pointer: true }
+    ResultInput:
+      type: object
+      description: Needs at least one value, a report or an image.
+      required: [id]
+      properties:
+        id: { type: string, format: uuid }
+        baseVersion:
+          type: integer
+          minimum: 0
+          description: The version that this corrects, or 0; 409 `resultChanged` if it is not the current one
+          x-go-type-skip-optional-pointer: true
+        values:
+          type: array
+          maxItems: 60
+          items: { $ref: '#/components/schemas/ResultValueInput' }
+          x-go-type-skip-optional-pointer: true
+        report: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        imageIds:
+          type: array
+          maxItems: 12
+          uniqueItems: true
+          items: { type: string, format: uuid }
+          x-go-type-skip-optional-pointer: true
+        correctionReason: { type: string, maxLength: 500, description: Required if `baseVersion` is above 0 }
+    Result:
+      type: object
+      required: [version, values, report, imageIds, enteredByName, enteredAt]
+      properties:
+        version: { type: integer }
+        values: { type: array, items: { $ref: '#/components/schemas/ResultValue' } }
+        report: { type: string }
+        imageIds: { type: array, items: { type: string, format: uuid } }
+        correctionReason: { type: string }
+        enteredByName: { type: string }
+        enteredAt: { type: string, format: date-time }
+    ResultReview:
+      type: object
+      required: [orderId, version]
+      properties:
+        orderId: { type: string, format: uuid }
+        version: { type: integer, minimum: 0, description: 0 for a rejection }
+    ResultReviewInput:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, minItems: 1, maxItems: 200, items: { $ref: '#/components/schemas/ResultReview' } }
 
     # --- Attachments ---
     AttachmentInput:
@@ -1460,7 +2713,8 @@ components:
 
     # --- Registration desk ---
     Religion: { type: string, enum: [islam, protestant, catholic, hindu, buddhist, confucian, belief, other] }
-    Education: { type: string, enum: [none, primary, juniorSecondary, seniorSecondary, diploma, bachelor, postgraduate] }
+    Education:
+      { type: string, enum: [none, primary, juniorSecondary, seniorSecondary, diploma, bachelor, postgraduate] }
     MaritalStatus: { type: string, enum: [single, married, divorced, widowed] }
     UnidentifiedPatientInput:
       type: object
@@ -1613,10 +2867,518 @@ components:
         unitName: { type: string }
         weightKg: { type: number, format: double }
         weighedAt: { type: string, format: date-time }
+    PrescriptionQueueFilter: { type: string, enum: [submitted, dispensed] }
+    PrescriptionQueueItem:
+      type: object
+      required: [prescription, patient, unitName, unitKind]
+      properties:
+        prescription: { $ref: '#/components/schemas/Prescription' }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        unitName: { type: string }
+        unitKind: { $ref: '#/components/schemas/UnitKind' }
+    PrescriptionQueue:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PrescriptionQueueItem' } }
+        nextCursor: { type: string, nullable: true }
+    BatchQuantity:
+      type: object
+      required: [batch, expiry, qty]
+      properties:
+        batch: { type: string }
+        expiry: { type: string, format: date }
+        qty: { type: integer }
+    LocationQuantity:
+      type: object
+      required: [locationId, qty]
+      properties:
+        locationId: { type: string, format: uuid }
+        qty: { type: integer }
+    DispensingLine:
+      type: object
+      description: The stock of one prescription line. A free-text line has no batches and no shortfall.
+      required: [batches, availableQty, missingQty, expiredQty, elsewhere]
+      properties:
+        batches: { type: array, items: { $ref: '#/components/schemas/BatchQuantity' } }
+        availableQty: { type: integer, description: Unexpired stock that earlier lines leave }
+        missingQty: { type: integer }
+        expiredQty: { type: integer }
+        elsewhere: { type: array, items: { $ref: '#/components/schemas/LocationQuantity' } }
+    Dispensing:
+      type: object
+      required: [detail, locationId, lines]
+      properties:
+        detail: { $ref: '#/components/schemas/PrescriptionDetail' }
+        locationId: { type: string, format: uuid }
+        lines:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/DispensingLine' },
+            description: One for each prescription line,
+          }
+    DispenseInput:
+      type: object
+      properties:
+        locationId: { type: string, format: uuid, description: Defaults to the caller's first pharmacy unit }
+        acknowledgedAllergyIds:
+          { type: array, maxItems: 100, items: { type: string, format: uuid }, x-go-type-skip-optional-pointer: true }
+    OutsidePrescriptionInput:
+      type: object
+      required: [id, patientId, prescriberName, items]
+      properties:
+        id: { type: string, format: uuid }
+        patientId: { type: string, format: uuid }
+        locationId: { type: string, format: uuid, description: Defaults to the caller's first pharmacy unit }
+        prescriberName: { type: string, pattern: '\S', maxLength: 120 }
+        reportedAllergy: { type: string, maxLength: 120 }
+        items: { type: array, minItems: 1, maxItems: 30, items: { $ref: '#/components/schemas/PrescriptionLineInput' } }
+    PharmacyPatientInput:
+      type: object
+      required: [id, name, birthDate, sex]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string, pattern: '\S', maxLength: 120 }
+        birthDate: { type: string, format: date }
+        sex: { $ref: '#/components/schemas/Sex' }
+        allowDuplicate:
+          type: boolean
+          description: Overrides 409 `possibleDuplicate`
+          x-go-type-skip-optional-pointer: true
+    PharmacyPatientList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PatientIdentity' } }
+    Medicine:
+      type: object
+      required: [id, name, ingredients, form, unit, inStock, allergyWarnings]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        ingredients: { type: string }
+        form: { type: string }
+        unit: { type: string }
+        inStock: { type: boolean, description: A pharmacy unit has an unexpired batch }
+        allergyWarnings: { type: array, items: { $ref: '#/components/schemas/AllergyWarning' } }
+    MedicineList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Medicine' } }
+    ItemInput:
+      type: object
+      required: [id, name, form, unit, minStock, price]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string, pattern: '\S', maxLength: 120 }
+        ingredients: { type: string, maxLength: 300, x-go-type-skip-optional-pointer: true }
+        form: { type: string, pattern: '\S', maxLength: 40 }
+        unit: { type: string, pattern: '\S', maxLength: 20 }
+        minStock: { type: integer, minimum: 0, maximum: 1000000 }
+        price: { type: integer, format: int64, minimum: 0, maximum: 1000000000, description: Rupiah per unit }
+        active: { type: boolean, description: Defaults to true }
+    Item:
+      type: object
+      required: [id, name, ingredients, form, unit, minStock, price, active]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        ingredients: { type: string }
+        form: { type: string }
+        unit: { type: string }
+        minStock: { type: integer }
+        price: { type: integer, format: int64 }
+        active: { type: boolean }
+    ItemList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Item' } }
+        nextCursor: { type: string, nullable: true }
+    StockFilter: { type: string, enum: [all, belowMinimum, expiring, expired] }
+    BatchState: { type: string, enum: [usable, expiring, expired] }
+    StockBatch:
+      type: object
+      required: [id, batch, expiry, qty, state]
+      properties:
+        id: { type: string, format: uuid }
+        batch: { type: string }
+        expiry: { type: string, format: date }
+        qty: { type: integer }
+        state: { $ref: '#/components/schemas/BatchState' }
+    StockLevel:
+      type: object
+      required: [item, locationId, qty, expiredQty, incomingQty, outgoingQty, belowMinimum, batches]
+      properties:
+        item: { $ref: '#/components/schemas/Item' }
+        locationId: { type: string, format: uuid }
+        qty: { type: integer, description: In unexpired batches }
+        expiredQty: { type: integer }
+        incomingQty: { type: integer }
+        outgoingQty: { type: integer }
+        belowMinimum: { type: boolean }
+        batches: { type: array, items: { $ref: '#/components/schemas/StockBatch' } }
+    StockList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/StockLevel' } }
+        nextCursor: { type: string, nullable: true }
+    ItemStock:
+      type: object
+      required: [item, levels]
+      properties:
+        item: { $ref: '#/components/schemas/Item' }
+        levels: { type: array, items: { $ref: '#/components/schemas/StockLevel' } }
+    StockMoveType: { type: string, enum: [receipt, dispense, transferOut, transferIn, adjust] }
+    StockMove:
+      type: object
+      required: [id, type, itemId, batchId, batch, qty, balance, refId, at, byUserId, byName]
+      properties:
+        id: { type: integer, format: int64 }
+        type: { $ref: '#/components/schemas/StockMoveType' }
+        itemId: { type: string, format: uuid }
+        batchId: { type: string, format: uuid }
+        batch: { type: string }
+        qty: { type: integer, description: Negative for stock that left }
+        balance: { type: integer, description: 'After the move, expired batches included' }
+        refId: { type: string, format: uuid }
+        note: { type: string, description: 'The supplier and invoice, the other unit, or the reason' }
+        at: { type: string, format: date-time }
+        byUserId: { type: string, format: uuid }
+        byName: { type: string }
+    StockMoveList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/StockMove' } }
+        nextCursor: { type: string, nullable: true }
+    StockAdjustmentInput:
+      type: object
+      required: [id, batchId, expectedQty, countedQty, reason]
+      properties:
+        id: { type: string, format: uuid }
+        batchId: { type: string, format: uuid }
+        expectedQty: { type: integer, minimum: 0, maximum: 100000000, description: 409 `stockChanged` if stale }
+        countedQty: { type: integer, minimum: 0, maximum: 100000000 }
+        reason: { type: string, pattern: '\S', maxLength: 500 }
+    StockDocumentLine:
+      type: object
+      required: [itemId, itemName, unit, batch, expiry, qty]
+      properties:
+        itemId: { type: string, format: uuid }
+        itemName: { type: string }
+        unit: { type: string }
+        batch: { type: string }
+        expiry: { type: string, format: date }
+        qty: { type: integer }
+        unitCost: { type: integer, format: int64 }
+    GoodsReceiptLineInput:
+      type: object
+      required: [itemId, batch, expiry, qty, unitCost]
+      properties:
+        itemId: { type: string, format: uuid }
+        batch: { type: string, pattern: '\S', maxLength: 40 }
+        expiry: { type: string, maxLength: 10, description: 'YYYY-MM-DD, or YYYY-MM for the last day of that month' }
+        qty: { type: integer, minimum: 1, maximum: 1000000 }
+        unitCost: { type: integer, format: int64, minimum: 0, maximum: 1000000000 }
+    GoodsReceiptInput:
+      type: object
+      required: [id, supplier, invoiceNo, lines]
+      properties:
+        id: { type: string, format: uuid }
+        locationId: { type: string, format: uuid, description: Defaults to the caller's first pharmacy unit }
+        supplier: { type: string, pattern: '\S', maxLength: 120 }
+        invoiceNo: { type: string, pattern: '\S', maxLength: 60 }
+        allowRepeatedInvoice:
+          { type: boolean, description: Overrides 409 `invoiceRepeated`, x-go-type-skip-optional-pointer: true }
+        lines:
+          { type: array, minItems: 1, maxItems: 100, items: { $ref: '#/components/schemas/GoodsReceiptLineInput' } }
+    GoodsReceipt:
+      type: object
+      required: [id, locationId, locationName, supplier, invoiceNo, receivedByName, receivedAt, lines]
+      properties:
+        id: { type: string, format: uuid }
+        locationId: { type: string, format: uuid }
+        locationName: { type: string }
+        supplier: { type: string }
+        invoiceNo: { type: string }
+        receivedByName: { type: string }
+        receivedAt: { type: string, format: date-time }
+        lines: { type: array, items: { $ref: '#/components/schemas/StockDocumentLine' } }
+    GoodsReceiptList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/GoodsReceipt' } }
+        nextCursor: { type: string, nullable: true }
+    TransferStatus: { type: string, enum: [sent, received] }
+    TransferLineInput:
+      type: object
+      required: [itemId, qty]
+      properties:
+        itemId: { type: string, format: uuid }
+        qty: { type: integer, minimum: 1, maximum: 1000000 }
+    TransferInput:
+      type: object
+      required: [id, fromUnitId, toUnitId, lines]
+      properties:
+        id: { type: string, format: uuid }
+        fromUnitId: { type: string, format: uuid }
+        toUnitId: { type: string, format: uuid }
+        lines: { type: array, minItems: 1, maxItems: 100, items: { $ref: '#/components/schemas/TransferLineInput' } }
+    Transfer:
+      type: object
+      required: [id, fromUnitId, fromUnitName, toUnitId, toUnitName, status, sentByName, sentAt, lines]
+      properties:
+        id: { type: string, format: uuid }
+        fromUnitId: { type: string, format: uuid }
+        fromUnitName: { type: string }
+        toUnitId: { type: string, format: uuid }
+        toUnitName: { type: string }
+        status: { $ref: '#/components/schemas/TransferStatus' }
+        sentByName: { type: string }
+        sentAt: { type: string, format: date-time }
+        receivedByName: { type: string }
+        receivedAt: { type: string, format: date-time }
+        lines: { type: array, items: { $ref: '#/components/schemas/StockDocumentLine' } }
+    TransferList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Transfer' } }
+        nextCursor: { type: string, nullable: true }
 
     # --- Billing ---
+    Rupiah: { type: integer, format: int64, minimum: 0, description: Whole rupiah }
+    BillStatus: { type: string, enum: [open, pending, paid, claimed, cancelled] }
+    BillFilter: { type: string, enum: [due, inCare, settled], description: '`due` is the default' }
+    BillLineKind: { type: string, enum: [consultation, test, procedure, medicine, bedDay, other] }
+    BillBlocker: { type: string, enum: [visitActive, prescriptionWaiting, unpricedLines] }
+    PaymentMethod: { type: string, enum: [cash, online, claim] }
+    BillLine:
+      type: object
+      required: [id, kind, desc, quantity, voided]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/BillLineKind' }
+        desc: { type: string }
+        quantity: { type: integer }
+        unitPrice: { $ref: '#/components/schemas/Rupiah' }
+        amount: { $ref: '#/components/schemas/Rupiah' }
+        voided: { type: boolean }
+        voidReason: { type: string, description: Present without `voided` if the source was cancelled after settlement }
+        reason: { type: string, description: Why the cashier added the line }
+    Payment:
+      type: object
+      required: [id, method, cashierName, at]
+      properties:
+        id: { type: string, format: uuid }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        received: { $ref: '#/components/schemas/Rupiah' }
+        change: { $ref: '#/components/schemas/Rupiah' }
+        reference: { type: string }
+        cashierName: { type: string }
+        at: { type: string, format: date-time }
+    Invoice:
+      type: object
+      required: [path, expiresAt]
+      properties:
+        path: { type: string, description: The page's path on this server }
+        expiresAt: { type: string, format: date-time }
+    Bill:
+      type: object
+      required: [id, visitId, patient, visit, supplementary, status, lines, total, blockers, canInvoice]
+      properties:
+        id: { type: string, format: uuid }
+        number: { type: string, description: Assigned when the bill is invoiced or settled }
+        visitId: { type: string, format: uuid }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        visit: { $ref: '#/components/schemas/Visit' }
+        supplementary: { type: boolean }
+        status: { $ref: '#/components/schemas/BillStatus' }
+        lines: { type: array, items: { $ref: '#/components/schemas/BillLine' } }
+        total: { $ref: '#/components/schemas/Rupiah' }
+        blockers: { type: array, items: { $ref: '#/components/schemas/BillBlocker' } }
+        canInvoice: { type: boolean, description: Whether the facility has a bank account or a QRIS image }
+        invoice: { $ref: '#/components/schemas/Invoice' }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        payment: { $ref: '#/components/schemas/Payment' }
+    BillSummary:
+      type: object
+      required: [id, visitId, patient, visit, supplementary, status, total, unpricedCount]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        visit: { $ref: '#/components/schemas/Visit' }
+        supplementary: { type: boolean }
+        status: { $ref: '#/components/schemas/BillStatus' }
+        total: { $ref: '#/components/schemas/Rupiah' }
+        unpricedCount: { type: integer }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        settledAt: { type: string, format: date-time }
+    PaymentTotal:
+      type: object
+      required: [method, billCount, total]
+      properties:
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        billCount: { type: integer }
+        total: { $ref: '#/components/schemas/Rupiah' }
+    BillList:
+      type: object
+      required: [items, nextCursor, today]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/BillSummary' } }
+        nextCursor: { type: string, nullable: true }
+        today: { type: array, items: { $ref: '#/components/schemas/PaymentTotal' } }
+    BillLineInput:
+      type: object
+      required: [id, desc, quantity, unitPrice, reason]
+      properties:
+        id: { type: string, format: uuid }
+        desc: { type: string, pattern: '\S', maxLength: 120 }
+        quantity: { type: integer, minimum: 1, maximum: 10000 }
+        unitPrice: { type: integer, format: int64, minimum: 0, maximum: 1000000000 }
+        reason: { type: string, pattern: '\S', maxLength: 300 }
+    BillLinePriceInput:
+      type: object
+      required: [unitPrice]
+      properties:
+        unitPrice: { type: integer, format: int64, minimum: 0, maximum: 1000000000 }
+    BillLineVoidInput:
+      type: object
+      required: [reason]
+      properties:
+        reason: { type: string, pattern: '\S', maxLength: 300 }
+    InvoiceInput:
+      type: object
+      required: [expectedTotal]
+      properties:
+        expectedTotal: { $ref: '#/components/schemas/Rupiah' }
+    PaymentInput:
+      type: object
+      description: '`expectedTotal` is the total that the cashier saw. Cash needs `received`; online needs `reference`.'
+      required: [id, method, expectedTotal]
+      properties:
+        id: { type: string, format: uuid }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        expectedTotal: { $ref: '#/components/schemas/Rupiah' }
+        received: { $ref: '#/components/schemas/Rupiah' }
+        reference: { type: string, maxLength: 60 }
+    BankAccount:
+      type: object
+      description: All three fields are filled, or all are empty.
+      required: [bankName, accountNo, accountHolder]
+      properties:
+        bankName: { type: string, maxLength: 60 }
+        accountNo: { type: string, maxLength: 40 }
+        accountHolder: { type: string, maxLength: 120 }
+    BillingSettings:
+      type: object
+      required: [bankAccount]
+      properties:
+        bankAccount: { $ref: '#/components/schemas/BankAccount' }
+        qrisAttachmentId: { type: string, format: uuid }
+    ClaimGap: { type: string, enum: [sepNo, sepVerification, primaryDiagnosis, deathCertificate] }
+    Claim:
+      type: object
+      required: [bill, missing]
+      properties:
+        bill: { $ref: '#/components/schemas/BillSummary' }
+        missing: { type: array, items: { $ref: '#/components/schemas/ClaimGap' } }
+    ClaimList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Claim' } }
+        nextCursor: { type: string, nullable: true }
+    ClaimExportInput:
+      type: object
+      description: Both dates are inclusive. A range with more than 5,000 claims gets 409.
+      required: [from, to]
+      properties:
+        from: { type: string, format: date }
+        to: { type: string, format: date }
+    ClaimExport:
+      type: object
+      required: [fileName, claimCount, csv]
+      properties:
+        fileName: { type: string }
+        claimCount: { type: integer }
+        csv: { type: string }
 
     # --- Insurance ---
+    EligibilityInput:
+      type: object
+      description: The first field that is present is used.
+      properties:
+        patientId: { type: string, format: uuid }
+        insuranceNo: { type: string, maxLength: 40 }
+        nationalId: { type: string, maxLength: 40 }
+    Eligibility:
+      type: object
+      description: The participant's fields are absent if the insurer does not know the number.
+      required: [status, checkedAt]
+      properties:
+        status: { type: string, enum: [active, inactive] }
+        checkedAt: { type: string, format: date-time }
+        participant: { $ref: '#/components/schemas/InsuranceParticipant' }
+    InsuranceParticipant:
+      type: object
+      required: [name, insuranceNo, statusText, class, primaryClinic]
+      properties:
+        name: { type: string }
+        birthDate: { type: string, format: date }
+        insuranceNo: { type: string }
+        statusText: { type: string, description: The insurer's own wording }
+        class: { type: string }
+        primaryClinic: { type: string }
+    SepStatus: { type: string, enum: [unverified, verified, notFound, mismatch] }
+    VisitInsurance:
+      type: object
+      required: [visit, patient, canChangePayer, usesSep, needsDeathCertificate]
+      properties:
+        visit: { $ref: '#/components/schemas/Visit' }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        canChangePayer: { type: boolean }
+        lastCheck: { $ref: '#/components/schemas/Eligibility' }
+        usesSep: { type: boolean, description: True at a hospital }
+        sepStatus: { $ref: '#/components/schemas/SepStatus' }
+        needsDeathCertificate: { type: boolean }
+        deathCertificateNo: { type: string }
+        dischargeReportedAt: { type: string, format: date-time }
+        insurerMessage:
+          { type: string, description: The insurer's text for the last rejected SEP lookup or discharge update }
+    SepInput:
+      type: object
+      required: [sepNo]
+      properties:
+        sepNo: { type: string, maxLength: 40, description: '19 letters and digits; spaces and letter case are ignored' }
+        deathCertificateNo: { type: string, maxLength: 60, description: At least 5 characters }
+    PayerInput:
+      type: object
+      required: [payer]
+      properties:
+        payer: { $ref: '#/components/schemas/Payer' }
+    InsuranceSettings:
+      type: object
+      required: [service, available]
+      properties:
+        service: { type: string, enum: [vclaim, pcare] }
+        available: { type: boolean, description: Whether the server's operator has set the service's base URL }
+        consumerId: { type: string, description: Absent until credentials are stored }
+    InsuranceCredentialsInput:
+      type: object
+      description: PCare also needs `username` and `password`.
+      required: [consumerId, secret, userKey]
+      properties:
+        consumerId: { type: string, pattern: '^\s*[!-~]+\s*$', maxLength: 40 }
+        secret: { type: string, pattern: '\S', maxLength: 200 }
+        userKey: { type: string, pattern: '^\s*[!-~]+\s*$', maxLength: 200 }
+        username: { type: string, maxLength: 200 }
+        password: { type: string, maxLength: 200 }
 
     # --- National platform and sync jobs ---
     SyncTarget: { type: string, enum: [national, insurance] }
@@ -1655,7 +3417,295 @@ components:
         - codeRejected
         - consentRequired
         - confirmationPending
+    SyncStatus: { type: string, enum: [queued, sent, failed] }
+    SyncJob:
+      type: object
+      required: [id, visitId, target, resourceType, resourceId, status, attempts]
+      properties:
+        id: { type: string, format: uuid }
+        visitId: { type: string, format: uuid }
+        target: { $ref: '#/components/schemas/SyncTarget' }
+        resourceType: { $ref: '#/components/schemas/SyncResourceType' }
+        resourceId: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/SyncStatus' }
+        attempts: { type: integer }
+        lastError: { $ref: '#/components/schemas/SyncFailureReason' }
+        errorMemberId: { type: string, format: uuid, description: The member whose data causes `lastError` }
+        errorMemberName: { type: string }
+        errorReference: { type: string, description: The outside system's status and rule numbers }
+        lastAttemptAt: { type: string, format: date-time }
+        nextAttemptAt: { type: string, format: date-time, description: Absent while a queued job waits for another job }
+        sentAt: { type: string, format: date-time }
+    SyncJobList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/SyncJob' } }
+        nextCursor: { type: string, nullable: true }
+    SyncVisit:
+      type: object
+      required: [visitId, patient, unitName, openedAt, targets, failedCount, queuedCount, sentCount, problems]
+      properties:
+        visitId: { type: string, format: uuid }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        unitName: { type: string }
+        openedAt: { type: string, format: date-time }
+        targets: { type: array, items: { $ref: '#/components/schemas/SyncTarget' } }
+        failedCount: { type: integer }
+        queuedCount: { type: integer }
+        sentCount: { type: integer }
+        problems:
+          type: array
+          description: One job for each distinct cause of failure
+          items: { $ref: '#/components/schemas/SyncJob' }
+    SyncCounts:
+      type: object
+      required: [failed, queued, sentToday]
+      properties:
+        failed: { type: integer }
+        queued: { type: integer }
+        sentToday: { type: integer }
+    SyncVisitList:
+      type: object
+      required: [items, nextCursor, counts]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/SyncVisit' } }
+        nextCursor: { type: string, nullable: true }
+        counts: { $ref: '#/components/schemas/SyncCounts' }
+    SyncRetryInput:
+      type: object
+      properties:
+        visitId: { type: string, format: uuid }
+        target: { $ref: '#/components/schemas/SyncTarget' }
+    SyncRetryResult:
+      type: object
+      required: [retriedCount]
+      properties:
+        retriedCount: { type: integer }
+    NationalSettings:
+      type: object
+      required: [serverConfigured, hasCredentials, clinicians]
+      properties:
+        serverConfigured: { type: boolean, description: Whether the operator has set the platform's address }
+        organizationId: { type: string }
+        hasCredentials: { type: boolean }
+        clinicians: { type: array, items: { $ref: '#/components/schemas/NationalClinician' } }
+    NationalClinician:
+      type: object
+      required: [userId, displayName, roles, active]
+      properties:
+        userId: { type: string, format: uuid }
+        displayName: { type: string }
+        roles: { type: array, items: { $ref: '#/components/schemas/Role' } }
+        active: { type: boolean }
+        nationalId: { type: string }
+    NationalCredentialsInput:
+      type: object
+      required: [organizationId, clientId, clientSecret]
+      properties:
+        organizationId: { type: string, pattern: '\S', maxLength: 80 }
+        clientId: { type: string, pattern: '\S', maxLength: 200 }
+        clientSecret: { type: string, pattern: '\S', maxLength: 200 }
+    NationalConnectionResult:
+      type: object
+      required: [connected]
+      properties:
+        connected: { type: boolean }
+        reason: { $ref: '#/components/schemas/SyncFailureReason' }
+    ClinicianNationalIDInput:
+      type: object
+      required: [nationalId]
+      properties:
+        nationalId: { type: string, maxLength: 40 }
 
     # --- Teleconsultation ---
+    AccountLinkInput:
+      type: object
+      required: [id, email, emailConfirmation, language]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string, maxLength: 254 }
+        emailConfirmation: { type: string, maxLength: 254 }
+        language: { $ref: '#/components/schemas/Language' }
+    AccountLink:
+      type: object
+      required: [email, language, linkedByName, linkedAt]
+      properties:
+        email: { type: string }
+        language: { $ref: '#/components/schemas/Language' }
+        linkedByName: { type: string }
+        linkedAt: { type: string, format: date-time }
+    PatientAccount:
+      type: object
+      required: [patient]
+      properties:
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        link: { $ref: '#/components/schemas/AccountLink' }
+    ConsultStatus: { type: string, enum: [booked, live, ended, noShow, cancelled] }
+    ConsultPeriod:
+      type: string
+      enum: [upcoming, past]
+      description: '`upcoming` is booked and live, earliest first; `past` is the rest, latest first'
+    ConsultInput:
+      type: object
+      required: [id, patientId, unitId, slotAt, durationMinutes]
+      properties:
+        id: { type: string, format: uuid }
+        patientId: { type: string, format: uuid }
+        unitId: { type: string, format: uuid, description: The outpatient unit of the consult's visit }
+        slotAt: { type: string, format: date-time }
+        durationMinutes: { type: integer, minimum: 5, maximum: 120 }
+    ConsultSlotInput:
+      type: object
+      required: [slotAt, durationMinutes]
+      properties:
+        slotAt: { type: string, format: date-time }
+        durationMinutes: { type: integer, minimum: 5, maximum: 120 }
+    BookedSlot:
+      type: object
+      required: [consultId, slotAt, endsAt]
+      properties:
+        consultId: { type: string, format: uuid }
+        slotAt: { type: string, format: date-time }
+        endsAt: { type: string, format: date-time }
+    BookedSlotList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/BookedSlot' } }
+    Consult:
+      type: object
+      required:
+        - id
+        - facilityName
+        - timeZone
+        - patient
+        - doctorId
+        - doctorName
+        - slotAt
+        - durationMinutes
+        - status
+        - emailSent
+        - linkRemoved
+      properties:
+        id: { type: string, format: uuid }
+        facilityName: { type: string }
+        timeZone: { $ref: '#/components/schemas/TimeZone' }
+        patient: { $ref: '#/components/schemas/PatientIdentity' }
+        doctorId: { type: string, format: uuid }
+        doctorName: { type: string }
+        visitId: { type: string, format: uuid }
+        slotAt: { type: string, format: date-time }
+        durationMinutes: { type: integer }
+        status: { $ref: '#/components/schemas/ConsultStatus' }
+        emailSent: { type: boolean, description: 'Whether the latest booking, move or cancellation was emailed' }
+        linkRemoved: { type: boolean, description: The patient's account has lost access }
+        patientJoinedAt: { type: string, format: date-time }
+        startedAt: { type: string, format: date-time }
+        endedAt: { type: string, format: date-time }
+    ConsultList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Consult' } }
+        nextCursor: { type: string, nullable: true }
+    ConsultRoom:
+      type: object
+      description: '`allergies` is sent to the doctor only. No note is ever part of it.'
+      required: [consult, prescriptions]
+      properties:
+        consult: { $ref: '#/components/schemas/Consult' }
+        allergies: { $ref: '#/components/schemas/Allergies' }
+        prescriptions: { type: array, items: { $ref: '#/components/schemas/Prescription' } }
+        facilityAddress: { type: string }
+    EndConsultInput:
+      type: object
+      required: [encounterId, version, outcome]
+      properties:
+        encounterId: { type: string, format: uuid }
+        version: { type: integer, minimum: 1, maximum: 1000000, description: The version that the doctor reviewed }
+        outcome: { $ref: '#/components/schemas/VisitOutcome' }
+    ConsultMessageInput:
+      type: object
+      description: Needs `text`, `attachmentId` or both.
+      required: [id]
+      properties:
+        id: { type: string, format: uuid }
+        text: { type: string, maxLength: 4000, x-go-type-skip-optional-pointer: true }
+        attachmentId: { type: string, format: uuid }
+    ConsultMessage:
+      type: object
+      required: [id, sequence, senderId, text, at]
+      properties:
+        id: { type: string, format: uuid }
+        sequence: { type: integer, description: 'Counts from 1 within the consult, without gaps' }
+        senderId: { type: string, format: uuid }
+        text: { type: string }
+        attachment: { $ref: '#/components/schemas/Attachment' }
+        at: { type: string, format: date-time }
+    ConsultMessagePage:
+      type: object
+      required: [items, hasMore, status, slotAt]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ConsultMessage' } }
+        hasMore: { type: boolean }
+        status: { $ref: '#/components/schemas/ConsultStatus' }
+        slotAt: { type: string, format: date-time }
+        patientJoinedAt: { type: string, format: date-time }
 
     # --- AI assistance ---
+    AiFailureReason: { type: string, enum: [notConnected, inputTooLong, failed] }
+    SoapDraftInput:
+      type: object
+      description: The editor's current fields. At least one must not be blank.
+      required: [visitId]
+      properties:
+        visitId: { type: string, format: uuid }
+        language: { $ref: '#/components/schemas/Language' }
+        dictation: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        complaint: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        subjective: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        objective: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        assessment: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        plan: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        carePlan: { type: string, maxLength: 10000, x-go-type-skip-optional-pointer: true }
+        diagnoses:
+          type: array
+          maxItems: 30
+          items: { $ref: '#/components/schemas/Diagnosis' }
+          x-go-type-skip-optional-pointer: true
+        procedures:
+          type: array
+          maxItems: 30
+          items: { $ref: '#/components/schemas/Procedure' }
+          x-go-type-skip-optional-pointer: true
+    SoapDraft:
+      type: object
+      required: [subjective, objective, assessment, plan, numbersToCheck]
+      properties:
+        subjective: { type: string }
+        objective: { type: string }
+        assessment: { type: string }
+        plan: { type: string }
+        numbersToCheck: { type: array, items: { type: string }, description: The numbers that the input lacks }
+    HistorySummaryInput:
+      type: object
+      required: [patientId]
+      properties:
+        patientId: { type: string, format: uuid }
+        language: { $ref: '#/components/schemas/Language' }
+    HistorySummaryPoint:
+      type: object
+      required: [text, numbersToCheck, visitId, visitOpenedAt, unitName]
+      properties:
+        text: { type: string }
+        numbersToCheck: { type: array, items: { type: string }, description: The numbers that the input lacks }
+        visitId: { type: string, format: uuid }
+        visitOpenedAt: { type: string, format: date-time }
+        unitName: { type: string }
+    HistorySummary:
+      type: object
+      required: [points, partial]
+      properties:
+        points: { type: array, items: { $ref: '#/components/schemas/HistorySummaryPoint' } }
+        partial: { type: boolean, description: Some entries of the record did not fit the model's context }

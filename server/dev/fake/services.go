@@ -2,12 +2,24 @@
 package fake
 
 import (
+	"time"
+
+	"selasar.id/server/dev/fake/satusehat"
+
 	"selasar.id/server/internal/app"
+	"selasar.id/server/internal/insurance"
 	"selasar.id/server/internal/mail"
+	"selasar.id/server/internal/national"
 )
 
 // Services holds one running stand-in for each outside system.
 type Services struct {
+	AI *AI
+
+	National *satusehat.Platform
+
+	BPJS *BPJS
+
 	Mailbox *Mailbox
 }
 
@@ -17,21 +29,29 @@ func StartServices(onEmail func(Email)) (*Services, error) {
 	if err != nil {
 		return nil, err
 	}
-	services := &Services{Mailbox: mailbox}
+	services := &Services{AI: StartAI(), BPJS: StartBPJS(), National: satusehat.Start(), Mailbox: mailbox}
 	return services, nil
 }
 
 // Close stops every stand-in.
 func (s *Services) Close() {
+	s.AI.Close()
+	s.National.Close()
+	s.BPJS.Close()
 	s.Mailbox.Close()
 }
 
 // BuildConfig returns a configuration that points the production clients at the stand-ins.
 func (s *Services) BuildConfig() app.Config {
 	return app.Config{
+		AI: s.AI.BuildConfig(),
+
+		BPJS: insurance.Config{VClaimURL: s.BPJS.VClaimURL, PCareURL: s.BPJS.PCareURL, Timeout: 8 * time.Second},
+
 		SecretKey: "development-only-secret-key-0123456789",
 		SMTP:      mail.Config{Host: "127.0.0.1", Port: s.Mailbox.Port, From: "Selasar <no-reply@selasar.example>", AllowPlaintext: true},
 
 		EncryptionKey: "development-only-encryption-key-0123456789",
+		National:      national.Config{BaseURL: s.National.URL, RequestsPerSecond: 1000, RequestTimeout: 20 * time.Second},
 	}
 }
