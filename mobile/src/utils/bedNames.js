@@ -11,7 +11,11 @@ function listRange(first, last, formatName) {
 function expandRange(text) {
   const [, numberPrefix, firstNumber, lastNumber] = text.match(NUMBER_RANGE_PATTERN) ?? [];
   if (Number(firstNumber) < Number(lastNumber)) {
-    return listRange(Number(firstNumber), Number(lastNumber), (number) => numberPrefix + String(number).padStart(firstNumber.length, '0'));
+    return listRange(
+      Number(firstNumber),
+      Number(lastNumber),
+      (number) => numberPrefix + String(number).padStart(firstNumber.length, '0'),
+    );
   }
   const [, letterPrefix, ...letters] = text.match(LETTER_RANGE_PATTERN) ?? [];
   const [firstCode, lastCode] = letters.map((letter) => letter.toUpperCase().charCodeAt(0));

@@ -2,8 +2,20 @@ import { useMutation } from '@tanstack/react-query';
 
 import { i18n } from '../../lib/i18n';
 import {
-  createBeds, createUnit, deleteBed, deleteUnit, getFacilitySetup, inviteMember, listAuditEntries, listMembers, listUnits,
-  setModuleEnabled, updateBed, updateFacility, updateMember, updateUnit,
+  createBeds,
+  createUnit,
+  deleteBed,
+  deleteUnit,
+  getFacilitySetup,
+  inviteMember,
+  listAuditEntries,
+  listMembers,
+  listUnits,
+  setModuleEnabled,
+  updateBed,
+  updateFacility,
+  updateMember,
+  updateUnit,
 } from '../../services/administration.service';
 import { getMembership, updateMembership } from '../../store/session';
 import { usePagedQuery, useScreenQuery } from './useScreenQuery';

@@ -1,102 +1,82 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import { ChoiceField, FormScreen, PatientHeader, QueryScreen, SelectField, showToast, Text } from '../../components';
-import { useBeds, useCareUnits, useDoctors } from '../../hooks/queries/useHome';
-import { useCreateVisit, usePatient } from '../../hooks/queries/usePatients';
+import { ChoiceField, FormScreen, Notice, PatientHeader, QueryScreen, showToast, Text } from '../../components';
+import { useCareUnits } from '../../hooks/queries/useHome';
+import { useCreateVisit } from '../../hooks/queries/usePatients';
+import { useRegistration } from '../../hooks/queries/useRegistration';
 import { useAccess } from '../../hooks/useAccess';
 import { useApiForm } from '../../hooks/useApiForm';
 import { createId } from '../../lib/adapters';
-import { formatLocation } from '../../utils/format';
+import { isVisitActive } from '../../utils/chart';
+import { formatLocation, formatRecentTime } from '../../utils/format';
 import { requiredChoice } from '../../utils/schemas';
-
-const schema = z.object({
-  unitId: requiredChoice,
-  payer: requiredChoice,
-  doctorId: z.string().nullable(),
-  bedId: z.string().nullable(),
-});
+import { AssignmentFields, buildAssignmentSchema } from './AssignmentFields';
 
 export function VisitCreateScreen({ navigation, route }) {
   const { t } = useTranslation();
   return (
-    <QueryScreen query={usePatient(route.params.patientId)} title={t('registration.newVisit')}>
-      {(patient) => <VisitForm patient={patient} onCreated={() => navigation.popToTop()} />}
+    <QueryScreen query={useRegistration(route.params.patientId)} title={t('registration.newVisit')}>
+      {({ patient, visits }) => <VisitForm patient={patient} visits={visits} navigation={navigation} />}
     </QueryScreen>
   );
 }
 
-function VisitForm({ patient, onCreated }) {
+/** Returns the only unit there is to choose, or the only emergency unit for an unidentified patient, or null. */
+function getDefaultUnitId(careUnits, patient) {
+  const candidates = patient.unidentified ? careUnits.filter(({ kind }) => kind === 'emergency') : careUnits;
+  return candidates.length === 1 ? candidates[0].id : null;
+}
+
+function VisitForm({ patient, visits, navigation }) {
   const { t } = useTranslation();
   const [visitId] = useState(createId);
   const { careUnits } = useCareUnits();
   const payers = useAccess().hasModule('insurance') ? ['general', 'insurance'] : ['general'];
   const createVisit = useCreateVisit();
   const form = useApiForm({
-    schema,
-    defaultValues: { unitId: null, payer: 'general', doctorId: null, bedId: null },
-    onSubmit: ({ doctorId, bedId, ...values }) =>
-      createVisit.mutateAsync({
-        id: visitId,
-        patientId: patient.id,
-        doctorId: doctorId ?? undefined,
-        bedId: beds.find(({ id }) => id === bedId)?.id,
-        ...values,
-      }),
+    schema: buildAssignmentSchema(careUnits, { payer: requiredChoice }),
+    defaultValues: { unitId: getDefaultUnitId(careUnits, patient), doctorId: null, bedId: null, payer: 'general' },
+    onSubmit: (values) => createVisit.mutateAsync({ id: visitId, patientId: patient.id, ...values }),
     onSuccess(visit) {
       showToast(t('registration.visitOpened', { name: patient.name, location: formatLocation(visit) }));
-      onCreated();
+      navigation.popToTop();
     },
   });
   const unitId = useWatch({ control: form.control, name: 'unitId' });
-  const unitKind = careUnits.find(({ id }) => id === unitId)?.kind;
-  const doctors = useDoctors().data ?? [];
-  const beds = (useBeds(unitId).data ?? []).filter((bed) => bed.active);
+  const openVisit = visits.find((visit) => isVisitActive(visit) && visit.unitId === unitId && visit.id !== visitId);
 
   return (
-    <FormScreen form={form} header={<PatientHeader patient={patient} />} submitLabel={t('registration.openVisit')}>
-      <Text variant="heading">{t('registration.newVisit')}</Text>
-      <SelectField
-        form={form}
-        name="unitId"
-        label={t('patients.unit')}
-        emptyMessage={t('registration.noUnits')}
-        options={careUnits.map(({ id, name, kind }) => ({
-          value: id,
-          label: name,
-          description: t(`unitKind.${kind}`),
-        }))}
-      />
-      {unitKind === 'inpatient' && (
-        <SelectField
+    <FormScreen
+      form={form}
+      header={<PatientHeader patient={patient} />}
+      submitLabel={t(openVisit ? 'registration.openSecondVisit' : 'registration.openVisit')}
+    >
+      <Text variant="heading" role="heading">
+        {t('registration.newVisit')}
+      </Text>
+      {payers.length > 1 && (
+        <ChoiceField
           form={form}
-          name="bedId"
-          label={t('registration.bed')}
-          emptyMessage={t('registration.noBeds')}
-          options={beds.map(({ id, name, occupied }) => ({
-            value: id,
-            label: name,
-            description: t(occupied ? 'registration.occupied' : 'registration.free'),
-            disabled: occupied,
-          }))}
+          name="payer"
+          label={t('registration.payer')}
+          options={payers.map((value) => ({ value, label: t(`payer.${value}`) }))}
         />
       )}
-      <SelectField
-        form={form}
-        name="doctorId"
-        label={t('registration.doctor')}
-        isOptional={unitKind === 'emergency'}
-        emptyMessage={t('registration.noDoctors')}
-        options={doctors.map(({ id, name }) => ({ value: id, label: name }))}
-      />
-      <ChoiceField
-        form={form}
-        name="payer"
-        label={t('registration.payer')}
-        options={payers.map((value) => ({ value, label: t(`payer.${value}`) }))}
-      />
+      <AssignmentFields form={form}>
+        {openVisit && (
+          <Notice
+            tone="caution"
+            message={t('registration.alreadyOpen', {
+              location: formatLocation(openVisit),
+              time: formatRecentTime(openVisit.openedAt),
+            })}
+            actionLabel={t('common.view')}
+            onPress={() => navigation.push('PatientDetails', { patientId: patient.id })}
+          />
+        )}
+      </AssignmentFields>
     </FormScreen>
   );
 }

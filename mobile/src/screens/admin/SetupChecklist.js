@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleIcon from 'lucide-react-native/icons/circle';
+import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Icon, ListRow, Row, Text, View } from '../../components';
+import { useFacilitySetup } from '../../hooks/queries/useAdministration';
+import { useAccess } from '../../hooks/useAccess';
+
+const STEP_DESTINATIONS = {
+  units: ['Units'],
+  beds: ['Units'],
+  members: ['Members'],
+  prices: ['PriceList'],
+  tests: ['PriceList', { kind: 'test' }],
+};
+
+/** Shown on an admin's Home until every step is done. */
+export function SetupChecklist() {
+  return useAccess().hasRole('admin') ? <ChecklistCard /> : null;
+}
+
+function ChecklistCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const checklist = useFacilitySetup().data?.checklist ?? [];
+  const doneCount = checklist.filter(({ done }) => done).length;
+  if (doneCount === checklist.length) return null;
+
+  return (
+    <Card gap={0} paddingBottom={4}>
+      <Row justifyContent="space-between">
+        <Text variant="heading" role="heading" flexShrink={1}>
+          {t('setup.checklist.title')}
+        </Text>
+        <Text variant="secondary">{t('setup.checklist.progress', { doneCount, stepCount: checklist.length })}</Text>
+      </Row>
+      <Row aria-hidden gap={4} marginTop={10} marginBottom={4}>
+        {checklist.map(({ step }, index) => (
+          <View
+            key={step}
+            flex={1}
+            height={4}
+            borderRadius={2}
+            backgroundColor={index < doneCount ? '$success' : '$border'}
+          />
+        ))}
+      </Row>
+      {checklist.map(({ step, done }, index) => (
+        <ListRow
+          key={step}
+          leading={
+            <Icon icon={done ? CircleCheckIcon : CircleIcon} size={22} color={done ? '$success' : '$borderStrong'} />
+          }
+          title={t(`setup.checklist.${step}.title`)}
+          subtitle={t(done ? 'setup.checklist.done' : `setup.checklist.${step}.hint`)}
+          paddingVertical={10}
+          borderBottomWidth={index < checklist.length - 1 ? 1 : 0}
+          onPress={() => navigation.navigate(...STEP_DESTINATIONS[step])}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowRightLeftIcon from 'lucide-react-native/icons/arrow-right-left';
+import ShieldPlusIcon from 'lucide-react-native/icons/shield-plus';
+import XIcon from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  InsuranceChip,
+  ListRow,
+  Pill,
+  ReasonSheet,
+  Row,
+  Section,
+  showToast,
+  Text,
+  View,
+  VisitStatusChip,
+} from '../../components';
+import { useCancelVisit } from '../../hooks/queries/useRegistration';
+import { useAccess } from '../../hooks/useAccess';
+import { isVisitActive } from '../../utils/chart';
+import { formatDate, formatLocation, formatRecentTime, joinDetails } from '../../utils/format';
+
+const isOpen = (visit) => isVisitActive(visit) || visit.status === 'awaitingPayment';
+
+export function OpenVisits({ patient, visits }) {
+  const { t } = useTranslation();
+  const openVisits = visits.filter(isOpen);
+  if (openVisits.length === 0) return null;
+  return (
+    <Section title={t('visits.open', { count: openVisits.length })}>
+      {openVisits.map((visit) => (
+        <OpenVisitCard key={visit.id} patient={patient} visit={visit} />
+      ))}
+    </Section>
+  );
+}
+
+function OpenVisitCard({ patient, visit }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { hasRole, hasModule } = useAccess();
+  const [isCancelling, setIsCancelling] = useState(false);
+  const cancelVisit = useCancelVisit(visit.id);
+  const params = { patientId: patient.id, visitId: visit.id };
+  const canMove = isVisitActive(visit) && visit.channel === 'inPerson';
+  const canCancel = canMove && hasRole('clerk') && visit.status === 'registered';
+  const canChangePayer = hasRole('clerk') && hasModule('insurance');
+
+  async function submitCancellation(reason) {
+    await cancelVisit.mutateAsync(reason);
+    showToast(t('visits.cancelled'));
+  }
+
+  return (
+    <Card gap={10}>
+      <View gap={1}>
+        <Row alignItems="flex-start">
+          <Text variant="heading" flex={1}>
+            {formatLocation(visit)}
+          </Text>
+          <VisitStatusChip status={visit.status} />
+        </Row>
+        <Text variant="secondary">
+          {joinDetails(
+            t(visit.channel === 'inPerson' ? `unitKind.${visit.unitKind}` : `visitChannel.${visit.channel}`),
+            visit.doctorName ?? t('chart.noDoctor'),
+          )}
+        </Text>
+        <Text variant="secondary">
+          {joinDetails(t('visits.openedAt', { time: formatRecentTime(visit.openedAt) }), t(`payer.${visit.payer}`))}
+        </Text>
+      </View>
+      {visit.payer === 'insurance' && (
+        <Row>
+          <InsuranceChip visit={visit} />
+        </Row>
+      )}
+      {(canMove || canChangePayer) && (
+        <Row flexWrap="wrap" paddingTop={12} borderTopWidth={1} borderColor="$border">
+          {canMove && (
+            <Pill
+              icon={ArrowRightLeftIcon}
+              label={t('move.title')}
+              onPress={() => navigation.navigate('MoveVisit', params)}
+            />
+          )}
+          {canChangePayer && (
+            <Pill
+              icon={ShieldPlusIcon}
+              label={t('registration.payer')}
+              onPress={() => navigation.navigate('VisitInsurance', params)}
+            />
+          )}
+          {canCancel && <Pill icon={XIcon} label={t('visits.cancel')} onPress={() => setIsCancelling(true)} />}
+        </Row>
+      )}
+      {isCancelling && (
+        <ReasonSheet
+          title={t('visits.cancelTitle')}
+          subtitle={joinDetails(patient.name, formatLocation(visit))}
+          suggestions={['left', 'mistake', 'rescheduled'].map((key) => t(`visits.cancelReasons.${key}`))}
+          submitLabel={t('visits.cancel')}
+          submitVariant="accent"
+          onSubmit={submitCancellation}
+          onClose={() => setIsCancelling(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function EarlierVisits({ visits, visitCount }) {
+  const { t } = useTranslation();
+  const earlierVisits = visits.filter((visit) => !isOpen(visit));
+  if (earlierVisits.length === 0) return null;
+  return (
+    <Section
+      title={t('visits.earlier')}
+      trailing={visitCount > visits.length ? t('visits.total', { visitCount }) : undefined}
+      gap={0}
+    >
+      {earlierVisits.map((visit) => (
+        <ListRow
+          key={visit.id}
+          leading={
+            <View minWidth={54}>
+              <Text fontFamily="$serifMedium">{formatDate(visit.openedAt, 'd MMM')}</Text>
+              <Text variant="caption">{formatDate(visit.openedAt, 'yyyy')}</Text>
+            </View>
+          }
+          title={visit.unitName}
+          subtitle={visit.cancelReason ?? joinDetails(visit.doctorName, t(`payer.${visit.payer}`))}
+          trailing={<VisitStatusChip status={visit.status} />}
+        />
+      ))}
+    </Section>
+  );
+}
