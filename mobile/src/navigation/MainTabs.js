@@ -1,10 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
 import CircleUserIcon from 'lucide-react-native/icons/circle-user';
 import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
 import HouseIcon from 'lucide-react-native/icons/house';
+import ScrollTextIcon from 'lucide-react-native/icons/scroll-text';
 import SearchIcon from 'lucide-react-native/icons/search';
+import Settings2Icon from 'lucide-react-native/icons/settings-2';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import UsersIcon from 'lucide-react-native/icons/users';
+import UsersRoundIcon from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 
 import { renderTabBar } from '../components';
@@ -12,11 +16,15 @@ import { ORDER_MODULES } from '../constants/orders';
 import { CLINICIANS, CLINICIANS_AND_CLERKS } from '../constants/roles';
 import { useAccess } from '../hooks/useAccess';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { AuditLogScreen } from '../screens/admin/AuditLogScreen';
+import { MembersScreen } from '../screens/admin/MembersScreen';
+import { SetupScreen } from '../screens/admin/SetupScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { OrderQueueScreen } from '../screens/orders/OrderQueueScreen';
 import { PatientListScreen } from '../screens/patients/PatientListScreen';
 import { PatientSearchScreen } from '../screens/patients/PatientSearchScreen';
 import { RegistrationScreen } from '../screens/registration/RegistrationScreen';
+import { VisitListScreen } from '../screens/registration/VisitListScreen';
 
 const Tabs = createBottomTabNavigator();
 
@@ -55,7 +63,10 @@ const roleTabs = [
 
   // Billing
 
-  // Administration
+  { name: 'VisitsTab', labelKey: 'tabs.visits', icon: CalendarDaysIcon, component: VisitListScreen, roles: ['clerk'] },
+  { name: 'SetupTab', labelKey: 'tabs.setup', icon: Settings2Icon, component: SetupScreen, roles: ['admin'] },
+  { name: 'MembersTab', labelKey: 'tabs.members', icon: UsersRoundIcon, component: MembersScreen, roles: ['admin'] },
+  { name: 'AuditLogTab', labelKey: 'tabs.audit', icon: ScrollTextIcon, component: AuditLogScreen, roles: ['admin'] },
 
   { name: 'SearchTab', labelKey: 'tabs.search', icon: SearchIcon, component: PatientSearchScreen, roles: CLINICIANS },
 ];

@@ -64,6 +64,11 @@ export function formatAge(birthDate) {
   return months >= 1 ? i18n.t('time.ageMonths', { count: months }) : i18n.t('time.days', { count: days });
 }
 
+/** `58 y`, or `±60 y` if the birth date is an estimate. */
+export function formatPatientAge({ birthDate, birthDateEstimated }) {
+  return `${birthDateEstimated ? '±' : ''}${formatAge(birthDate)}`;
+}
+
 /** `286.500` */
 export function formatInteger(value) {
   return String(value).replace(/\B(?=(\d{3})+$)/g, '.');
@@ -89,7 +94,7 @@ export function joinDetails(...parts) {
 export function formatIdentity(patient) {
   return joinDetails(
     i18n.t(`sexShort.${patient.sex}`),
-    formatAge(patient.birthDate),
+    formatPatientAge(patient),
     i18n.t('patient.mrn', { mrn: patient.mrn }),
   );
 }

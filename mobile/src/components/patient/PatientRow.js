@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOwnEntries } from '../../offline/uploads';
 import { addReadingToListItem, getDueTime } from '../../utils/chart';
-import { formatAge, formatDate, formatElapsed, formatLocation, joinDetails } from '../../utils/format';
+import { formatDate, formatElapsed, formatLocation, formatPatientAge, joinDetails } from '../../utils/format';
 import { describeDueTime, describeScore, describeTrend } from '../../utils/vitalsText';
 import { Row, View } from '../layout';
 import { Text } from '../Text';
@@ -66,7 +66,7 @@ function Initials({ name }) {
 export function PatientRow({ item: { patient, visit, clinical }, now, showsRecordDetails, onPress }) {
   const { t } = useTranslation();
   const dueTime = clinical ? getDueTime(visit, clinical.latestVitals) : null;
-  const sexAndAge = `${t(`sexShort.${patient.sex}`)} ${formatAge(patient.birthDate)}`;
+  const sexAndAge = `${t(`sexShort.${patient.sex}`)} ${formatPatientAge(patient)}`;
   return (
     <Touchable
       onPress={onPress}
@@ -96,7 +96,7 @@ export function PatientRow({ item: { patient, visit, clinical }, now, showsRecor
           <Text variant="secondary">
             {joinDetails(
               t('patient.mrn', { mrn: patient.mrn }),
-              t('patient.born', { date: formatDate(patient.birthDate) }),
+              !patient.birthDateEstimated && t('patient.born', { date: formatDate(patient.birthDate) }),
             )}
           </Text>
         )}

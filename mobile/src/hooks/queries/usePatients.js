@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { createPatient, getPatient, listPatients } from '../../services/patient.service';
+import { getPatient, listPatients } from '../../services/patient.service';
 import { createVisit, finishVisit } from '../../services/visit.service';
 import { usePagedQuery, useScreenQuery } from './useScreenQuery';
 
@@ -59,10 +59,6 @@ export function usePatient(patientId) {
     queryKey: patientKeys.detail(patientId),
     queryFn: ({ signal }) => getPatient(patientId, signal),
   });
-}
-
-export function useCreatePatient() {
-  return useMutation({ mutationFn: createPatient });
 }
 
 export function useCreateVisit() {

@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { ChoiceField, FormScreen, Header, TextField } from '../../components';
+import { FormScreen, Header, TextField } from '../../components';
 import { useCreateFacility } from '../../hooks/queries/useSessionActions';
 import { useApiForm } from '../../hooks/useApiForm';
 import { createId } from '../../lib/adapters';
 import { startSession } from '../../store/session';
 import { buildRequiredText, requiredChoice } from '../../utils/schemas';
+import { FacilityTypeFields } from '../admin/FacilityTypeFields';
 
 const schema = z.object({
   name: buildRequiredText(120),
@@ -38,19 +39,7 @@ export function CreateFacilityScreen() {
         autoCapitalize="words"
         autoComplete="name"
       />
-      <ChoiceField
-        form={form}
-        name="type"
-        label={t('facilities.type')}
-        options={['hospital', 'clinic', 'pharmacy'].map((value) => ({ value, label: t(`facilityType.${value}`) }))}
-      />
-      <ChoiceField
-        form={form}
-        name="timeZone"
-        label={t('facilities.timeZone')}
-        hint={t('facilities.timeZoneHint')}
-        options={['WIB', 'WITA', 'WIT'].map((value) => ({ value, label: value }))}
-      />
+      <FacilityTypeFields form={form} />
     </FormScreen>
   );
 }

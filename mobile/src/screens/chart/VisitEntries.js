@@ -8,6 +8,7 @@ import { listDiagnoses, listProcedures, listValidReadings } from '../../utils/ch
 import { describeValues, formatScore } from '../../utils/vitalsText';
 import { NoteEntry } from '../encounter/NoteEntry';
 import { OrderEntries } from '../orders/OrderEntries';
+import { MoveEntries } from '../registration/MoveEntries';
 import { TimelineEntry } from './TimelineEntry';
 
 const BAND_COLORS = { low: '$success', medium: '$warning', high: '$danger' };
@@ -44,7 +45,7 @@ export function VisitEntries({ record, maxNoteCount }) {
 
       {/* Prescriptions */}
 
-      {/* Moves */}
+      <MoveEntries record={record} />
     </View>
   );
 }

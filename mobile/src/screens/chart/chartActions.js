@@ -1,3 +1,4 @@
+import ArrowRightLeftIcon from 'lucide-react-native/icons/arrow-right-left';
 import ContactIcon from 'lucide-react-native/icons/contact';
 import DoorOpenIcon from 'lucide-react-native/icons/door-open';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
@@ -23,7 +24,7 @@ export const chartActions = [
 
   { labelKey: 'allergies.title', icon: TriangleAlertIcon, route: 'Allergies' },
 
-  // Moves
+  { labelKey: 'move.title', icon: ArrowRightLeftIcon, route: 'MoveVisit', needsActiveVisit: true },
 
   // Teleconsultation
 

@@ -25,6 +25,7 @@ import { useNow } from '../../hooks/useNow';
 import { useMembership } from '../../store/session';
 import { formatDate, formatTime } from '../../utils/format';
 import { getGivenName } from '../../utils/names';
+import { SetupChecklist } from '../admin/SetupChecklist';
 import { PendingUploadsNotice } from '../uploads/UploadNotices';
 import { OpenAlerts } from './OpenAlerts';
 import { headlineCountKeys, tiles } from './tiles';
@@ -73,6 +74,7 @@ export function HomeScreen({ navigation }) {
         {home && (
           <>
             <OpenAlerts alerts={home.alerts} />
+            <SetupChecklist />
             <HeadlineCounts counts={home.counts} />
             <TileGrid counts={home.counts} />
           </>

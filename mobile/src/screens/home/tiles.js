@@ -1,11 +1,15 @@
 import ActivityIcon from 'lucide-react-native/icons/activity';
 import AmbulanceIcon from 'lucide-react-native/icons/ambulance';
 import BedDoubleIcon from 'lucide-react-native/icons/bed-double';
+import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
 import FileChartIcon from 'lucide-react-native/icons/file-chart-line';
 import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
 import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
+import ScrollTextIcon from 'lucide-react-native/icons/scroll-text';
+import Settings2Icon from 'lucide-react-native/icons/settings-2';
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
+import UsersRoundIcon from 'lucide-react-native/icons/users-round';
 
 import { ORDER_MODULES, ORDER_READERS } from '../../constants/orders';
 import { CLINICIANS, CLINICIANS_AND_CLERKS, MONITORED_UNIT_KINDS } from '../../constants/roles';
@@ -40,6 +44,7 @@ function buildUnitTile(unitKind, icon, countKey) {
 /** @type {Tile[]} */
 export const tiles = [
   { key: 'registration', icon: UserPlusIcon, route: 'Registration', roles: ['clerk'] },
+  { key: 'visits', icon: CalendarDaysIcon, route: 'Visits', roles: ['clerk'], countKey: 'visitsToday' },
   buildUnitTile('inpatient', BedDoubleIcon, 'inpatients'),
   {
     key: 'vitalsDue',
@@ -86,7 +91,9 @@ export const tiles = [
 
   // Teleconsultation
 
-  // Administration
+  { key: 'setup', icon: Settings2Icon, route: 'Setup', roles: ['admin'] },
+  { key: 'members', icon: UsersRoundIcon, route: 'Members', roles: ['admin'] },
+  { key: 'audit', icon: ScrollTextIcon, route: 'AuditLog', roles: ['admin'] },
 
   // Sync status
 ];
