@@ -1,6 +1,7 @@
 const { randomUUID } = require('node:crypto');
 
 const { expect, sendRequest, test } = require('../support');
+const { fillVitals, NORMAL_VITALS } = require('../support/vitals');
 
 async function inviteMember(app, email, displayName, roles) {
   await app.press('Invite someone');
@@ -12,9 +13,7 @@ async function inviteMember(app, email, displayName, roles) {
 
 async function recordNormalVitals(app) {
   await app.press('Record vitals');
-  await app.fill({ 'Resp. rate': '16', 'SpO₂': '98', Systolic: '120', Pulse: '70', Temperature: '37' });
-  await app.choose('No');
-  await app.choose('Alert');
+  await fillVitals(app, NORMAL_VITALS);
   await app.press('Save vitals');
   await app.expectText(/^Saved for/);
 }

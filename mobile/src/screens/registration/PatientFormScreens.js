@@ -95,10 +95,11 @@ function PatientForm({ title, subtitle, initialPatient, navigation }) {
       }
       setMrn(patient.mrn);
       form.reset(toFormValues(patient));
-      form.isSavedRef.current = false;
+      isSavedRef.current = false;
       navigation.navigate('VisitCreate', { patientId });
     },
   });
+  const { isSavedRef } = form;
 
   async function saveDespiteDuplicate() {
     setDuplicateError(null);
@@ -110,7 +111,7 @@ function PatientForm({ title, subtitle, initialPatient, navigation }) {
   function continueWithRecord(otherPatientId) {
     setDuplicateError(null);
     // Choosing the existing record abandons the typed values, so the discard question is skipped.
-    form.isSavedRef.current = true;
+    isSavedRef.current = true;
     if (mrn) navigation.replace('MergeReview', { patientId, otherPatientId });
     else navigation.replace('PatientDetails', { patientId: otherPatientId });
   }
