@@ -56,11 +56,14 @@ test('administration', async ({ app, capture, t }) => {
   await capture('admin-12-invite');
   await app.press(t('common.close'));
   await app.openTab(t('tabs.audit'));
+  await app.press(t('audit.patient'));
+  await app.fill({ [t('registration.mrn')]: (await findDemoPatient('budi santoso')).mrn });
+  await app.press(t('audit.apply'));
   await capture('admin-13-audit');
   await app.press(t('audit.dates'));
   await capture('admin-14-audit-dates');
   await app.press(t('audit.lastDays', { dayCount: 7 }));
-  await app.press(matchText(t('audit.actions.session.signIn')));
+  await app.press(matchText(t('audit.actions.encounter.sign')));
   await capture('admin-15-audit-entry');
 });
 

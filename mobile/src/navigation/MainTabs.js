@@ -4,6 +4,7 @@ import CircleUserIcon from 'lucide-react-native/icons/circle-user';
 import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
 import HouseIcon from 'lucide-react-native/icons/house';
 import ScrollTextIcon from 'lucide-react-native/icons/scroll-text';
+import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
 import SearchIcon from 'lucide-react-native/icons/search';
 import Settings2Icon from 'lucide-react-native/icons/settings-2';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
@@ -19,6 +20,7 @@ import { AccountScreen } from '../screens/account/AccountScreen';
 import { AuditLogScreen } from '../screens/admin/AuditLogScreen';
 import { MembersScreen } from '../screens/admin/MembersScreen';
 import { SetupScreen } from '../screens/admin/SetupScreen';
+import { BillListScreen } from '../screens/billing/BillListScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { OrderQueueScreen } from '../screens/orders/OrderQueueScreen';
 import { PatientListScreen } from '../screens/patients/PatientListScreen';
@@ -61,7 +63,14 @@ const roleTabs = [
 
   // Pharmacy
 
-  // Billing
+  {
+    name: 'BillsTab',
+    labelKey: 'tabs.bills',
+    icon: ReceiptTextIcon,
+    component: BillListScreen,
+    roles: ['cashier'],
+    modules: ['billing'],
+  },
 
   { name: 'VisitsTab', labelKey: 'tabs.visits', icon: CalendarDaysIcon, component: VisitListScreen, roles: ['clerk'] },
   { name: 'SetupTab', labelKey: 'tabs.setup', icon: Settings2Icon, component: SetupScreen, roles: ['admin'] },

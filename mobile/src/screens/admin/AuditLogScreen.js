@@ -19,6 +19,7 @@ import {
 import { useAuditEntries } from '../../hooks/queries/useAdministration';
 import { formatDate, formatDateTime, formatTime, getLocalDate, getTimeZone } from '../../utils/format';
 import { AuditFilters } from './AuditFilters';
+import { AuditIcon } from './AuditIcon';
 import { describeAction, describeAuthor, describeSubject } from './auditText';
 
 export function AuditLogScreen() {
@@ -86,6 +87,7 @@ function EntryRow({ entry, showsDate, onPress }) {
           ) : null}
           <Text variant="secondary">{t('audit.byAuthor', { name: describeAuthor(entry) })}</Text>
         </View>
+        <AuditIcon action={entry.action} />
       </Touchable>
     </View>
   );

@@ -19,6 +19,11 @@ import { useMembers } from '../../hooks/queries/useAdministration';
 import { useSession } from '../../store/session';
 import { getGivenName } from '../../utils/names';
 
+/** Active members first, then by name without titles such as "dr.". */
+function compareMembers(a, b) {
+  return b.active - a.active || getGivenName(a.displayName).localeCompare(getGivenName(b.displayName));
+}
+
 export function MembersScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useMembers();
@@ -43,7 +48,7 @@ export function MembersScreen({ navigation }) {
         {(members) => (
           <List
             query={query}
-            items={members.filter(isMatch)}
+            items={members.filter(isMatch).sort(compareMembers)}
             empty={
               <Text color="$textSecondary" textAlign="center" paddingVertical={32}>
                 {t('members.noMatches')}

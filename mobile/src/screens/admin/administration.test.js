@@ -15,17 +15,15 @@ const nurse = {
 };
 
 function openAsAdmin(path, { modules, setup, unitList = units, members = [nurse] } = {}) {
-  mockServer
-    .onGet('/facility')
-    .reply(200, {
-      facility,
-      subscribedModules: ALL_MODULES,
-      unitCount: 4,
-      bedCount: 0,
-      memberCount: 2,
-      checklist: [],
-      ...setup,
-    });
+  mockServer.onGet('/facility').reply(200, {
+    facility,
+    subscribedModules: ALL_MODULES,
+    unitCount: 4,
+    bedCount: 0,
+    memberCount: 2,
+    checklist: [],
+    ...setup,
+  });
   mockServer.onGet('/units').reply(200, { items: unitList });
   mockServer.onGet('/members').reply(200, { items: members });
   return renderApp({ path, roles: ['admin'], modules });

@@ -7,6 +7,9 @@ import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
 import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
 import ScrollTextIcon from 'lucide-react-native/icons/scroll-text';
 import Settings2Icon from 'lucide-react-native/icons/settings-2';
+import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
+import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import UsersRoundIcon from 'lucide-react-native/icons/users-round';
@@ -87,7 +90,15 @@ export const tiles = [
 
   // Pharmacy
 
-  // Billing
+  {
+    key: 'bills',
+    icon: ReceiptTextIcon,
+    route: 'Bills',
+    roles: ['cashier'],
+    modules: ['billing'],
+    countKey: 'openBills',
+  },
+  { key: 'claims', icon: ShieldCheckIcon, route: 'Claims', roles: ['cashier'], modules: ['insurance'] },
 
   // Teleconsultation
 
@@ -95,7 +106,15 @@ export const tiles = [
   { key: 'members', icon: UsersRoundIcon, route: 'Members', roles: ['admin'] },
   { key: 'audit', icon: ScrollTextIcon, route: 'AuditLog', roles: ['admin'] },
 
-  // Sync status
+  {
+    key: 'syncStatus',
+    icon: RefreshCwIcon,
+    route: 'SyncStatus',
+    roles: ['admin', 'clerk'],
+    modules: ['nationalSync', 'insurance'],
+    countKey: 'failedSyncJobs',
+    isUrgent: true,
+  },
 ];
 
 /** The HomeCounts that the row of figures shows, in order, where the server sends them. */

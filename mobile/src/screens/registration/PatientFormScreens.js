@@ -19,6 +19,7 @@ import { useRegistration, useSavePatient } from '../../hooks/queries/useRegistra
 import { useApiForm } from '../../hooks/useApiForm';
 import { createId } from '../../lib/adapters';
 import { formatAge, formatDate, getLocalDate, joinDetails } from '../../utils/format';
+import { PatientFormEligibility } from '../insurance/EligibilityCheck';
 import { DuplicateSheet } from './DuplicateSheet';
 import {
   BACKGROUND_FIELDS,
@@ -154,6 +155,7 @@ function PatientFields({ form, initialPatient }) {
       <ChoiceField {...bindField('sex')} options={sexes.map((value) => ({ value, label: t(`sex.${value}`) }))} />
       <TextField {...bindField('nationalId')} isOptional inputMode="numeric" next="insuranceNo" />
       <TextField {...bindField('insuranceNo')} isOptional inputMode="numeric" next="phone" />
+      <PatientFormEligibility form={form} />
       <TextField {...bindField('phone')} isOptional inputMode="tel" next="address" />
       <TextField {...bindField('address')} isOptional multiline />
       {showsBackground ? (

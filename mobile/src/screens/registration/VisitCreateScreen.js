@@ -12,6 +12,7 @@ import { createId } from '../../lib/adapters';
 import { isVisitActive } from '../../utils/chart';
 import { formatLocation, formatRecentTime } from '../../utils/format';
 import { requiredChoice } from '../../utils/schemas';
+import { VisitFormEligibility } from '../insurance/EligibilityCheck';
 import { AssignmentFields, buildAssignmentSchema } from './AssignmentFields';
 
 export function VisitCreateScreen({ navigation, route }) {
@@ -64,6 +65,7 @@ function VisitForm({ patient, visits, navigation }) {
           options={payers.map((value) => ({ value, label: t(`payer.${value}`) }))}
         />
       )}
+      <VisitFormEligibility form={form} patient={patient} />
       <AssignmentFields form={form}>
         {openVisit && (
           <Notice

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRightLeftIcon from 'lucide-react-native/icons/arrow-right-left';
-import ShieldPlusIcon from 'lucide-react-native/icons/shield-plus';
 import XIcon from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Card,
-  InsuranceChip,
   ListRow,
   Pill,
   ReasonSheet,
@@ -22,6 +20,7 @@ import { useCancelVisit } from '../../hooks/queries/useRegistration';
 import { useAccess } from '../../hooks/useAccess';
 import { isVisitActive } from '../../utils/chart';
 import { formatDate, formatLocation, formatRecentTime, joinDetails } from '../../utils/format';
+import { PayerRow } from '../insurance/PayerRow';
 
 const isOpen = (visit) => isVisitActive(visit) || visit.status === 'awaitingPayment';
 
@@ -41,13 +40,11 @@ export function OpenVisits({ patient, visits }) {
 function OpenVisitCard({ patient, visit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { hasRole, hasModule } = useAccess();
+  const { hasRole } = useAccess();
   const [isCancelling, setIsCancelling] = useState(false);
   const cancelVisit = useCancelVisit(visit.id);
-  const params = { patientId: patient.id, visitId: visit.id };
   const canMove = isVisitActive(visit) && visit.channel === 'inPerson';
   const canCancel = canMove && hasRole('clerk') && visit.status === 'registered';
-  const canChangePayer = hasRole('clerk') && hasModule('insurance');
 
   async function submitCancellation(reason) {
     await cancelVisit.mutateAsync(reason);
@@ -73,27 +70,14 @@ function OpenVisitCard({ patient, visit }) {
           {joinDetails(t('visits.openedAt', { time: formatRecentTime(visit.openedAt) }), t(`payer.${visit.payer}`))}
         </Text>
       </View>
-      {visit.payer === 'insurance' && (
-        <Row>
-          <InsuranceChip visit={visit} />
-        </Row>
-      )}
-      {(canMove || canChangePayer) && (
-        <Row flexWrap="wrap" paddingTop={12} borderTopWidth={1} borderColor="$border">
-          {canMove && (
-            <Pill
-              icon={ArrowRightLeftIcon}
-              label={t('move.title')}
-              onPress={() => navigation.navigate('MoveVisit', params)}
-            />
-          )}
-          {canChangePayer && (
-            <Pill
-              icon={ShieldPlusIcon}
-              label={t('registration.payer')}
-              onPress={() => navigation.navigate('VisitInsurance', params)}
-            />
-          )}
+      {hasRole('clerk') && <PayerRow visit={visit} />}
+      {canMove && (
+        <Row flexWrap="wrap">
+          <Pill
+            icon={ArrowRightLeftIcon}
+            label={t('move.title')}
+            onPress={() => navigation.navigate('MoveVisit', { patientId: patient.id, visitId: visit.id })}
+          />
           {canCancel && <Pill icon={XIcon} label={t('visits.cancel')} onPress={() => setIsCancelling(true)} />}
         </Row>
       )}
