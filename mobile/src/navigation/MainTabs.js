@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
+import BoxesIcon from 'lucide-react-native/icons/boxes';
 import CircleUserIcon from 'lucide-react-native/icons/circle-user';
 import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
 import HouseIcon from 'lucide-react-native/icons/house';
 import ScrollTextIcon from 'lucide-react-native/icons/scroll-text';
 import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
+import PillIcon from 'lucide-react-native/icons/pill';
 import SearchIcon from 'lucide-react-native/icons/search';
 import Settings2Icon from 'lucide-react-native/icons/settings-2';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
@@ -25,6 +27,8 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { OrderQueueScreen } from '../screens/orders/OrderQueueScreen';
 import { PatientListScreen } from '../screens/patients/PatientListScreen';
 import { PatientSearchScreen } from '../screens/patients/PatientSearchScreen';
+import { PrescriptionQueueScreen } from '../screens/pharmacy/PrescriptionQueueScreen';
+import { StockScreen } from '../screens/pharmacy/StockScreen';
 import { RegistrationScreen } from '../screens/registration/RegistrationScreen';
 import { VisitListScreen } from '../screens/registration/VisitListScreen';
 
@@ -61,7 +65,22 @@ const roleTabs = [
     modules: ORDER_MODULES,
   },
 
-  // Pharmacy
+  {
+    name: 'PrescriptionQueueTab',
+    labelKey: 'tabs.prescriptionQueue',
+    icon: PillIcon,
+    component: PrescriptionQueueScreen,
+    roles: ['pharmacist'],
+    modules: ['pharmacy'],
+  },
+  {
+    name: 'StockTab',
+    labelKey: 'tabs.stock',
+    icon: BoxesIcon,
+    component: StockScreen,
+    roles: ['pharmacist'],
+    modules: ['pharmacy'],
+  },
 
   {
     name: 'BillsTab',

@@ -9,6 +9,7 @@ import { describeValues, formatScore } from '../../utils/vitalsText';
 import { NoteEntry } from '../encounter/NoteEntry';
 import { OrderEntries } from '../orders/OrderEntries';
 import { MoveEntries } from '../registration/MoveEntries';
+import { PrescriptionEntries } from '../prescriptions/PrescriptionEntries';
 import { TimelineEntry } from './TimelineEntry';
 
 const BAND_COLORS = { low: '$success', medium: '$warning', high: '$danger' };
@@ -43,7 +44,7 @@ export function VisitEntries({ record, maxNoteCount }) {
 
       <OrderEntries record={record} />
 
-      {/* Prescriptions */}
+      <PrescriptionEntries record={record} />
 
       <MoveEntries record={record} />
     </View>

@@ -16,6 +16,7 @@ import UsersRoundIcon from 'lucide-react-native/icons/users-round';
 
 import { ORDER_MODULES, ORDER_READERS } from '../../constants/orders';
 import { CLINICIANS, CLINICIANS_AND_CLERKS, MONITORED_UNIT_KINDS } from '../../constants/roles';
+import { pharmacyTiles } from '../pharmacy/pharmacyTiles';
 
 /**
  * @typedef {object} Tile
@@ -88,7 +89,7 @@ export const tiles = [
     countKey: 'openOrders',
   },
 
-  // Pharmacy
+  ...pharmacyTiles,
 
   {
     key: 'bills',
