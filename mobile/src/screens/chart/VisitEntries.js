@@ -8,6 +8,7 @@ import { listDiagnoses, listProcedures, listValidReadings } from '../../utils/ch
 import { describeValues, formatScore } from '../../utils/vitalsText';
 import { NoteEntry } from '../encounter/NoteEntry';
 import { OrderEntries } from '../orders/OrderEntries';
+import { MoveEntries } from '../registration/MoveEntries';
 import { PrescriptionEntries } from '../prescriptions/PrescriptionEntries';
 import { TimelineEntry } from './TimelineEntry';
 
@@ -45,7 +46,7 @@ export function VisitEntries({ record, maxNoteCount }) {
 
       <PrescriptionEntries record={record} />
 
-      {/* Moves */}
+      <MoveEntries record={record} />
     </View>
   );
 }
