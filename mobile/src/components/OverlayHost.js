@@ -3,6 +3,7 @@ import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../hooks/useBackButton';
@@ -15,6 +16,8 @@ import { overlayStyle, Row, View } from './layout';
 import { LockCover } from './LockCover';
 import { Text } from './Text';
 
+/** Above a footer's button. At the top, a toast would hide the patient's identity. */
+const TOAST_OFFSET = 80;
 const TOAST_DURATION_MS = 3000;
 const ERROR_TOAST_DURATION_MS = 7000;
 
@@ -47,7 +50,8 @@ export function OverlayHost({ children }) {
 }
 
 function Toast({ toast }) {
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
     const durationMs = toast.isError ? ERROR_TOAST_DURATION_MS : TOAST_DURATION_MS;
@@ -57,7 +61,13 @@ function Toast({ toast }) {
 
   const color = toast.isError ? '$onCritical' : '$background';
   return (
-    <View position="absolute" top={top + 8} left={12} right={12} pointerEvents="none">
+    <View
+      position="absolute"
+      bottom={Math.max(bottom, keyboardHeight) + TOAST_OFFSET}
+      left={12}
+      right={12}
+      pointerEvents="none"
+    >
       <Row gap={10} padding={14} borderRadius="$card" backgroundColor={toast.isError ? '$critical' : '$text'}>
         <Icon icon={toast.isError ? CircleAlertIcon : CircleCheckIcon} color={color} />
         <Text fontFamily="$medium" color={color} flex={1}>

@@ -4,12 +4,13 @@ import { CARE_UNIT_KINDS, CLINICIANS, MONITORED_UNIT_KINDS } from '../../constan
 import { getPatientHistory } from '../../services/chart.service';
 import { useAccess } from '../useAccess';
 import { chartKeys } from './useChart';
-import { useCareUnits } from './useHome';
+import { useCareUnits, useHome } from './useHome';
 import { buildPatientListOptions } from './usePatients';
 import { buildPagedOptions } from './useScreenQuery';
 
 const PREFETCH_INTERVAL_MS = 5 * 60 * 1000;
 const MAX_CHART_AGE_MS = 15 * 60 * 1000;
+const LIST_REUSE_TIME_MS = 5000;
 const MAX_LIST_PAGE_COUNT = 2;
 
 /** Returns the unit filters that the app's lists start with: all units, the round, each kind and each unit. */
@@ -23,7 +24,7 @@ function fetchList(queryClient, unitIds) {
   return queryClient.fetchInfiniteQuery({
     ...buildPagedOptions(buildPatientListOptions({ unitIds })),
     pages: MAX_LIST_PAGE_COUNT,
-    staleTime: PREFETCH_INTERVAL_MS / 2,
+    staleTime: LIST_REUSE_TIME_MS,
   });
 }
 
@@ -54,13 +55,18 @@ async function prefetchCharts(queryClient, units, signal) {
   return activeItems.length;
 }
 
+const selectVisitCounts = ({ counts }) => [counts.inpatients, counts.emergencyPatients, counts.outpatients];
+
 /** Keeps the lists and the active charts of a clinician's units on the phone, sickest first. */
 export function useChartPrefetch() {
   const queryClient = useQueryClient();
   const { ownUnits } = useCareUnits();
   const { hasRole } = useAccess();
+  // A changed count starts a run, so that a newly admitted patient's chart is on the phone within seconds.
+  const visitCounts = useHome(selectVisitCounts).data;
   useQuery({
-    queryKey: ['prefetch', ownUnits.map(({ id }) => id)],
+    queryKey: ['prefetch', ownUnits.map(({ id }) => id), visitCounts],
+    gcTime: 0,
     queryFn: ({ signal }) => prefetchCharts(queryClient, ownUnits, signal),
     enabled: hasRole(...CLINICIANS) && ownUnits.length > 0,
     refetchInterval: PREFETCH_INTERVAL_MS,

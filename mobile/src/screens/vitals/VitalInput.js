@@ -45,7 +45,6 @@ export function VitalInput({ form, name, next, previous, spo2Scale, autoFocus })
         autoFocus={autoFocus}
         inputMode={decimalCount ? 'decimal' : 'numeric'}
         maxLength={6}
-        selectTextOnFocus
         returnKeyType={next ? 'next' : 'done'}
         submitBehavior={next ? 'submit' : 'blurAndSubmit'}
         onSubmitEditing={() => next && form.setFocus(next)}
