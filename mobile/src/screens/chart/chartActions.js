@@ -1,4 +1,5 @@
 import AtSignIcon from 'lucide-react-native/icons/at-sign';
+import ArrowRightLeftIcon from 'lucide-react-native/icons/arrow-right-left';
 import ContactIcon from 'lucide-react-native/icons/contact';
 import DoorOpenIcon from 'lucide-react-native/icons/door-open';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
@@ -26,7 +27,7 @@ export const chartActions = [
 
   { labelKey: 'allergies.title', icon: TriangleAlertIcon, route: 'Allergies' },
 
-  // Moves
+  { labelKey: 'move.title', icon: ArrowRightLeftIcon, route: 'MoveVisit', needsActiveVisit: true },
 
   {
     labelKey: 'consults.book.title',
