@@ -1,3 +1,4 @@
+import AtSignIcon from 'lucide-react-native/icons/at-sign';
 import BabyIcon from 'lucide-react-native/icons/baby';
 import ClipboardListIcon from 'lucide-react-native/icons/clipboard-list';
 import MergeIcon from 'lucide-react-native/icons/merge';
@@ -41,7 +42,7 @@ function canBeMother({ sex, birthDate }) {
 export function PatientDetailsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useRegistration(route.params.patientId);
-  const { hasRole } = useAccess();
+  const { hasRole, hasModule } = useAccess();
   const isClerk = hasRole('clerk');
   const openRoute = (name) => () => navigation.navigate(name, { patientId: query.data.patient.id });
 
@@ -83,6 +84,13 @@ export function PatientDetailsScreen({ navigation, route }) {
               <Section title={t('registration.record')} gap={0}>
                 {hasRole(...CLINICIANS) && (
                   <ListRow icon={ClipboardListIcon} title={t('alerts.openChart')} onPress={openRoute('Chart')} />
+                )}
+                {hasModule('telemedicine') && (
+                  <ListRow
+                    icon={AtSignIcon}
+                    title={t('consults.account.title')}
+                    onPress={openRoute('ConsultAccount')}
+                  />
                 )}
                 {canBeMother(patient) && (
                   <ListRow
