@@ -3619,6 +3619,12 @@ components:
       properties:
         encounterId: { type: string, format: uuid }
         version: { type: integer, minimum: 1, maximum: 1000000, description: The version that the doctor reviewed }
+        prescriptionLineIds:
+          type: array
+          description: The lines of the draft prescription that the doctor reviewed; 409 `prescriptionNotReviewed` if it has others
+          maxItems: 100
+          items: { type: string, format: uuid }
+          x-go-type-skip-optional-pointer: true
         outcome: { $ref: '#/components/schemas/VisitOutcome' }
     ConsultMessageInput:
       type: object

@@ -136,7 +136,7 @@ func (l *loader) endConsult(ctx context.Context, consult api.Consult) error {
 	if err != nil {
 		return err
 	}
-	_, err = l.app.Prescriptions.SaveDraft(ctx, doctor, uuid.New(), api.PrescriptionDraftInput{
+	draft, err := l.app.Prescriptions.SaveDraft(ctx, doctor, uuid.New(), api.PrescriptionDraftInput{
 		VisitID: *consult.VisitID,
 		Items: []api.PrescriptionLineInput{
 			{ItemID: new(getItemID("Omeprazole 20 mg")), Qty: 14, Dose: "1 capsule", Frequency: "once a day", Days: 14, Instructions: new("Before breakfast")},
@@ -145,7 +145,9 @@ func (l *loader) endConsult(ctx context.Context, consult api.Consult) error {
 	if err != nil {
 		return err
 	}
-	_, err = l.app.Consults.EndConsult(ctx, doctor, consult.ID, api.EndConsultInput{EncounterID: note.ID, Version: note.Version, Outcome: api.VisitOutcomeHome})
+	_, err = l.app.Consults.EndConsult(ctx, doctor, consult.ID, api.EndConsultInput{
+		EncounterID: note.ID, Version: note.Version, Outcome: api.VisitOutcomeHome, PrescriptionLineIds: []uuid.UUID{draft.Items[0].ID},
+	})
 	return err
 }
 

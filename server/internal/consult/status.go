@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -20,6 +21,7 @@ import (
 var (
 	errNotStarted   = apperr.NewConflict("consultNotStarted", "the consult has not started")
 	errSlotNotBegun = apperr.NewConflict("slotNotBegun", "a no-show cannot be recorded before slotAt")
+	errNotReviewed  = apperr.NewConflict("prescriptionNotReviewed", "the lines of the draft prescription differ from prescriptionLineIds")
 	errTooEarly     = apperr.NewConflict("consultTooEarly", "a consult cannot start more than 1 hour before slotAt")
 )
 
@@ -81,12 +83,34 @@ func (s *Service) completeVisit(ctx context.Context, tx pgx.Tx, actor access.Act
 	if note.VisitID != visitID {
 		return apperr.NewInvalidField("encounterId", "invalid", "must be an encounter of the consult's visit")
 	}
+	if err := requireReviewedDrafts(ctx, queries, actor, visitID, input.PrescriptionLineIds); err != nil {
+		return err
+	}
 	if err := prescription.SubmitDrafts(ctx, queries, actor, visitID, s.now()); err != nil {
 		return err
 	}
 	// The doctor may have finished the visit from the chart, with another outcome.
 	if err := s.services.Visits.Finish(ctx, tx, actor, visitID, input.Outcome); !errors.Is(err, visit.ErrFinished) {
 		return err
+	}
+	return nil
+}
+
+// requireReviewedDrafts verifies that the actor's draft prescriptions have exactly reviewedLineIDs.
+// Saving a draft gives its lines new IDs, so the IDs stand for the content.
+func requireReviewedDrafts(ctx context.Context, queries *store.Queries, actor access.Actor, visitID uuid.UUID, reviewedLineIDs []uuid.UUID) error {
+	prescriptions, err := prescription.ListForVisits(ctx, queries, actor, []uuid.UUID{visitID})
+	if err != nil {
+		return err
+	}
+	var draftLineIDs []uuid.UUID
+	for _, listed := range prescriptions[visitID] {
+		if listed.Status == api.PrescriptionStatusDraft {
+			draftLineIDs = append(draftLineIDs, store.ConvertRows(listed.Items, func(line api.PrescriptionLine) uuid.UUID { return line.ID })...)
+		}
+	}
+	if !slices.Equal(draftLineIDs, reviewedLineIDs) {
+		return errNotReviewed
 	}
 	return nil
 }

@@ -19,6 +19,14 @@ func draftConsultNote(t *testing.T, facility *apptest.Facility, consult api.Cons
 	return api.EndConsultInput{EncounterID: draft.ID, Version: draft.Version, Outcome: api.VisitOutcomeHome}
 }
 
+// draftNoteAndPrescription is draftConsultNote with a draft prescription of medicineName.
+func (r consultRoom) draftNoteAndPrescription(t *testing.T, medicineName string) api.EndConsultInput {
+	t.Helper()
+	input := draftConsultNote(t, r.Facility, r.consult)
+	input.PrescriptionLineIds = []uuid.UUID{r.SavePrescriptionDraft(t, *r.consult.VisitID, apptest.BuildFreeTextLine(medicineName)).Items[0].ID}
+	return input
+}
+
 func (r consultRoom) getVisitRecord(t *testing.T) api.VisitRecord {
 	t.Helper()
 	return r.GetChart(t, r.patient.PatientID).Items[0]
@@ -50,8 +58,7 @@ func TestStartConsultRefusesDistantSlot(t *testing.T) {
 func TestEndConsultSignsSubmitsAndFinishes(t *testing.T) {
 	t.Parallel()
 	room := createConsultRoom(t)
-	room.SavePrescriptionDraft(t, *room.consult.VisitID, apptest.BuildFreeTextLine("Cetirizine"))
-	input := draftConsultNote(t, room.Facility, room.consult)
+	input := room.draftNoteAndPrescription(t, "Cetirizine")
 
 	ended := apptest.Post[api.Consult](t, room.Doctor, room.buildPath("/end"), input)
 
@@ -66,11 +73,11 @@ func TestEndConsultSignsSubmitsAndFinishes(t *testing.T) {
 func TestEndConsultRollsBackWhenPrescriptionIsRefused(t *testing.T) {
 	t.Parallel()
 	room := createConsultRoom(t)
-	room.SavePrescriptionDraft(t, *room.consult.VisitID, apptest.BuildFreeTextLine("Amoxicillin"))
+	input := room.draftNoteAndPrescription(t, "Amoxicillin")
 	apptest.Post[api.Allergies](t, room.Doctor, "/patients/"+room.patient.PatientID.String()+"/allergies",
 		api.AllergyInput{ID: uuid.New(), Substance: "Penicillin", Severity: api.AllergySeveritySevere})
 
-	response := room.Doctor.Send(t, http.MethodPost, room.buildPath("/end"), draftConsultNote(t, room.Facility, room.consult))
+	response := room.Doctor.Send(t, http.MethodPost, room.buildPath("/end"), input)
 
 	response.RequireError(t, http.StatusConflict, "allergyUnacknowledged")
 	record := room.getVisitRecord(t)
@@ -86,6 +93,16 @@ func TestEndConsultRefusesUnreviewedVersion(t *testing.T) {
 	input.Version++
 
 	room.Doctor.Send(t, http.MethodPost, room.buildPath("/end"), input).RequireError(t, http.StatusConflict, "encounterChanged")
+}
+
+func TestEndConsultRefusesPrescriptionEditedAfterReview(t *testing.T) {
+	t.Parallel()
+	room := createConsultRoom(t)
+	input := room.draftNoteAndPrescription(t, "Cetirizine")
+	apptest.Put[api.Prescription](t, room.Doctor, "/prescriptions/"+room.getVisitRecord(t).Prescriptions[0].ID.String(),
+		api.PrescriptionDraftInput{VisitID: *room.consult.VisitID, Items: []api.PrescriptionLineInput{apptest.BuildFreeTextLine("Loratadine")}})
+
+	room.Doctor.Send(t, http.MethodPost, room.buildPath("/end"), input).RequireError(t, http.StatusConflict, "prescriptionNotReviewed")
 }
 
 func TestEndConsultRefusesNoteOfAnotherVisit(t *testing.T) {
@@ -115,9 +132,9 @@ func TestEndConsultKeepsOutcomeOfFinishedVisit(t *testing.T) {
 func TestPatientSeesPrescriptionOfEndedConsultButNoNote(t *testing.T) {
 	t.Parallel()
 	room := createConsultRoom(t)
-	room.SavePrescriptionDraft(t, *room.consult.VisitID, apptest.BuildFreeTextLine("Cetirizine"))
+	input := room.draftNoteAndPrescription(t, "Cetirizine")
 	require.Empty(t, apptest.Get[api.ConsultRoom](t, room.patient.Client, room.buildPath("")).Prescriptions)
-	apptest.Post[api.Consult](t, room.Doctor, room.buildPath("/end"), draftConsultNote(t, room.Facility, room.consult))
+	apptest.Post[api.Consult](t, room.Doctor, room.buildPath("/end"), input)
 
 	response := room.patient.Send(t, http.MethodGet, room.buildPath(""), nil)
 

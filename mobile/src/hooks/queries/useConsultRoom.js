@@ -121,13 +121,13 @@ export function useIsPrescriptionSaving(visitId) {
   return useIsMutating({ mutationKey: prescriptionKeys.draft(visitId) }) > 0;
 }
 
-/** `mutate({ outcome, signedNote })` signs the draft of `writer`, unless `signedNote` is given. */
+/** `mutate({ outcome, draftLines, signedNote })` signs the draft of `writer`, unless `signedNote` is given. */
 export function useEndConsult(consultId, writer) {
   return useMutation({
-    async mutationFn({ outcome, signedNote }) {
+    async mutationFn({ outcome, draftLines, signedNote }) {
       const draftSignature = await prepareSignature(writer);
       const signature = signedNote ? { encounterId: signedNote.id, version: signedNote.version } : draftSignature;
-      return changeConsult(consultId, 'end', { ...signature, outcome });
+      return changeConsult(consultId, 'end', { ...signature, outcome, prescriptionLineIds: draftLines.map(({ id }) => id) });
     },
   });
 }

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -13,14 +14,23 @@ import { EndConsultSheet } from './EndConsultSheet';
 
 /**
  * Holds the draft note of a live consult, and shows the room's `tab` unless that is the chat.
- * It reads the draft again whenever the room regains the focus, because the chart's editor may have changed it.
+ * It reads the draft again whenever the room gains the focus, because another editor may have changed it.
  */
-export function ConsultEditor({ consult, tab, isEnding, onCloseReview }) {
+export function ConsultEditor(props) {
+  return useIsFocused() && <FocusedEditor {...props} />;
+}
+
+function FocusedEditor({ consult, tab, isEnding, onCloseReview }) {
   const { t } = useTranslation();
   const query = useVisitRecord(consult.patient.id, consult.visitId);
-  const isFocused = useIsFocused();
+  // If the request fails, editing starts from the cached record.
+  const [isRefreshed, setIsRefreshed] = useState(false);
+  const refreshRecord = useEffectEvent(() => query.refetch({ cancelRefetch: false }));
+  useEffect(() => {
+    refreshRecord().then(() => setIsRefreshed(true));
+  }, []);
 
-  if (query.data && isFocused) {
+  if (query.data && isRefreshed) {
     return (
       <DraftScope {...query.data}>
         {tab === 'note' && <EditorTabs initialTab="progressNote" isEmbedded />}

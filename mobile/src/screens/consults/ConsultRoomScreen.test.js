@@ -34,7 +34,7 @@ test('ends the consult with the uploaded version of the note and the chosen outc
   const { url, data } = mockServer.history.put.at(-1);
   expect(JSON.parse(data).assessment).toBe('Contact dermatitis');
   expect(listRequestBodies('post', END_URL)).toEqual([
-    { encounterId: url.split('/')[2], version: JSON.parse(data).version, outcome: 'referred' },
+    { encounterId: url.split('/')[2], version: JSON.parse(data).version, outcome: 'referred', prescriptionLineIds: [] },
   ]);
 });
 

@@ -40,7 +40,7 @@ export function EndConsultSheet({ consult, onClose }) {
     : undefined;
   const note = signedNote ?? draft;
   const lines = record.prescriptions.filter(({ status }) => status !== 'cancelled').flatMap(({ items }) => items);
-  const draftLines = record.prescriptions.find(({ status }) => status === 'draft')?.items ?? [];
+  const draftLines = record.prescriptions.filter(({ status }) => status === 'draft').flatMap(({ items }) => items);
   const openWarningCount = listOpenWarnings(draftLines).length;
   const blockingReason = isNoteEmpty(note)
     ? t('consults.end.emptyNote')
@@ -69,7 +69,7 @@ export function EndConsultSheet({ consult, onClose }) {
             label={t('consults.end.submit')}
             disabled={Boolean(blockingReason) || isPrescriptionSaving}
             isLoading={endConsult.isPending}
-            onPress={() => endConsult.mutate({ outcome, signedNote }, { onSuccess: handleEnded })}
+            onPress={() => endConsult.mutate({ outcome, signedNote, draftLines }, { onSuccess: handleEnded })}
           />
         </>
       }

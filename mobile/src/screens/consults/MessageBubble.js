@@ -53,7 +53,7 @@ function Photo({ image, patient }) {
       <Touchable
         label={t('consults.chat.openPhoto')}
         onPress={() => setIsOpen(true)}
-        width={PHOTO_WIDTH}
+        minWidth={PHOTO_WIDTH}
         height={(PHOTO_WIDTH * 2) / 3}
         marginTop={3}
         overflow="hidden"

@@ -106,6 +106,7 @@ export function MessageComposer({ chat, isHidden }) {
         <View flex={1} marginRight={8}>
           <Input
             multiline
+            rows={text ? undefined : 1}
             label={t('consults.chat.message')}
             placeholder={t('consults.chat.message')}
             value={text}
