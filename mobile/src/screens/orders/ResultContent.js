@@ -60,7 +60,7 @@ export function ResultContent({ record, result, previousOrder, onOpenAnalyte }) 
       )}
       {result.report ? (
         <Section title={t('results.report')}>
-          <Text selectable>{result.report}</Text>
+          <Text>{result.report}</Text>
         </Section>
       ) : null}
       {result.imageIds.length > 0 && (
