@@ -25,6 +25,7 @@ func newRouter(application *app.App, services *fake.Services) http.Handler {
 	router.PUT("/dev/ai", func(c *gin.Context) {
 		writeResult(c, gin.H{}, services.AI.SetMode(fake.AIMode(c.Query("mode"))))
 	})
+	addBackdateRoute(router, application.Pool)
 	addNationalRoutes(router, services.National)
 	addBPJSRoutes(router, services.BPJS)
 	router.GET("/dev/mailbox", func(c *gin.Context) {

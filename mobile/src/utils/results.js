@@ -102,11 +102,12 @@ export function summarizeOrder(order) {
     };
   }
   const { values, report, imageIds, version } = order.result;
-  const flaggedValues = values.filter(isFlaggedValue);
+  const flaggedValues = values.filter(isFlaggedValue).sort((a, b) => b.critical - a.critical);
   const shownValues = flaggedValues.length > 0 ? flaggedValues : values;
   return {
     title: joinDetails(
       order.test,
+      flaggedValues[0]?.critical && formatFlagName(flaggedValues[0]).toLowerCase(),
       flaggedValues.length > 0 && i18n.t('results.outOfRangeCount', { count: flaggedValues.length }),
       imageIds.length > 0 && i18n.t('results.imageCount', { count: imageIds.length }),
       version > 1 && i18n.t('results.corrected').toLowerCase(),

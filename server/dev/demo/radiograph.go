@@ -33,10 +33,10 @@ func computeDensity(x, y float64) float64 {
 	lung := computeEllipse(side-0.4-0.09*y, y-0.12, 0.31, 0.83, 0.06) * (1 - diaphragm) * (1 - heart)
 
 	ribPhase := (y - 1.3*(side-0.3)*(side-0.3)) * 38
-	ribs := math.Pow(max(0, math.Sin(ribPhase)), 1.5) * computeEllipse(x, y-0.05, 0.8, 0.85, 0.05) * (1 - 0.7*diaphragm)
+	ribs := math.Pow(max(0, math.Sin(ribPhase)), 1.5) * computeEllipse(x, y-0.05, 0.8, 0.85, 0.05) * (1 - 0.7*diaphragm) * min(1, 20*side*side)
 	clavicle := computeEllipse(side-0.38, y+0.55+0.3*(side-0.38), 0.3, 0.028, 0.3)
 	spine := computeEllipse(x, y, 0.085, 3, 0.25) * (0.85 + 0.15*math.Sin(y*55))
-	consolidation := computeEllipse(x+0.43, y-0.3, 0.17, 0.13, 0.45) * (0.9 + 0.1*math.Sin(x*70+3*math.Sin(y*45)))
+	consolidation := computeEllipse(x+0.43, y-0.3, 0.17, 0.13, 0.45) * (0.9 + 0.1*math.Sin(x*43+y*17)*math.Sin(y*37-x*23))
 
 	return 0.03 + body*(0.46+0.12*diaphragm) - 0.38*lung + 0.14*heart*(1-diaphragm) + 0.13*ribs + 0.2*clavicle + 0.2*spine + 0.45*consolidation*lung
 }

@@ -1,5 +1,4 @@
 import { Theme } from '@tamagui/core';
-import { StatusBar } from 'expo-status-bar';
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import ZoomInIcon from 'lucide-react-native/icons/zoom-in';
@@ -18,7 +17,7 @@ import { AttachmentImage } from './AttachmentImage';
 import { useZoom } from './useZoom';
 
 /**
- * Shows `images` (`{ id, path }` or `{ id, uri }`) full screen, always on the dark theme. Pinch, double tap or the
+ * Shows `images` (`{ id, path }` or `{ id, uri }`) full screen, always on a dark ground. Pinch, double tap or the
  * buttons zoom. Put the patient's identity in `title` and `subtitle`.
  */
 export function ImageViewer({ images, initialIndex = 0, title, subtitle, onClose }) {
@@ -34,14 +33,13 @@ export function ImageViewer({ images, initialIndex = 0, title, subtitle, onClose
   }
 
   return (
-    <Theme name="dark">
-      <FullScreenModal onClose={onClose}>
-        <StatusBar style="light" />
-        <Header isModal title={title} subtitle={subtitle} onBack={onClose} />
-        {/* On Android a Modal is outside the app's gesture root. */}
-        <GestureHandlerRootView style={{ flex: 1 }}>
+    <FullScreenModal onClose={onClose}>
+      <Header isModal title={title} subtitle={subtitle} onBack={onClose} />
+      {/* On Android a Modal is outside the app's gesture root. */}
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <Theme name="dark">
           <GestureDetector gesture={zoom.gesture}>
-            <View flex={1} overflow="hidden" collapsable={false} onLayout={zoom.onLayout}>
+            <View flex={1} overflow="hidden" backgroundColor="$background" collapsable={false} onLayout={zoom.onLayout}>
               <Animated.View style={[{ flex: 1, pointerEvents: 'none' }, zoom.style]}>
                 <AttachmentImage
                   key={image.id}
@@ -54,22 +52,22 @@ export function ImageViewer({ images, initialIndex = 0, title, subtitle, onClose
               </Animated.View>
             </View>
           </GestureDetector>
-        </GestureHandlerRootView>
-        <Footer>
-          <Row gap={4}>
-            {images.length > 1 && (
-              <IconButton icon={ChevronLeftIcon} label={t('attachments.previous')} onPress={() => moveBy(-1)} />
-            )}
-            <Text variant="secondary">{position}</Text>
-            {images.length > 1 && (
-              <IconButton icon={ChevronRightIcon} label={t('attachments.next')} onPress={() => moveBy(1)} />
-            )}
-            <View flex={1} />
-            <IconButton icon={ZoomOutIcon} label={t('attachments.zoomOut')} onPress={() => zoom.multiplyScale(0.5)} />
-            <IconButton icon={ZoomInIcon} label={t('attachments.zoomIn')} onPress={() => zoom.multiplyScale(2)} />
-          </Row>
-        </Footer>
-      </FullScreenModal>
-    </Theme>
+        </Theme>
+      </GestureHandlerRootView>
+      <Footer>
+        <Row gap={4}>
+          {images.length > 1 && (
+            <IconButton icon={ChevronLeftIcon} label={t('attachments.previous')} onPress={() => moveBy(-1)} />
+          )}
+          <Text variant="secondary">{position}</Text>
+          {images.length > 1 && (
+            <IconButton icon={ChevronRightIcon} label={t('attachments.next')} onPress={() => moveBy(1)} />
+          )}
+          <View flex={1} />
+          <IconButton icon={ZoomOutIcon} label={t('attachments.zoomOut')} onPress={() => zoom.multiplyScale(0.5)} />
+          <IconButton icon={ZoomInIcon} label={t('attachments.zoomIn')} onPress={() => zoom.multiplyScale(2)} />
+        </Row>
+      </Footer>
+    </FullScreenModal>
   );
 }

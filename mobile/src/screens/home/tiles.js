@@ -79,6 +79,14 @@ export const tiles = [
     modules: ORDER_MODULES,
     countKey: 'openOrders',
   },
+  {
+    key: 'releasedResults',
+    icon: FileChartIcon,
+    route: 'OrderQueue',
+    params: { status: 'completed' },
+    roles: ['labStaff'],
+    modules: ORDER_MODULES,
+  },
 
   // Pharmacy
 

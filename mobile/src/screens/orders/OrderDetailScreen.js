@@ -7,6 +7,7 @@ import {
   DetailRow,
   Header,
   IconButton,
+  ListRow,
   Notice,
   PatientHeader,
   QueryView,
@@ -22,10 +23,10 @@ import { useChart } from '../../hooks/queries/useChart';
 import { useOrderRecord } from '../../hooks/queries/useOrders';
 import { useAccess } from '../../hooks/useAccess';
 import { formatDateTime, formatLocation, formatRecentTime, joinDetails } from '../../utils/format';
-import { collectOrders, getOrderTime } from '../../utils/results';
+import { collectOrders, formatRange, getOrderTime, isOpenOrder } from '../../utils/results';
 import { NewChip, OrderStatusChip, UrgentChip } from './chips';
 import { OrderActions } from './OrderActions';
-import { ResultContent } from './ResultContent';
+import { PreviousValue, ResultContent } from './ResultContent';
 
 /** Until the order's own request succeeds, shows the copy in the patient's cached chart, so that it is readable offline. */
 function useOrderRecordOrChartCopy({ orderId, patientId }) {
@@ -88,6 +89,7 @@ export function OrderDetailScreen({ navigation, route }) {
                   <Text>{order.note}</Text>
                 </Section>
               )}
+              {isOpenOrder(order) && record.analytes?.length > 0 && <ExpectedAnalytes record={record} />}
               <OrderSteps order={order} />
               {record.earlierResults.map((result) => (
                 <EarlierVersion key={result.version} record={record} result={result} />
@@ -124,6 +126,26 @@ function OrderHeading({ order }) {
         <Notice tone="caution" message={t('results.correctedBecause', { reason: order.result.correctionReason })} />
       )}
     </View>
+  );
+}
+
+function ExpectedAnalytes({ record: { analytes, previousOrder } }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('orders.toMeasure')} gap={0}>
+      {analytes.map((analyte) => (
+        <ListRow
+          key={analyte.name}
+          title={analyte.name}
+          subtitle={formatRange(analyte)}
+          trailing={
+            <View maxWidth="50%">
+              <PreviousValue previousOrder={previousOrder} row={analyte} />
+            </View>
+          }
+        />
+      ))}
+    </Section>
   );
 }
 

@@ -45,18 +45,19 @@ export function ResultHighlights({ chart }) {
   const { newRows, reviewedRows } = useMemo(() => selectHighlights(chart), [chart]);
   return (
     <>
-      <HighlightSection title={t('results.newResults')} patientId={chart.patient.id} rows={newRows} />
+      <HighlightSection title={t('results.newResults')} patientId={chart.patient.id} rows={newRows} showsLink />
       <HighlightSection
         title={t('results.stillOutOfRange')}
         patientId={chart.patient.id}
         rows={reviewedRows}
         showsDate
+        showsLink={newRows.length === 0}
       />
     </>
   );
 }
 
-function HighlightSection({ title, patientId, rows, showsDate }) {
+function HighlightSection({ title, patientId, rows, showsDate, showsLink }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (rows.length === 0) return null;
@@ -68,11 +69,13 @@ function HighlightSection({ title, patientId, rows, showsDate }) {
       title={title}
       gap={0}
       trailing={
-        <TextButton
-          label={hiddenCount > 0 ? t('results.moreCount', { count: hiddenCount }) : t('results.allResults')}
-          color="$textSecondary"
-          onPress={() => navigation.navigate('Results')}
-        />
+        (showsLink || hiddenCount > 0) && (
+          <TextButton
+            label={hiddenCount > 0 ? t('results.moreCount', { count: hiddenCount }) : t('results.allResults')}
+            color="$textSecondary"
+            onPress={() => navigation.navigate('Results')}
+          />
+        )
       }
     >
       {rows.slice(0, MAX_ROW_COUNT).map(({ order, entries }) =>

@@ -72,11 +72,11 @@ export function ValueFieldRow({ form, index, isLast, previousOrder }) {
       <FieldMessage error={rowErrors?.value?.message} />
       {value.trim() !== '' && (flag || row.critical || isEditing || !row.range) && (
         <Row justifyContent="flex-end">
-          <FlagChip value={{ flag, critical: row.critical }} />
+          <FlagChip value={{ flag }} />
           <Pill
             role="checkbox"
             icon={SirenIcon}
-            label={t('results.flag.critical')}
+            label={t(row.critical ? 'results.flag.critical' : 'results.criticalAction')}
             accessibilityLabel={t('results.markCritical', { name })}
             isSelected={criticalField.value}
             onPress={() => criticalField.onChange(!criticalField.value)}

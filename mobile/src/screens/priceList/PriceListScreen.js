@@ -36,6 +36,7 @@ import { useUnits } from '../../hooks/queries/useHome';
 import { useLoadStarterTests, usePriceList } from '../../hooks/queries/usePriceList';
 import { useAccess } from '../../hooks/useAccess';
 import { formatMoney, joinDetails } from '../../utils/format';
+import { formatRange } from '../../utils/results';
 import { getCatalogueItemType, groupByCategory, searchEntries } from '../orders/catalogueItems';
 import { ListHeading } from '../orders/ListHeading';
 
@@ -113,7 +114,8 @@ function EntryList({ query, kind, entries }) {
       subtitle={joinDetails(
         units.find((unit) => unit.id === entry.unitId)?.name,
         entry.icd9cm,
-        entry.analytes.length > 0 && t('priceList.analyteCount', { count: entry.analytes.length }),
+        entry.analytes.length === 1 && formatRange(entry.analytes[0]),
+        entry.analytes.length > 1 && t('priceList.analyteCount', { count: entry.analytes.length }),
       )}
       trailing={
         entry.price === undefined ? (
