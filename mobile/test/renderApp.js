@@ -54,7 +54,8 @@ export function mockHome(session, home) {
 
 export async function press(name, role = 'button') {
   const elements = await screen.findAllByRole(role, { name });
-  await act(async () => fireEvent.press(elements.at(-1)));
+  // The handler's promise is not awaited, because it may wait for a dialog.
+  await act(async () => void fireEvent.press(elements.at(-1)));
 }
 
 export async function fill(valuesByLabel) {
