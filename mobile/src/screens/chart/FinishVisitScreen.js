@@ -10,6 +10,7 @@ import { useAccess } from '../../hooks/useAccess';
 import { useApiForm } from '../../hooks/useApiForm';
 import { listDiagnoses } from '../../utils/chart';
 import { requiredChoice } from '../../utils/schemas';
+import { OutstandingOrdersNotice } from '../orders/OrderEntries';
 
 const OUTCOMES = ['home', 'referred', 'leftAgainstAdvice', 'died'];
 
@@ -60,6 +61,7 @@ export function FinishVisitScreen({ navigation, route }) {
                 onPress={() => navigation.navigate('EncounterEditor', { patientId, visitId, encounterId: draft.id })}
               />
             )}
+            <OutstandingOrdersNotice record={record} />
             {listDiagnoses(record).length === 0 && <Notice tone="caution" message={t('finishVisit.noDiagnosis')} />}
             <ChoiceField
               form={form}

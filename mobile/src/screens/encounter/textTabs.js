@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { Button, Notice, TextField } from '../../components';
 import { isVisitActive } from '../../utils/chart';
 import { SOAP_FIELDS } from '../../utils/note';
+import { VisitOrdersSection } from '../orders/OrderEntries';
 import { LatestVitals } from '../vitals/LatestVitals';
 import { EditorSection } from './EditorSection';
 import { useEncounterContext } from './EncounterContext';
@@ -77,11 +78,12 @@ export function ProgressNoteTab() {
 
 export function PlanTab() {
   const { t } = useTranslation();
+  const { record } = useEncounterContext();
   return (
     <EditorSection title={t('encounter.tabs.plan')}>
       <NoteField name="carePlan" style={{ minHeight: 140 }} />
 
-      {/* Orders */}
+      <VisitOrdersSection record={record} />
     </EditorSection>
   );
 }

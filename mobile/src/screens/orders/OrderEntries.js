@@ -3,9 +3,9 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Section, Text, TextButton, View } from '../../components';
+import { Button, Notice, Section, Text, TextButton, View } from '../../components';
 import { formatDate, joinDetails } from '../../utils/format';
-import { getOrderTime, isFlaggedValue, summarizeOrder } from '../../utils/results';
+import { getOrderTime, isFlaggedValue, isNewOrder, isOpenOrder, summarizeOrder } from '../../utils/results';
 import { TimelineEntry } from '../chart/TimelineEntry';
 import { ORDER_ICONS } from './chips';
 import { useOrderTestsAction } from './useOrderTestsAction';
@@ -62,5 +62,19 @@ export function VisitOrdersSection({ record }) {
       </View>
       {orderAction && <Button variant="outline" icon={PlusIcon} {...orderAction} />}
     </Section>
+  );
+}
+
+/** Names the visit's tests that are open or not yet reviewed, before the patient leaves. */
+export function OutstandingOrdersNotice({ record }) {
+  const { t } = useTranslation();
+  const tests = record.orders.filter((order) => isOpenOrder(order) || isNewOrder(order)).map((order) => order.test);
+  if (tests.length === 0) return null;
+  return (
+    <Notice
+      tone="caution"
+      icon={ORDER_ICONS.lab}
+      message={t('orders.outstanding', { tests: [...new Set(tests)].join(', ') })}
+    />
   );
 }
