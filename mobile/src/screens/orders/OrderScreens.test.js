@@ -73,6 +73,19 @@ describe('Order tests', () => {
   });
 });
 
+test('Finish visit names the tests that are open or not reviewed', async () => {
+  const orders = [
+    buildOrder({ id: 'order-2', test: 'Blood culture' }),
+    buildResultedOrder([buildValue()]),
+    buildOrder({ id: 'order-3', test: 'Urinalysis', status: 'cancelled' }),
+  ];
+  mockServer.onGet('/patients/patient-1/history').reply(200, buildChartWithOrders(orders));
+
+  await renderApp({ path: 'patients/patient-1/visits/visit-1/finish', roles: ['doctor'] });
+
+  expect(await screen.findByText(/: Blood culture, Blood count\./)).toBeOnTheScreen();
+});
+
 describe('Order queue', () => {
   test('opens the unreviewed results from a doctor’s Home tile', async () => {
     const item = { order: buildResultedOrder([buildLowValue()]), patient: buildPatient(), unitName: 'Melati' };

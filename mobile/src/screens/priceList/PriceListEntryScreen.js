@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import SearchIcon from 'lucide-react-native/icons/search';
 import TrashIcon from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Button,
   ChoiceField,
+  Field,
   FormScreen,
   Header,
   IconButton,
@@ -22,6 +26,7 @@ import { usePriceList, useRemovePriceListEntry, useSavePriceListEntry } from '..
 import { useAccess } from '../../hooks/useAccess';
 import { useApiForm } from '../../hooks/useApiForm';
 import { createId } from '../../lib/adapters';
+import { CodePicker } from '../encounter/CodePicker';
 import { AnalyteFields } from './AnalyteFields';
 import { buildEntrySchema, buildEntryValues } from './entrySchema';
 
@@ -102,16 +107,7 @@ function EntryForm({ kind, initialEntry }) {
     >
       {kind !== 'test' && <Text variant="secondary">{t(`priceList.kinds.${kind}.hint`)}</Text>}
       {['consultation', 'bedDay'].includes(kind) && <UnitField form={form} kind={kind} />}
-      {kind === 'procedure' && (
-        <TextField
-          form={form}
-          name="icd9cm"
-          label={t('priceList.procedureCode')}
-          placeholder="86.59"
-          inputMode="decimal"
-          next="name"
-        />
-      )}
+      {kind === 'procedure' && <ProcedureCodeField form={form} />}
       <TextField
         form={form}
         name="name"
@@ -159,5 +155,33 @@ function UnitField({ form, kind }) {
       options={units.map((unit) => ({ value: unit.id, label: unit.name }))}
       emptyMessage={t('priceList.noUnits')}
     />
+  );
+}
+
+function ProcedureCodeField({ form }) {
+  const { t } = useTranslation();
+  const [isPicking, setIsPicking] = useState(false);
+  const { field, fieldState } = useController({ control: form.control, name: 'icd9cm' });
+  function selectCode({ code, text }) {
+    field.onChange(code);
+    if (!form.getValues('name').trim()) form.setValue('name', text);
+  }
+  return (
+    <Field label={t('priceList.procedureCode')} error={fieldState.error?.message}>
+      <Button
+        variant="outline"
+        icon={SearchIcon}
+        label={field.value ?? t('priceList.findProcedure')}
+        onPress={() => setIsPicking(true)}
+      />
+      {isPicking && (
+        <CodePicker
+          system="icd9cm"
+          selectedCodes={field.value ? [field.value] : []}
+          onSelect={selectCode}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Field>
   );
 }

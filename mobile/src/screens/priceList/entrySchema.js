@@ -13,19 +13,12 @@ const priceText = z
   .transform((text) => (text.trim() ? parseInteger(text) : undefined))
   .refine((price) => price === undefined || price <= MAX_PRICE, buildFieldError('invalidPrice'));
 
-/** Accepts `86.59`, `86,59` and `8659`. */
-const procedureCode = z
-  .string()
-  .trim()
-  .regex(/^\d{2}([.,]?\d{1,3})?$/, buildFieldError('invalidProcedureCode'))
-  .transform((code) => code.replace(/^(\d{2})[.,]?(?=\d)/, '$1.'));
-
 const analyteSchema = z.object({ name: buildRequiredText(80), unit: unitText, range: rangeText, maleRange: rangeText });
 
 const FIELDS_BY_KIND = {
   consultation: { unitId: requiredChoice },
   bedDay: { unitId: requiredChoice },
-  procedure: { icd9cm: procedureCode },
+  procedure: { icd9cm: requiredChoice },
   test: {
     orderKind: requiredChoice,
     category: buildOptionalText(60),
@@ -46,7 +39,7 @@ export function buildEntryValues({
   name = '',
   price,
   unitId = null,
-  icd9cm = '',
+  icd9cm = null,
   orderKind = null,
   category = '',
   analytes = [],
