@@ -54,7 +54,7 @@ export function mockHome(session, home) {
 
 export async function press(name, role = 'button') {
   const elements = await screen.findAllByRole(role, { name });
-  // The handler's promise is not awaited, because it may wait for a dialog.
+  // The handler's promise is not awaited: it may wait for a dialog.
   await act(async () => void fireEvent.press(elements.at(-1)));
 }
 

@@ -1,11 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
+import BoxesIcon from 'lucide-react-native/icons/boxes';
 import CircleUserIcon from 'lucide-react-native/icons/circle-user';
 import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
 import HouseIcon from 'lucide-react-native/icons/house';
+import ScrollTextIcon from 'lucide-react-native/icons/scroll-text';
 import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
+import PillIcon from 'lucide-react-native/icons/pill';
 import SearchIcon from 'lucide-react-native/icons/search';
+import Settings2Icon from 'lucide-react-native/icons/settings-2';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import UsersIcon from 'lucide-react-native/icons/users';
+import UsersRoundIcon from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 
 import { renderTabBar } from '../components';
@@ -13,12 +19,18 @@ import { ORDER_MODULES } from '../constants/orders';
 import { CLINICIANS, CLINICIANS_AND_CLERKS } from '../constants/roles';
 import { useAccess } from '../hooks/useAccess';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { AuditLogScreen } from '../screens/admin/AuditLogScreen';
+import { MembersScreen } from '../screens/admin/MembersScreen';
+import { SetupScreen } from '../screens/admin/SetupScreen';
 import { BillListScreen } from '../screens/billing/BillListScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { OrderQueueScreen } from '../screens/orders/OrderQueueScreen';
 import { PatientListScreen } from '../screens/patients/PatientListScreen';
 import { PatientSearchScreen } from '../screens/patients/PatientSearchScreen';
+import { PrescriptionQueueScreen } from '../screens/pharmacy/PrescriptionQueueScreen';
+import { StockScreen } from '../screens/pharmacy/StockScreen';
 import { RegistrationScreen } from '../screens/registration/RegistrationScreen';
+import { VisitListScreen } from '../screens/registration/VisitListScreen';
 
 const Tabs = createBottomTabNavigator();
 
@@ -53,7 +65,22 @@ const roleTabs = [
     modules: ORDER_MODULES,
   },
 
-  // Pharmacy
+  {
+    name: 'PrescriptionQueueTab',
+    labelKey: 'tabs.prescriptionQueue',
+    icon: PillIcon,
+    component: PrescriptionQueueScreen,
+    roles: ['pharmacist'],
+    modules: ['pharmacy'],
+  },
+  {
+    name: 'StockTab',
+    labelKey: 'tabs.stock',
+    icon: BoxesIcon,
+    component: StockScreen,
+    roles: ['pharmacist'],
+    modules: ['pharmacy'],
+  },
 
   {
     name: 'BillsTab',
@@ -64,7 +91,10 @@ const roleTabs = [
     modules: ['billing'],
   },
 
-  // Administration
+  { name: 'VisitsTab', labelKey: 'tabs.visits', icon: CalendarDaysIcon, component: VisitListScreen, roles: ['clerk'] },
+  { name: 'SetupTab', labelKey: 'tabs.setup', icon: Settings2Icon, component: SetupScreen, roles: ['admin'] },
+  { name: 'MembersTab', labelKey: 'tabs.members', icon: UsersRoundIcon, component: MembersScreen, roles: ['admin'] },
+  { name: 'AuditLogTab', labelKey: 'tabs.audit', icon: ScrollTextIcon, component: AuditLogScreen, roles: ['admin'] },
 
   { name: 'SearchTab', labelKey: 'tabs.search', icon: SearchIcon, component: PatientSearchScreen, roles: CLINICIANS },
 ];

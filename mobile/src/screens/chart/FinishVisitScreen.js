@@ -11,6 +11,7 @@ import { useApiForm } from '../../hooks/useApiForm';
 import { listDiagnoses } from '../../utils/chart';
 import { requiredChoice } from '../../utils/schemas';
 import { OutstandingOrdersNotice } from '../orders/OrderEntries';
+import { UnsentPrescriptionNotice } from '../prescriptions/PrescriptionEntries';
 
 const OUTCOMES = ['home', 'referred', 'leftAgainstAdvice', 'died'];
 
@@ -62,6 +63,7 @@ export function FinishVisitScreen({ navigation, route }) {
               />
             )}
             <OutstandingOrdersNotice record={record} />
+            <UnsentPrescriptionNotice record={record} />
             {listDiagnoses(record).length === 0 && <Notice tone="caution" message={t('finishVisit.noDiagnosis')} />}
             <ChoiceField
               form={form}
