@@ -160,7 +160,11 @@ function ResultForm({ initialRecord }) {
 
 function ImagesField({ form, patient }) {
   const { t } = useTranslation();
-  const { value: images, onChange } = useController({ control: form.control, name: 'images' }).field;
+  const { value: images, onChange } = useController({
+    control: form.control,
+    name: 'images',
+    rules: { deps: 'report' },
+  }).field;
   return (
     <Field
       label={t('results.images')}

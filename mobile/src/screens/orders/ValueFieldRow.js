@@ -24,7 +24,11 @@ export function ValueFieldRow({ form, index, isLast, previousOrder }) {
   const path = `values.${index}`;
   const row = useWatch({ control: form.control, name: path });
   const rowErrors = useFormState({ control: form.control, name: path }).errors.values?.[index];
-  const { ref, value, onChange, onBlur } = useController({ control: form.control, name: `${path}.value` }).field;
+  const { ref, value, onChange, onBlur } = useController({
+    control: form.control,
+    name: `${path}.value`,
+    rules: { deps: 'report' },
+  }).field;
   const { field: criticalField } = useController({ control: form.control, name: `${path}.critical` });
   const [isOpened, setIsOpened] = useState(!row.name);
   const isEditing = isOpened || Boolean(rowErrors?.name || rowErrors?.unit || rowErrors?.range);
