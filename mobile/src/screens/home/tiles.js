@@ -4,6 +4,7 @@ import BedDoubleIcon from 'lucide-react-native/icons/bed-double';
 import FileChartIcon from 'lucide-react-native/icons/file-chart-line';
 import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
 import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
+import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
 import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
@@ -11,6 +12,7 @@ import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 
 import { ORDER_MODULES, ORDER_READERS } from '../../constants/orders';
 import { CLINICIANS, CLINICIANS_AND_CLERKS, MONITORED_UNIT_KINDS } from '../../constants/roles';
+import { pharmacyTiles } from '../pharmacy/pharmacyTiles';
 
 /**
  * @typedef {object} Tile
@@ -82,7 +84,7 @@ export const tiles = [
     countKey: 'openOrders',
   },
 
-  // Pharmacy
+  ...pharmacyTiles,
 
   {
     key: 'bills',
@@ -98,7 +100,15 @@ export const tiles = [
 
   // Administration
 
-  // Sync status
+  {
+    key: 'syncStatus',
+    icon: RefreshCwIcon,
+    route: 'SyncStatus',
+    roles: ['admin', 'clerk'],
+    modules: ['nationalSync', 'insurance'],
+    countKey: 'failedSyncJobs',
+    isUrgent: true,
+  },
 ];
 
 /** The HomeCounts that the row of figures shows, in order, where the server sends them. */
