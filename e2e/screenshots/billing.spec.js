@@ -1,3 +1,5 @@
+const fs = require('node:fs/promises');
+
 const { createDemoClient, test } = require('../support');
 const { serverUrl } = require('../support/addresses');
 
@@ -25,6 +27,10 @@ test('bills', async ({ app, capture, t }) => {
   await capture('billing-08-settled');
   await app.press(new RegExp(`${t('billing.status.paid')} · ${t('billing.methods.cash')}`));
   await capture('billing-09-paid');
+  const [receipt] = await Promise.all([app.page.waitForEvent('download'), app.press(t('billing.receiptPdf'))]);
+  await app.open('about:blank');
+  await app.page.setContent(await fs.readFile(await receipt.path(), 'utf8'));
+  await capture('billing-22-receipt');
 });
 
 test('claims', async ({ app, capture, t }) => {

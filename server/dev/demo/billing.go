@@ -45,14 +45,39 @@ func (l *loader) loadPayments(ctx context.Context) error {
 			continue
 		}
 		l.clock.Set(visit.finishesAt.Add(4 * time.Minute))
-		if err := l.settleBill(ctx, visit, index); err != nil {
+		if err := l.settleBill(ctx, visit.Visit, chooseMethod(visit.patient, index)); err != nil {
 			return fmt.Errorf("settle bill of visit %s: %w", visit.ID, err)
 		}
 	}
 	return nil
 }
 
-func (l *loader) settleBill(ctx context.Context, visit demoVisit, index int) error {
+func chooseMethod(patient api.Patient, index int) api.PaymentMethod {
+	if isInsured(patient) {
+		return api.PaymentMethodClaim
+	}
+	return []api.PaymentMethod{api.PaymentMethodOnline, api.PaymentMethodCash}[index%2]
+}
+
+// loadConsultPayments settles the bills of past teleconsultations by online invoice.
+func (l *loader) loadConsultPayments(ctx context.Context) error {
+	bills, err := l.app.Billing.ListBills(ctx, l.getActor(api.RoleCashier), api.ListBillsParams{})
+	if err != nil {
+		return err
+	}
+	for _, bill := range bills.Items {
+		if bill.Visit.Channel != api.VisitChannelTeleconsult {
+			continue
+		}
+		l.clock.Set(bill.Visit.FinishedAt.Add(4 * time.Minute))
+		if err := l.settleBill(ctx, bill.Visit, api.PaymentMethodOnline); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (l *loader) settleBill(ctx context.Context, visit api.Visit, method api.PaymentMethod) error {
 	const banknote = 50000
 	cashier := l.getActor(api.RoleCashier)
 	billID, err := store.New(l.app.Pool).GetOpenBillID(ctx, store.GetOpenBillIDParams{FacilityID: l.facility.ID, VisitID: visit.ID})
@@ -63,17 +88,15 @@ func (l *loader) settleBill(ctx context.Context, visit demoVisit, index int) err
 	if err != nil || len(bill.Blockers) > 0 {
 		return err
 	}
-	payment := api.PaymentInput{ID: uuid.New(), ExpectedTotal: bill.Total}
-	switch {
-	case isInsured(visit.patient):
-		payment.Method = api.PaymentMethodClaim
-	case index%2 == 0:
-		payment.Method, payment.Reference = api.PaymentMethodOnline, new(fmt.Sprintf("TRF%08d", l.random.IntN(1e8)))
+	payment := api.PaymentInput{ID: uuid.New(), Method: method, ExpectedTotal: bill.Total}
+	switch method {
+	case api.PaymentMethodOnline:
+		payment.Reference = new(fmt.Sprintf("TRF%08d", l.random.IntN(1e8)))
 		if _, err := l.app.Billing.IssueInvoice(ctx, cashier, billID, bill.Total); err != nil {
 			return err
 		}
-	default:
-		payment.Method, payment.Received = api.PaymentMethodCash, new((bill.Total/banknote+1)*banknote)
+	case api.PaymentMethodCash:
+		payment.Received = new((bill.Total/banknote + 1) * banknote)
 	}
 	_, err = l.app.Billing.PayBill(ctx, cashier, billID, payment)
 	return err

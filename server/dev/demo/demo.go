@@ -47,6 +47,7 @@ var steps = []func(*loader, context.Context) error{
 	(*loader).loadAdministration,
 	(*loader).loadRegistrationDesk,
 	(*loader).loadConsults,
+	(*loader).loadConsultPayments,
 	(*loader).loadNationalSubmissions,
 }
 

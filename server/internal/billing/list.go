@@ -57,14 +57,11 @@ func getDayStart(actor access.Actor, date time.Time) time.Time {
 }
 
 func listBillIDs(ctx context.Context, queries *store.Queries, actor access.Actor, params api.ListBillsParams) ([]uuid.UUID, *string, error) {
-	filter, start := api.BillFilterDue, cursor.Position{}
+	filter := api.BillFilterDue
 	if params.Filter != nil {
 		filter = *params.Filter
 	}
-	if filter == api.BillFilterSettled {
-		start = cursor.Latest
-	}
-	start, err := cursor.Decode(params.Cursor, start)
+	start, err := cursor.Decode(params.Cursor, cursor.Latest)
 	if err != nil {
 		return nil, nil, err
 	}
@@ -81,7 +78,7 @@ func listBillIDs(ctx context.Context, queries *store.Queries, actor access.Actor
 	} else {
 		var rows []store.ListUnsettledBillIDsRow
 		rows, err = queries.ListUnsettledBillIDs(ctx, store.ListUnsettledBillIDsParams{
-			FacilityID: actor.FacilityID, InCare: filter == api.BillFilterInCare, AfterTime: start.Time, AfterID: start.ID, RowLimit: pageSize + 1,
+			FacilityID: actor.FacilityID, InCare: filter == api.BillFilterInCare, BeforeTime: start.Time, BeforeID: start.ID, RowLimit: pageSize + 1,
 		})
 		positions = store.ConvertRows(rows, func(row store.ListUnsettledBillIDsRow) cursor.Position {
 			return cursor.Position{Time: row.At, ID: row.ID}

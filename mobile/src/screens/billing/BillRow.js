@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip, InsuranceChip, Row, Text, Touchable, View } from '../../components';
+import { Chip, Row, Text, Touchable, View } from '../../components';
 import { isUnsettled } from '../../utils/billing';
-import { formatInteger, formatRecentTime, joinDetails } from '../../utils/format';
+import { formatDate, formatInteger, formatTime, getLocalDate, joinDetails } from '../../utils/format';
 
 const STATUS_TONES = { open: 'caution', pending: 'info', paid: 'success', claimed: 'info', cancelled: 'neutral' };
 
@@ -11,11 +11,13 @@ export function BillStatusChip({ status }) {
   return <Chip tone={STATUS_TONES[status]} label={t(`billing.status.${status}`)} />;
 }
 
-/** A BillSummary in a list. `children` replace its chips. */
-export function BillRow({ bill, onPress, children }) {
+/** A BillSummary in a list. `statusChips` (props of Chip) replace the chip of its status. */
+export function BillRow({ bill, onPress, statusChips }) {
   const { t } = useTranslation();
   const { patient, visit } = bill;
-  const time = formatRecentTime(bill.settledAt ?? visit.finishedAt ?? visit.openedAt);
+  const instant = bill.settledAt ?? visit.finishedAt ?? visit.openedAt;
+  const time = getLocalDate(instant) === getLocalDate() ? formatTime(instant) : formatDate(instant);
+  const chips = listChips(t, bill, statusChips);
   return (
     <Touchable onPress={onPress} gap={6} paddingVertical={12} borderBottomWidth={1} borderColor="$border">
       <Row alignItems="flex-start" gap={12}>
@@ -30,27 +32,29 @@ export function BillRow({ bill, onPress, children }) {
           <Text variant="secondary">{time}</Text>
         </View>
       </Row>
-      <Row flexWrap="wrap" gap={6}>
-        {children ?? <BillChips bill={bill} />}
-      </Row>
+      {chips.length > 0 && (
+        <Row flexWrap="wrap" gap={6}>
+          {chips.map((chip) => (
+            <Chip key={chip.label} {...chip} />
+          ))}
+        </Row>
+      )}
     </Touchable>
   );
 }
 
-function BillChips({ bill }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      {bill.status === 'paid' ? (
-        <Chip tone="success" label={joinDetails(t('billing.status.paid'), t(`billing.methods.${bill.method}`))} />
-      ) : (
-        <BillStatusChip status={bill.status} />
-      )}
-      {isUnsettled(bill) && <InsuranceChip visit={bill.visit} />}
-      {bill.supplementary && <Chip tone="neutral" label={t('billing.supplementary')} />}
-      {bill.unpricedCount > 0 && (
-        <Chip tone="warning" label={t('billing.unpricedCount', { count: bill.unpricedCount })} />
-      )}
-    </>
-  );
+/** An open bill has no status chip, because most rows of a queue are open. */
+function listChips(t, bill, statusChips) {
+  const { status, method, visit, supplementary, unpricedCount } = bill;
+  const statusLabel = joinDetails(t(`billing.status.${status}`), status === 'paid' && t(`billing.methods.${method}`));
+  return [
+    ...(statusChips ?? [status !== 'open' && { tone: STATUS_TONES[status], label: statusLabel }]),
+    isUnsettled(bill) &&
+      visit.eligibility && {
+        tone: visit.eligibility === 'active' ? 'info' : 'caution',
+        label: t(`patient.eligibility.${visit.eligibility}`),
+      },
+    supplementary && { tone: 'neutral', label: t('billing.supplementary') },
+    unpricedCount > 0 && { tone: 'warning', label: t('billing.unpricedCount', { count: unpricedCount }) },
+  ].filter(Boolean);
 }

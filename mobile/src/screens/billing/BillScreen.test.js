@@ -90,6 +90,18 @@ test('shows the new total after the server refuses a stale one', async () => {
   expect(screen.getByText(/The total has just changed/)).toBeOnTheScreen();
 });
 
+test('warns when another cashier has settled the bill first', async () => {
+  mockServer.onPost(PAY_PATH).reply(() => {
+    mockBill(buildPaidBill());
+    return [409, { code: 'billSettled', message: '' }];
+  });
+  await openBill();
+  await press('Exact');
+  await press(TAKE_LABEL);
+
+  expect(await screen.findByText(/Your entry was not recorded/)).toBeOnTheScreen();
+});
+
 test('says why a bill with an unpriced line cannot be paid', async () => {
   await openBill(
     buildBill({ blockers: ['unpricedLines'], lines: [buildBillLine({ unitPrice: undefined, amount: undefined })] }),

@@ -3,10 +3,15 @@ import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, EmptyState, Pill, QueryList, Screen, Text, TitleHeader } from '../../components';
+import { EmptyState, Pill, QueryList, Screen, Text, TitleHeader } from '../../components';
 import { useClaims } from '../../hooks/queries/useBilling';
 import { BillRow } from './BillRow';
 import { ExportClaimsSheet } from './ExportClaimsSheet';
+
+function listGapChips(t, gaps) {
+  if (gaps.length === 0) return [{ tone: 'success', label: t('claims.complete') }];
+  return gaps.map((gap) => ({ tone: 'caution', label: t(`claims.gaps.${gap}`) }));
+}
 
 export function ClaimListScreen({ navigation }) {
   const { t } = useTranslation();
@@ -35,13 +40,7 @@ export function ClaimListScreen({ navigation }) {
         query={query}
         keyExtractor={({ bill }) => bill.id}
         renderItem={(claim) => (
-          <BillRow bill={claim.bill} onPress={() => openClaim(claim)}>
-            {claim.missing.length === 0 && <Chip tone="success" label={t('claims.complete')} />}
-            {claim.missing.map((gap) => (
-              <Chip key={gap} tone="caution" label={t(`claims.gaps.${gap}`)} />
-            ))}
-            {claim.bill.supplementary && <Chip tone="neutral" label={t('billing.supplementary')} />}
-          </BillRow>
+          <BillRow bill={claim.bill} statusChips={listGapChips(t, claim.missing)} onPress={() => openClaim(claim)} />
         )}
         empty={<EmptyState icon={ShieldCheckIcon} title={t('claims.emptyTitle')} message={t('claims.emptyMessage')} />}
       />

@@ -22,6 +22,12 @@ export function PaymentMethods({ bill, form, method }) {
   const claimBlocker = getClaimBlocker(bill.visit);
   const canInvoice = bill.canInvoice || Boolean(bill.invoice);
   const invoiceHintKey = bill.invoice ? 'invoicePending' : canInvoice ? 'invoiceHint' : 'invoiceNotSetUp';
+  const received = parseInteger(useWatch({ control: form.control, name: 'received' }));
+  // The hint is above the field, so the change stays visible while the keyboard is open.
+  const cashHint =
+    method === 'cash' && received >= bill.total
+      ? t('billing.cashSummary', { received: formatInteger(received), change: formatInteger(received - bill.total) })
+      : t(bill.invoice ? 'billing.switchToCash' : 'billing.cashHint');
   const getCardProps = (value) => ({
     title: t(`billing.methods.${value}`),
     isSelected: method === value,
@@ -30,12 +36,10 @@ export function PaymentMethods({ bill, form, method }) {
 
   return (
     <Section title={t('billing.payBy')}>
-      <MethodCard
-        {...getCardProps('cash')}
-        icon={BanknoteIcon}
-        hint={t(bill.invoice ? 'billing.switchToCash' : 'billing.cashHint')}
-      >
-        {bill.blockers.length === 0 && bill.total > 0 && <CashFields total={bill.total} form={form} />}
+      <MethodCard {...getCardProps('cash')} icon={BanknoteIcon} hint={cashHint}>
+        {bill.blockers.length === 0 && bill.total > 0 && (
+          <CashFields total={bill.total} received={received} form={form} />
+        )}
       </MethodCard>
       <MethodCard
         {...getCardProps('online')}
@@ -101,9 +105,8 @@ function MethodCard({ icon, title, hint, isSelected, disabled, onSelect, action,
   );
 }
 
-function CashFields({ total, form }) {
+function CashFields({ total, received, form }) {
   const { t } = useTranslation();
-  const received = parseInteger(useWatch({ control: form.control, name: 'received' }));
   return (
     <>
       <RupiahField form={form} name="received" label={t('billing.amountReceived')} />

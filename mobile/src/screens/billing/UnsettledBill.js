@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Footer, ScrollContent, SubmitButton } from '../../components';
+import { Footer, requestConfirmation, ScrollContent, SubmitButton } from '../../components';
 import { useIssueInvoice, usePayBill } from '../../hooks/queries/useBilling';
 import { useAccess } from '../../hooks/useAccess';
 import { useApiForm } from '../../hooks/useApiForm';
@@ -37,13 +37,25 @@ export function UnsettledBill({ bill, onRefresh }) {
   const [paymentId] = useState(createId);
   const payBill = usePayBill(bill.id);
   const issueInvoice = useIssueInvoice(bill.id);
+
+  /** The screen is about to show the other cashier's payment, which would look like this one's success. */
+  function warnIfSettled({ code }) {
+    if (code !== 'billSettled') return;
+    requestConfirmation({
+      title: t('errors.billSettled'),
+      message: t('billing.notRecorded'),
+      confirmLabel: t('common.close'),
+      cancelLabel: null,
+    });
+  }
+
   const form = useApiForm({
     schema: buildPaymentSchema(bill),
     defaultValues: { method: getDefaultMethod(bill, hasInsurance), received: '', reference: '' },
     onSubmit: (values) =>
       values.method === 'online' && !bill.invoice
         ? issueInvoice.mutateAsync(bill.total)
-        : payBill.mutateAsync({ id: paymentId, expectedTotal: bill.total, ...values }),
+        : payBill.mutateAsync({ id: paymentId, expectedTotal: bill.total, ...values }, { onError: warnIfSettled }),
   });
   const method = useWatch({ control: form.control, name: 'method' });
   const blockerText = getBlockerText(t, bill, method);
@@ -51,10 +63,7 @@ export function UnsettledBill({ bill, onRefresh }) {
   return (
     <>
       <ScrollContent onRefresh={onRefresh}>
-        <BillLines
-          bill={bill}
-          label={t(bill.blockers.includes('visitActive') ? 'billing.totalSoFar' : 'billing.totalDue')}
-        />
+        <BillLines bill={bill} label={t(bill.blockers.length > 0 ? 'billing.totalSoFar' : 'billing.totalDue')} />
         <PaymentMethods bill={bill} form={form} method={method} />
         <PayerRow visit={bill.visit} />
       </ScrollContent>

@@ -19,7 +19,7 @@ export function buildReceipt(bill) {
     .filter((line) => !line.voided)
     .map(
       (line) => markup`<tr>
-        <td>${line.desc}</td>
+        <td>${line.desc}<div class="secondary">${t(`billing.kinds.${line.kind}`)}</div></td>
         <td class="number">${formatInteger(line.quantity)}</td>
         <td class="number">${formatInteger(line.unitPrice)}</td>
         <td class="number">${formatInteger(line.amount)}</td>

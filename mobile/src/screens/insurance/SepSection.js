@@ -29,9 +29,7 @@ export function SepSection({ insurance }) {
       {visit.sepNo ? (
         <Card>
           <Row justifyContent="space-between" flexWrap="wrap">
-            <Text variant="rowTitle">
-              {visit.sepNo}
-            </Text>
+            <Text variant="rowTitle">{visit.sepNo}</Text>
             <Chip tone={STATUS_TONES[sepStatus]} label={t(`insurance.sepStatus.${sepStatus}`)} />
           </Row>
           <Text variant="secondary">

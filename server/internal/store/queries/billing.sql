@@ -57,13 +57,14 @@ JOIN facilities f ON f.id = b.facility_id
 WHERE b.invoice_token = @token::text AND b.invoice_expires_at > @now::timestamptz AND 'billing' = ANY (f.enabled_modules);
 
 -- name: ListUnsettledBillIDs :many
-SELECT b.id, b.created_at AS at
+-- Newest first, so that bills left unpaid do not push today's patients down.
+SELECT b.id, greatest(b.created_at, v.finished_at)::timestamptz AS at
 FROM bills b
 JOIN visits v ON v.facility_id = b.facility_id AND v.id = b.visit_id
 WHERE b.facility_id = @facility_id AND b.status IN ('open', 'pending')
   AND (v.status IN ('registered', 'inCare')) = @in_care::boolean
-  AND (b.created_at, b.id) > (@after_time::timestamptz, @after_id::uuid)
-ORDER BY b.created_at, b.id
+  AND (greatest(b.created_at, v.finished_at), b.id) < (@before_time::timestamptz, @before_id::uuid)
+ORDER BY at DESC, b.id DESC
 LIMIT @row_limit::int;
 
 -- name: ListSettledBillIDs :many
