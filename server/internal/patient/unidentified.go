@@ -11,9 +11,9 @@ import (
 )
 
 // aliasWords make the names of patients who arrive together sound different, which consecutive numbers do not.
+// The spelling alphabet's personal and place names are left out, because they would read as facts about the patient.
 var aliasWords = []string{
-	"Alfa", "Bravo", "Charlie", "Delta", "Echo", "Foxtrot", "Golf", "Hotel", "India", "Juliett", "Kilo", "Lima", "Mike",
-	"November", "Oscar", "Papa", "Quebec", "Romeo", "Sierra", "Tango", "Uniform", "Victor", "Whiskey", "Xray", "Yankee", "Zulu",
+	"Alfa", "Bravo", "Delta", "Echo", "Foxtrot", "Golf", "Kilo", "Sierra", "Tango", "Uniform", "Yankee", "Zulu",
 }
 
 // CreateUnidentifiedPatient registers a patient under a generated name, such as "Pasien X Bravo", and an estimated age.
