@@ -5,12 +5,11 @@ import { useStore } from 'zustand';
 
 import { Button, Notice, TextField } from '../../components';
 import { isVisitActive } from '../../utils/chart';
-import { SOAP_FIELDS } from '../../utils/note';
+import { MAX_NOTE_FIELD_LENGTH, SOAP_FIELDS } from '../../utils/note';
+import { AiDictation } from '../ai/AiDictation';
 import { LatestVitals } from '../vitals/LatestVitals';
 import { EditorSection } from './EditorSection';
 import { useEncounterContext } from './EncounterContext';
-
-const MAX_TEXT_LENGTH = 10_000;
 
 function NoteField({ name, ...fieldProps }) {
   const { t } = useTranslation();
@@ -23,7 +22,7 @@ function NoteField({ name, ...fieldProps }) {
       placeholder={t(`encounter.placeholders.${name}`)}
       multiline
       scrollEnabled={false}
-      maxLength={MAX_TEXT_LENGTH}
+      maxLength={MAX_NOTE_FIELD_LENGTH}
       onEndEditing={writer.saveNow}
       {...fieldProps}
     />
@@ -66,7 +65,7 @@ export function ProgressNoteTab() {
     <EditorSection title={t(isAddendum ? 'encounter.addendum' : 'encounter.progressNote')}>
       {isAddendum && <Notice message={t('encounter.addendumHint')} />}
 
-      {/* AI draft */}
+      <AiDictation />
 
       {SOAP_FIELDS.map((name) => (
         <NoteField key={name} name={name} />
