@@ -6,14 +6,13 @@ import { useSoapDraft } from '../../hooks/queries/useAi';
 import { confirmDiscard } from '../../hooks/useDiscardGuard';
 import { getDefaultMergeMode, MERGE_MODES, mergeText } from '../../utils/aiDraft';
 import { markNumbers } from '../../utils/highlight';
-import { NOTE_FIELDS, SOAP_FIELDS } from '../encounter/noteSections';
+import { MAX_NOTE_FIELD_LENGTH, NOTE_FIELDS, SOAP_FIELDS } from '../../utils/note';
 import { AiFailure, AiProgress, NumbersNotice } from './aiStates';
 
-const MAX_FIELD_LENGTH = 10_000;
 const INPUT_FIELDS = [...NOTE_FIELDS, 'dictation', 'diagnoses', 'procedures'];
 
 /** Requests a draft of `note` on mount. Only "Accept into note" calls `onAccept`, with the fields to set. */
-export function AiDraftSheet({ visitId, note, onAccept, onClose }) {
+export function AiDraftSheet({ patient, visitId, note, onAccept, onClose }) {
   const { t } = useTranslation();
   const query = useSoapDraft({ visitId, ...Object.fromEntries(INPUT_FIELDS.map((field) => [field, note[field]])) });
   const [editedTexts, setEditedTexts] = useState({});
@@ -24,6 +23,7 @@ export function AiDraftSheet({ visitId, note, onAccept, onClose }) {
     return (
       <Sheet
         title={t('ai.draft')}
+        subtitle={patient.name}
         onClose={onClose}
         footer={
           hasFailed ? (
@@ -51,7 +51,7 @@ export function AiDraftSheet({ visitId, note, onAccept, onClose }) {
     const [typedText, draftText] = [note[field], editedTexts[field] ?? query.data[field]];
     const mode = chosenModes[field] ?? getDefaultMergeMode(typedText, draftText);
     const mergedText = mergeText(typedText, draftText, mode);
-    return { field, typedText, draftText, mode, mergedText, isTooLong: mergedText.length > MAX_FIELD_LENGTH };
+    return { field, typedText, draftText, mode, mergedText, isTooLong: mergedText.length > MAX_NOTE_FIELD_LENGTH };
   });
   const changedSections = sections.filter(({ typedText, mergedText }) => mergedText !== typedText);
 
@@ -68,6 +68,7 @@ export function AiDraftSheet({ visitId, note, onAccept, onClose }) {
   return (
     <Sheet
       title={t('ai.draft')}
+      subtitle={patient.name}
       trailing={<Chip tone="caution" label={t('ai.notInNote')} />}
       gap={12}
       onClose={requestClose}
@@ -113,7 +114,7 @@ function DraftSection({ section, numbersToCheck, onChangeText, onChangeMode }) {
         style={{ minHeight: 66 }}
         onChangeText={onChangeText}
       />
-      <FieldMessage error={isTooLong && t('fieldErrors.maxLength', { maxLength: MAX_FIELD_LENGTH })} />
+      <FieldMessage error={isTooLong && t('fieldErrors.maxLength', { maxLength: MAX_NOTE_FIELD_LENGTH })} />
       <NumbersNotice parts={markNumbers(draftText, numbersToCheck)} />
       {typedText.trim() !== '' && draftText.trim() !== '' && (
         <View gap={8} marginTop={2} paddingLeft={12} borderLeftWidth={2} borderColor="$border">
