@@ -1,7 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import BoxesIcon from 'lucide-react-native/icons/boxes';
 import CircleUserIcon from 'lucide-react-native/icons/circle-user';
 import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
 import HouseIcon from 'lucide-react-native/icons/house';
+import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
+import PillIcon from 'lucide-react-native/icons/pill';
 import SearchIcon from 'lucide-react-native/icons/search';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import UsersIcon from 'lucide-react-native/icons/users';
@@ -12,10 +15,13 @@ import { ORDER_MODULES } from '../constants/orders';
 import { CLINICIANS, CLINICIANS_AND_CLERKS } from '../constants/roles';
 import { useAccess } from '../hooks/useAccess';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { BillListScreen } from '../screens/billing/BillListScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { OrderQueueScreen } from '../screens/orders/OrderQueueScreen';
 import { PatientListScreen } from '../screens/patients/PatientListScreen';
 import { PatientSearchScreen } from '../screens/patients/PatientSearchScreen';
+import { PrescriptionQueueScreen } from '../screens/pharmacy/PrescriptionQueueScreen';
+import { StockScreen } from '../screens/pharmacy/StockScreen';
 import { RegistrationScreen } from '../screens/registration/RegistrationScreen';
 
 const Tabs = createBottomTabNavigator();
@@ -51,9 +57,31 @@ const roleTabs = [
     modules: ORDER_MODULES,
   },
 
-  // Pharmacy
+  {
+    name: 'PrescriptionQueueTab',
+    labelKey: 'tabs.prescriptionQueue',
+    icon: PillIcon,
+    component: PrescriptionQueueScreen,
+    roles: ['pharmacist'],
+    modules: ['pharmacy'],
+  },
+  {
+    name: 'StockTab',
+    labelKey: 'tabs.stock',
+    icon: BoxesIcon,
+    component: StockScreen,
+    roles: ['pharmacist'],
+    modules: ['pharmacy'],
+  },
 
-  // Billing
+  {
+    name: 'BillsTab',
+    labelKey: 'tabs.bills',
+    icon: ReceiptTextIcon,
+    component: BillListScreen,
+    roles: ['cashier'],
+    modules: ['billing'],
+  },
 
   // Administration
 

@@ -1,3 +1,4 @@
+import { i18n } from '../lib/i18n';
 import { formatDate } from './format';
 import { parseDate } from './parse';
 import { addDays } from './time';
@@ -8,7 +9,9 @@ import { addDays } from './time';
  */
 export function parseExpiry(text) {
   const monthFirstText = text.trim().replace(/^(\d{4})[/.\- ](\d{1,2})$/, '$2/$1');
-  const match = monthFirstText.match(/^(0?[1-9]|1[0-2])[/.\-, ](?:20)?(\d{2})$/) ?? monthFirstText.match(/^(0[1-9]|1[0-2])(?:20)?(\d{2})$/);
+  const match =
+    monthFirstText.match(/^(0?[1-9]|1[0-2])[/.\-, ](?:20)?(\d{2})$/) ??
+    monthFirstText.match(/^(0[1-9]|1[0-2])(?:20)?(\d{2})$/);
   if (!match) return parseDate(text);
   return new Date(Date.UTC(2000 + Number(match[2]), Number(match[1]), 0)).toISOString().slice(0, 10);
 }
@@ -16,4 +19,9 @@ export function parseExpiry(text) {
 /** `Mar 2027` for the last day of a month, as packs print it, and `15 Mar 2027` otherwise. */
 export function formatExpiry(date) {
   return addDays(date, 1).endsWith('-01') ? formatDate(date, 'MMM yyyy') : formatDate(date);
+}
+
+/** `Batch PC-2403 · expires Mar 2027` */
+export function describeBatch({ batch, expiry }) {
+  return i18n.t('stock.batchAndExpiry', { batch, expiry: formatExpiry(expiry) });
 }
