@@ -36,7 +36,7 @@ export function OverlayHost({ children }) {
 
   return (
     <>
-      <View flex={1} aria-hidden={isLocked || Boolean(dialog)}>
+      <View flex={1} aria-hidden={isFrontmost && (isLocked || Boolean(dialog))}>
         {children}
       </View>
       {isFrontmost && toast && <Toast toast={toast} />}
