@@ -9,6 +9,9 @@ import { DemoAccounts } from './DemoAccounts';
 
 const isBrowser = Platform.OS === 'web';
 
+// A multi-line input grows with its text on a phone. A browser's needs this rule to do the same.
+if (isBrowser) document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+
 // The dev server runs on the computer that serves this bundle.
 const hostname = isBrowser ? window.location.hostname : Constants.expoConfig.hostUri.split(':')[0];
 

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_PADDING } from '../constants/theme';
 import { useOverlayStore } from '../store/overlays';
 import { IconButton } from './Button';
+import { Icon } from './Icon';
 import { Row, View } from './layout';
 import { OverlayHost } from './OverlayHost';
 import { Footer } from './Screen';
@@ -52,7 +53,7 @@ export function FullScreenModal({ onClose, children }) {
 }
 
 /** A bottom sheet that is open while it is mounted. `footer` stays fixed under the scrolling `children`. */
-export function Sheet({ title, subtitle, trailing, footer, onClose, gap = 16, children }) {
+export function Sheet({ icon, title, subtitle, trailing, footer, onClose, gap = 16, children }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -61,6 +62,7 @@ export function Sheet({ title, subtitle, trailing, footer, onClose, gap = 16, ch
       <View flexGrow={1} minHeight={24} pointerEvents="none" />
       <View flexShrink={1} borderTopLeftRadius="$sheet" borderTopRightRadius="$sheet" backgroundColor="$surface">
         <Row paddingLeft="$screen" paddingRight={8} paddingTop={14} paddingBottom={8}>
+          {icon && <Icon icon={icon} size={22} />}
           <View flex={1}>
             <Text variant="heading" role="heading">
               {title}
