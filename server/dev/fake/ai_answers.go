@@ -10,7 +10,8 @@ import (
 
 const (
 	inventedSentence = "Paracetamol 650 mg if febrile."
-	maxPointCount    = 6
+	maxPointCount    = 5
+	maxFactCount     = 4
 )
 
 var (
@@ -73,21 +74,26 @@ func classifySentence(sentence string) string {
 	return "subjective"
 }
 
-// buildSummaryAnswer returns one point for each of the first visits: the diagnoses and procedures listed for it,
-// or else its first entry.
+// buildSummaryAnswer returns one point for each of the first visits: its diagnoses, procedures and result values
+// that no earlier point has, up to maxFactCount.
 func buildSummaryAnswer(input string, mode AIMode) map[string]any {
 	var visitNumbers []int
-	factsByVisit := map[int][]string{}
+	factsByVisit, seenFacts := map[int][]string{}, map[string]bool{}
 	for _, match := range summaryLinePattern.FindAllStringSubmatch(input, -1) {
 		visitNumber, _ := strconv.Atoi(match[1]) // The pattern admits digits only.
-		kind, text := match[2], match[3]
-		facts := factsByVisit[visitNumber]
+		kind, lines := match[2], strings.Split(match[3], " | ")
+		fact, facts := lines[0], factsByVisit[visitNumber]
+		if kind == "result" {
+			fact = strings.TrimSuffix(lines[min(1, len(lines)-1)], ".")
+		}
+		isRoutine := !slices.Contains([]string{"diagnosis", "procedure", "result"}, kind)
+		if seenFacts[fact] || len(facts) == maxFactCount || isRoutine && len(visitNumbers) > 0 {
+			continue
+		}
 		if facts == nil {
 			visitNumbers = append(visitNumbers, visitNumber)
 		}
-		if facts == nil || (kind == "diagnosis" || kind == "procedure") && !slices.Contains(facts, text) {
-			factsByVisit[visitNumber] = append(facts, text)
-		}
+		factsByVisit[visitNumber], seenFacts[fact] = append(facts, fact), true
 	}
 
 	points := []map[string]any{}
@@ -100,7 +106,7 @@ func buildSummaryAnswer(input string, mode AIMode) map[string]any {
 	case AIModeInventedNumber:
 		points = append(points, map[string]any{"visit": 1, "text": inventedSentence})
 	case AIModeUnknownVisit:
-		points = append(points, map[string]any{"visit": len(visitNumbers) + 1, "text": inventedSentence})
+		points = append(points, map[string]any{"visit": 999, "text": inventedSentence})
 	}
 	return map[string]any{"points": points}
 }

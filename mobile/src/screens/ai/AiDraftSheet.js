@@ -1,3 +1,4 @@
+import SparklesIcon from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,6 +23,7 @@ export function AiDraftSheet({ patient, visitId, note, onAccept, onClose }) {
     const hasFailed = query.isError && !query.isFetching;
     return (
       <Sheet
+        icon={SparklesIcon}
         title={t('ai.draft')}
         subtitle={patient.name}
         onClose={onClose}
@@ -67,6 +69,7 @@ export function AiDraftSheet({ patient, visitId, note, onAccept, onClose }) {
 
   return (
     <Sheet
+      icon={SparklesIcon}
       title={t('ai.draft')}
       subtitle={patient.name}
       trailing={<Chip tone="caution" label={t('ai.notInNote')} />}
@@ -111,7 +114,8 @@ function DraftSection({ section, numbersToCheck, onChangeText, onChangeMode }) {
         placeholder={t('ai.nothingDrafted')}
         value={draftText}
         hasError={isTooLong}
-        style={{ minHeight: 66 }}
+        scrollEnabled={false}
+        style={{ minHeight: 48 }}
         onChangeText={onChangeText}
       />
       <FieldMessage error={isTooLong && t('fieldErrors.maxLength', { maxLength: MAX_NOTE_FIELD_LENGTH })} />
