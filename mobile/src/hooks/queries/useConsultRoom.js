@@ -127,7 +127,11 @@ export function useEndConsult(consultId, writer) {
     async mutationFn({ outcome, draftLines, signedNote }) {
       const draftSignature = await prepareSignature(writer);
       const signature = signedNote ? { encounterId: signedNote.id, version: signedNote.version } : draftSignature;
-      return changeConsult(consultId, 'end', { ...signature, outcome, prescriptionLineIds: draftLines.map(({ id }) => id) });
+      return changeConsult(consultId, 'end', {
+        ...signature,
+        outcome,
+        prescriptionLineIds: draftLines.map(({ id }) => id),
+      });
     },
   });
 }
