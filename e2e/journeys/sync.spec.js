@@ -104,3 +104,22 @@ test('an admin follows each reason to its fix, until the visit is sent', async (
   await app.press('Retry all');
   await expectVisitSentOnce(app, facility);
 });
+
+test("a clerk adds a patient's missing national ID from Sync status, and the visit is sent", async ({
+  app,
+  facility,
+}) => {
+  await connectPlatform(facility);
+  await closeVisit(facility);
+  await app.signIn(facility.clerk.email, '/sync');
+
+  await openFix(app, /This patient has no national ID/);
+  await app.fill({ 'National ID (NIK)': NATIONAL_ID });
+  await app.press('Save patient');
+  await app.press(/Siti Rahmawati/);
+  await app.expectText('waits for an earlier step');
+  await app.press('Retry');
+  await app.expectNoText('waits for an earlier step');
+  await app.press('Close');
+  await expectVisitSentOnce(app, facility);
+});

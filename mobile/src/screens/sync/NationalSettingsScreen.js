@@ -81,14 +81,12 @@ function ClinicianRow({ clinician: { displayName, roles, active, nationalId }, o
   return (
     <ListRow
       title={displayName}
-      subtitle={joinDetails(
-        ...roles.map((role) => t(`roles.${role}`)),
-        !active && t('national.inactive'),
-        formatNationalId(nationalId),
-      )}
+      subtitle={joinDetails(...roles.map((role) => t(`roles.${role}`)), !active && t('national.inactive'))}
       trailing={active && !nationalId ? <Chip tone="caution" label={t('national.missing')} /> : undefined}
       onPress={onPress}
-    />
+    >
+      {nationalId && <Text variant="secondary">{formatNationalId(nationalId)}</Text>}
+    </ListRow>
   );
 }
 

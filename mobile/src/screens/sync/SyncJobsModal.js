@@ -1,6 +1,7 @@
+import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 
-import { FullScreenModal, ListRow, PatientHeader, QueryList, Row, showError, Text, TextButton } from '../../components';
+import { FullScreenModal, ListRow, PatientHeader, Pill, QueryList, Row, showError, Text } from '../../components';
 import { useRetrySyncJob, useSyncJobs } from '../../hooks/queries/useSync';
 import { formatDate, joinDetails } from '../../utils/format';
 import { describeFailure, describeProgress } from './failures';
@@ -54,7 +55,8 @@ function JobFailure({ job }) {
         </Text>
       )}
       <Row marginTop={10}>
-        <TextButton
+        <Pill
+          icon={RotateCwIcon}
           label={t('common.retry')}
           disabled={retry.isPending}
           onPress={() => retry.mutate(job.id, { onError: showError })}

@@ -6,7 +6,7 @@ const SETTINGS_ROUTES = { national: 'NationalSettings', insurance: 'InsuranceSet
 const buildPatientFix = (_job, patientId) => ({
   kind: 'patient',
   role: 'clerk',
-  route: 'PatientDetails',
+  route: 'EditPatient',
   params: { patientId },
 });
 const buildClinicianFix = (job) => ({
