@@ -55,14 +55,14 @@ export function useChart(patientId, options) {
 }
 
 /** `useChart` for a screen that is opened from the chart. */
-export function useOpenChart(patientId) {
-  return useChart(patientId, { staleTime: REUSE_TIME_MS });
+export function useOpenChart(patientId, options) {
+  return useChart(patientId, { staleTime: REUSE_TIME_MS, ...options });
 }
 
 /** `data` is `{ chart, record }`: from the patient's chart, or from its own request for a visit on an unloaded page. */
-export function useVisitRecord(patientId, visitId) {
+export function useVisitRecord(patientId, visitId, options) {
   const findRecord = (chart) => chart?.items.find((record) => record.visit.id === visitId);
-  const chartQuery = useOpenChart(patientId);
+  const chartQuery = useOpenChart(patientId, options);
   const isOutsideChart = Boolean(chartQuery.data) && !findRecord(chartQuery.data);
   const visitQuery = useQueuedEntries(
     usePagedQuery({
