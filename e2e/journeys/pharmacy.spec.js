@@ -1,7 +1,7 @@
 const { randomUUID } = require('node:crypto');
 const { readFile } = require('node:fs/promises');
 
-const { expect, test } = require('../support');
+const { expect, sendRequest, test } = require('../support');
 const { NEXT_YEAR, queuePrescription, stockItem } = require('../support/pharmacy');
 
 /** Expects the row whose name matches `rowName` to show `figure` as a text of its own. */
@@ -37,7 +37,7 @@ test('acceptance 7: a shortfall of 3 blocks dispensing', async ({ app, facility 
 
   await app.signIn(facility.pharmacist.email, `/prescriptions/${prescription.id}`);
 
-  await app.expectText('Short by 3. 5 in stock here.');
+  await app.expectText('Short by 3. In stock here: 5.');
   await expect(app.getButton('Dispense')).toBeDisabled();
 });
 
@@ -84,8 +84,30 @@ test('dispensing offline fails with a message and takes no stock', async ({ app,
   expect((await facility.pharmacist.get('/stock')).items[0].qty).toBe(20);
 });
 
-test('an empty pharmacy receives goods and fills an outside prescription', async ({ app, facility }) => {
-  await app.signIn(facility.pharmacist.email);
+/** Creates a facility of the type pharmacy with one member as admin, pharmacist and cashier, and returns their email. */
+async function createOnePersonPharmacy() {
+  const email = `${randomUUID()}@apotek.example`;
+  const session = await sendRequest('POST', `/dev/sessions?email=${email}`);
+  const facility = {
+    id: randomUUID(),
+    name: 'Apotek Sehat',
+    type: 'pharmacy',
+    timeZone: 'WIB',
+    adminName: 'apt. Sari',
+  };
+  await sendRequest('POST', '/facilities', { token: session.token, body: facility });
+  const { token } = await sendRequest('POST', '/auth/select-facility', {
+    token: session.token,
+    body: { facilityId: facility.id },
+  });
+  await sendRequest('POST', '/units', { token, body: { id: randomUUID(), name: 'Farmasi', kind: 'pharmacy' } });
+  const member = { displayName: 'apt. Sari', roles: ['admin', 'pharmacist', 'cashier'], unitIds: [], active: true };
+  await sendRequest('PUT', `/members/${session.user.id}`, { token, body: member });
+  return email;
+}
+
+test('a pharmacy-only facility receives goods, fills an outside prescription and closes its visit', async ({ app }) => {
+  await app.signIn(await createOnePersonPharmacy());
   await app.openTab('Stock');
   await app.press('Record a goods receipt');
   await app.fill({ Supplier: 'PT Sehat Farma', 'Invoice number': 'INV/001' });
@@ -115,7 +137,13 @@ test('an empty pharmacy receives goods and fills an outside prescription', async
   await app.press('Dispense');
   await app.expectText('took 30');
 
-  expect((await facility.cashier.get('/bills')).items).toMatchObject([{ total: 36_000 }]);
+  await app.press('Done');
+
+  await app.openTab('Bills');
+  await app.press(/Budi Santoso/);
+  await app.press('Exact');
+  await app.press('Take Rp 36.000 and close visit');
+  await app.expectText('Paid in cash · visit closed');
 });
 
 test('a doctor acknowledges an allergy, then revises what the pharmacist returns', async ({

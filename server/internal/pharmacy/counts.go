@@ -18,13 +18,9 @@ func AddHomeCounts(ctx context.Context, queries *store.Queries, actor access.Act
 	if !actor.HasModule(api.ModulePharmacy) {
 		return nil
 	}
+	unitIDs := stock.ListVisibleUnitIDs(actor)
 	if actor.IsClinician() || actor.HasRole(api.RolePharmacist) {
-		// A clinician counts the prescriptions of their own units; a pharmacist counts the whole queue.
-		filter := store.CountWaitingPrescriptionsParams{FacilityID: actor.FacilityID, UnitIds: actor.UnitIDs}
-		if actor.HasRole(api.RolePharmacist) {
-			filter.UnitIds = []uuid.UUID{}
-		}
-		waitingCount, err := queries.CountWaitingPrescriptions(ctx, filter)
+		waitingCount, err := queries.CountWaitingPrescriptions(ctx, store.CountWaitingPrescriptionsParams{FacilityID: actor.FacilityID, UnitIds: unitIDs})
 		if err != nil {
 			return fmt.Errorf("count waiting prescriptions: %w", err)
 		}
@@ -38,7 +34,7 @@ func AddHomeCounts(ctx context.Context, queries *store.Queries, actor access.Act
 		counts.ReturnedPrescriptions = &returnedCount
 	}
 	if actor.HasRole(api.RoleNurse, api.RolePharmacist) {
-		transferCount, err := queries.CountIncomingTransfers(ctx, store.CountIncomingTransfersParams{FacilityID: actor.FacilityID, ToUnitIds: actor.UnitIDs})
+		transferCount, err := queries.CountIncomingTransfers(ctx, store.CountIncomingTransfersParams{FacilityID: actor.FacilityID, ToUnitIds: unitIDs})
 		if err != nil {
 			return fmt.Errorf("count incoming transfers: %w", err)
 		}

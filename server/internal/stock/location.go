@@ -15,6 +15,15 @@ import (
 
 var errNoPharmacyUnit = apperr.NewConflict("noPharmacyUnit", "the facility has no active pharmacy unit")
 
+// ListVisibleUnitIDs returns the units whose transfers and waiting prescriptions concern the actor.
+// It is empty, which means every unit, for a pharmacist.
+func ListVisibleUnitIDs(actor access.Actor) []uuid.UUID {
+	if actor.HasRole(api.RolePharmacist) {
+		return []uuid.UUID{}
+	}
+	return actor.UnitIDs
+}
+
 // ListPharmacyUnits returns the actor's active pharmacy units by name, or the facility's if the actor has none.
 func ListPharmacyUnits(ctx context.Context, queries *store.Queries, actor access.Actor) ([]store.Unit, error) {
 	units, err := queries.ListUnits(ctx, actor.FacilityID)

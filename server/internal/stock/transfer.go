@@ -99,14 +99,11 @@ func (s *Service) ListTransfers(ctx context.Context, actor access.Actor, params 
 		return api.TransferList{}, err
 	}
 	filter := store.ListTransfersParams{
-		FacilityID: actor.FacilityID, Status: string(api.TransferStatusSent), ToUnitIds: []uuid.UUID{},
+		FacilityID: actor.FacilityID, Status: string(api.TransferStatusSent), ToUnitIds: ListVisibleUnitIDs(actor),
 		BeforeTime: position.Time, BeforeID: position.ID, RowLimit: pageSize + 1,
 	}
 	if params.Status != nil {
 		filter.Status = string(*params.Status)
-	}
-	if !actor.HasRole(api.RolePharmacist) {
-		filter.ToUnitIds = actor.UnitIDs
 	}
 	queries := store.New(s.pool)
 	rows, err := queries.ListTransfers(ctx, filter)

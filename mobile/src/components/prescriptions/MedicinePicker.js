@@ -14,14 +14,14 @@ import { MedicineSheet } from './MedicineSheet';
 import { PickerModal } from './PickerModal';
 
 /** Finds an item or takes free text, asks for its regimen, and closes once `onAdd(line)` has succeeded. */
-export function MedicinePicker({ visitId, patientName, onAdd, onClose }) {
+export function MedicinePicker({ visitId, patientLabel, onAdd, onClose }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [line, setLine] = useState(null);
   return (
     <PickerModal
       title={t('prescription.addMedicine')}
-      subtitle={patientName}
+      subtitle={patientLabel}
       placeholder={t('stock.searchPlaceholder')}
       onSearch={setSearch}
       onClose={onClose}
@@ -42,7 +42,7 @@ export function MedicinePicker({ visitId, patientName, onAdd, onClose }) {
       {line && (
         <MedicineSheet
           line={line}
-          subtitle={joinDetails(patientName, line.inStock === false && t('prescription.outOfStock'))}
+          subtitle={joinDetails(patientLabel, line.inStock === false && t('prescription.outOfStock'))}
           onSave={(values) => onAdd({ itemId: line.itemId, ...values })}
           onSaved={onClose}
           onClose={() => setLine(null)}

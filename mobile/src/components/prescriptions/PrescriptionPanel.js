@@ -10,7 +10,7 @@ import { usePrescriptionDraft } from '../../hooks/queries/usePrescriptions';
 import { useAccess } from '../../hooks/useAccess';
 import { vibrateSuccess } from '../../lib/haptics';
 import { showError, showToast } from '../../store/overlays';
-import { formatDate, joinDetails } from '../../utils/format';
+import { formatDate, formatIdentity, joinDetails } from '../../utils/format';
 import {
   appendRepeatedLines,
   isInEffect,
@@ -47,6 +47,7 @@ export function PrescriptionPanel({ chart, record, submitPlacement = 'footer' })
   const closeSheet = () => setOpenSheet(null);
   const { patientId, id: visitId } = record.visit;
   const earlierPrescriptions = record.prescriptions.filter(({ status }) => status !== 'draft');
+  const patientLabel = joinDetails(chart.patient.name, formatIdentity(chart.patient));
   const repeatOptions = listRepeatOptions(chart);
   const isBusy = save.isPending || submit.isPending;
 
@@ -57,7 +58,7 @@ export function PrescriptionPanel({ chart, record, submitPlacement = 'footer' })
 
   const submitButton = draft && <SubmitDraftButton draft={draft} submit={submit} isSaving={save.isPending} />;
   const actions = (
-    <View gap={8} alignSelf="stretch" marginTop={draft ? 0 : 12}>
+    <View gap={8} alignSelf="stretch" marginTop={record.prescriptions.length === 0 ? 12 : 0}>
       <Button
         icon={PlusIcon}
         label={t('prescription.addMedicine')}
@@ -105,7 +106,7 @@ export function PrescriptionPanel({ chart, record, submitPlacement = 'footer' })
               <DraftLineCard
                 key={index}
                 line={line}
-                patientName={chart.patient.name}
+                patientLabel={patientLabel}
                 disabled={isBusy}
                 onChange={(changes) => changeLine(index, changes)}
                 onRemove={() => saveLines(lines.filter((other) => other !== lines[index])).catch(showError)}
@@ -132,12 +133,12 @@ export function PrescriptionPanel({ chart, record, submitPlacement = 'footer' })
       {submitButton && submitPlacement === 'footer' && <Footer>{submitButton}</Footer>}
 
       {openSheet === 'add' && hasPharmacy && (
-        <MedicinePicker visitId={visitId} patientName={chart.patient.name} onAdd={addLine} onClose={closeSheet} />
+        <MedicinePicker visitId={visitId} patientLabel={patientLabel} onAdd={addLine} onClose={closeSheet} />
       )}
       {openSheet === 'add' && !hasPharmacy && (
         <MedicineSheet
           line={{ name: '' }}
-          subtitle={chart.patient.name}
+          subtitle={patientLabel}
           onSave={addLine}
           onSaved={closeSheet}
           onClose={closeSheet}
@@ -174,7 +175,7 @@ function listRepeatOptions(chart) {
     .slice(0, MAX_REPEAT_OPTION_COUNT);
 }
 
-function DraftLineCard({ line, patientName, disabled, onChange, onRemove }) {
+function DraftLineCard({ line, patientLabel, disabled, onChange, onRemove }) {
   const { t } = useTranslation();
   const hasPharmacy = useAccess().hasModule('pharmacy');
   const [isEditing, setIsEditing] = useState(false);
@@ -213,7 +214,7 @@ function DraftLineCard({ line, patientName, disabled, onChange, onRemove }) {
       {isEditing && (
         <MedicineSheet
           line={line}
-          subtitle={patientName}
+          subtitle={patientLabel}
           // An acknowledgement does not carry over to another medicine.
           onSave={(values) => onChange(values.name === line.name ? values : { ...values, acknowledgedAllergyIds: [] })}
           onSaved={closeSheet}

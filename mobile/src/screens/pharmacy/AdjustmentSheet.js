@@ -9,7 +9,7 @@ import { useAdjustStock } from '../../hooks/queries/useStock';
 import { useApiForm } from '../../hooks/useApiForm';
 import { createId } from '../../lib/adapters';
 import { describeBatch } from '../../utils/expiry';
-import { formatInteger, joinDetails } from '../../utils/format';
+import { formatInteger } from '../../utils/format';
 import { parseInteger } from '../../utils/parse';
 import { buildQuantity } from '../../utils/quantitySchemas';
 import { buildRequiredText } from '../../utils/schemas';
@@ -42,7 +42,7 @@ export function AdjustmentSheet({ item, batch, onClose }) {
     <FormSheet
       form={form}
       title={t('stock.adjust')}
-      subtitle={joinDetails(item.name, describeBatch(batch))}
+      subtitle={`${item.name}\n${describeBatch(batch)}`}
       submitLabel={t('stock.saveAdjustment')}
       onClose={onClose}
     >

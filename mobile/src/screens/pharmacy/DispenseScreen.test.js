@@ -35,7 +35,7 @@ test('shows the new shortfall when another pharmacist took the stock first', asy
   mockServer.onPost(DISPENSE_URL).reply(409, { code: 'stockShortfall', message: 'short' });
   await openPrescription(buildDispensing(SHORT_LINE));
   await press('Dispense');
-  expect(await screen.findByText('Short by 3. 12 in stock here.')).toBeOnTheScreen();
+  expect(await screen.findByText('Short by 3. In stock here: 12.')).toBeOnTheScreen();
 });
 
 test('starts a transfer of the missing quantity from the location that has it', async () => {

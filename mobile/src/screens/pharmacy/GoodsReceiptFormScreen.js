@@ -20,7 +20,7 @@ import { useCreateGoodsReceipt, useGoodsReceipts, useStockLocations } from '../.
 import { useApiForm } from '../../hooks/useApiForm';
 import { createId } from '../../lib/adapters';
 import { describeBatch, parseExpiry } from '../../utils/expiry';
-import { formatDate, formatDateTime, formatMoney, getLocalDate, joinDetails } from '../../utils/format';
+import { formatDate, formatDateTime, formatMoney, getLocalDate } from '../../utils/format';
 import { toDateInput } from '../../utils/parse';
 import { buildQuantity, MAX_STOCK_QTY, MAX_UNIT_PRICE } from '../../utils/quantitySchemas';
 import { buildFieldError, buildRequiredText, requiredChoice } from '../../utils/schemas';
@@ -137,7 +137,7 @@ function GoodsReceiptForm({ initialLocationId }) {
         name="lines"
         trailing={totalCost > 0 ? t('stock.total', { amount: formatMoney(totalCost) }) : undefined}
         describeLine={(line) =>
-          joinDetails(describeBatch(line), t('stock.costEach', { amount: formatMoney(line.unitCost) }))
+          `${describeBatch(line)}\n${t('stock.costEach', { amount: formatMoney(line.unitCost) })}`
         }
         Picker={ItemPicker}
         LineSheet={ReceiptLineSheet}

@@ -76,7 +76,7 @@ test('shows the shortfall of a refused transfer on its line', async () => {
   mockServer.onPost('/transfers').reply(409, { code: 'stockShortfall', message: 'short', details });
   await openScreen('transfers/new?toUnitId=ward&itemId=item-1&qty=25');
   await press('Send transfer');
-  expect(await screen.findByText('Short by 5. 20 available.')).toBeOnTheScreen();
+  expect(await screen.findByText('Short by 5. Available: 20.')).toBeOnTheScreen();
 });
 
 test('sends an adjustment with the quantity that was on screen', async () => {

@@ -14,6 +14,7 @@ import {
   Screen,
   ScrollContent,
   showToast,
+  SkeletonRows,
   StaleDataNotice,
   Text,
   View,
@@ -27,11 +28,11 @@ import { appendRepeatedLines, isInEffect, joinMedicineNames } from '../../utils/
 
 const CANCEL_REASONS = ['changedTherapy', 'wrongDose', 'wrongPatient'];
 
-/** Reads from the chart, so that a prescription opens offline. */
+/** Reads from the chart, so that it opens offline, but always refetches, because the pharmacy changes the status. */
 export function PrescriptionScreen({ route }) {
   const { t } = useTranslation();
   const { patientId, visitId, prescriptionId } = route.params;
-  const query = useVisitRecord(patientId, visitId);
+  const query = useVisitRecord(patientId, visitId, { staleTime: 0 });
   return (
     <QueryScreen query={query} title={t('prescription.title')}>
       {({ chart, record }) => {
@@ -43,13 +44,17 @@ export function PrescriptionScreen({ route }) {
             {prescription ? (
               <PrescriptionContent record={record} prescription={prescription} onRefresh={query.refetch} />
             ) : (
-              <NotAllowedState />
+              <MissingPrescription isLoading={query.isFetching} />
             )}
           </Screen>
         );
       }}
     </QueryScreen>
   );
+}
+
+function MissingPrescription({ isLoading }) {
+  return isLoading ? <SkeletonRows /> : <NotAllowedState />;
 }
 
 function PrescriptionContent({ record, prescription, onRefresh }) {
