@@ -53,6 +53,19 @@ func TestSearchByName(t *testing.T) {
 	}
 }
 
+func TestSearchFindsSplitAndJoinedSpellingsTogether(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	names := []string{"Siti Nur'aini", "Nur Aini Lestari"}
+	for _, name := range names {
+		f.CreatePatient(t, name)
+	}
+
+	for _, text := range []string{"nur aini", "nuraini"} {
+		require.ElementsMatch(t, names, searchPatientNames(t, f, text), text)
+	}
+}
+
 func TestSearchByNumber(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)

@@ -18,7 +18,9 @@ const (
 	minTypoWordLength = 4
 	maxTypoWordLength = 20
 	minFragmentLength = 3
-	canonicalMuhammad = "muhammad"
+	// maxJoinedWordLength covers the words that are written both apart from and joined to the next: Nur, Sri, Tri, Dwi.
+	maxJoinedWordLength = 3
+	canonicalMuhammad   = "muhammad"
 )
 
 var muhammadVariants = []string{
@@ -39,8 +41,12 @@ func getCanonicalWord(word string) string {
 // GetNameWords returns the distinct words under which name is indexed.
 func GetNameWords(name string) []string {
 	var words []string
-	for _, word := range normalize.Words(name) {
+	typedWords := normalize.Words(name)
+	for index, word := range typedWords {
 		words = append(words, word, getCanonicalWord(word))
+		if len(word) <= maxJoinedWordLength && index+1 < len(typedWords) {
+			words = append(words, word+typedWords[index+1])
+		}
 	}
 	return removeDuplicates(words)
 }
@@ -88,7 +94,7 @@ func Search(ctx context.Context, queries *store.Queries, facilityID uuid.UUID, t
 	return matches, nil
 }
 
-// findIDs tries word prefixes in any order, then adjacent words joined, then one typo, then a mid-word fragment.
+// findIDs tries word prefixes in any order, then one typo, then a mid-word fragment.
 func findIDs(ctx context.Context, queries *store.Queries, facilityID uuid.UUID, text string) ([]uuid.UUID, error) {
 	if digits, isNumber := normalize.Digits(text); isNumber {
 		return queries.SearchPatientsByNumber(ctx, store.SearchPatientsByNumberParams{
@@ -101,11 +107,8 @@ func findIDs(ctx context.Context, queries *store.Queries, facilityID uuid.UUID, 
 		return nil, nil
 	}
 
-	for _, alternatives := range listPrefixQueries(words) {
-		ids, err := findByPrefixes(ctx, queries, facilityID, alternatives)
-		if err != nil || len(ids) > 0 {
-			return ids, err
-		}
+	if ids, err := findByPrefixes(ctx, queries, facilityID, listPrefixQueries(words)); err != nil || len(ids) > 0 {
+		return ids, err
 	}
 	for index, word := range words {
 		if len(word) < minTypoWordLength || len(word) > maxTypoWordLength {
@@ -144,19 +147,19 @@ func findByPrefixes(ctx context.Context, queries *store.Queries, facilityID uuid
 	return ids, nil
 }
 
-// listPrefixQueries returns the stages of a prefix search, each a set of alternative word lists: the words as typed
-// and in canonical spelling, then each pair of adjacent words joined.
-func listPrefixQueries(words []string) [][][]string {
+// listPrefixQueries returns the alternative word lists of a prefix search: the words as typed, in canonical spelling,
+// and with each pair of adjacent words joined.
+func listPrefixQueries(words []string) [][]string {
 	canonical := store.ConvertRows(words, getCanonicalWord)
 	// A final word of one letter is the start of any name, so "m" is not expanded there.
 	if last := len(words) - 1; len(words[last]) == 1 {
 		canonical[last] = words[last]
 	}
-	var joined [][]string
+	alternatives := slices.CompactFunc([][]string{words, canonical}, slices.Equal)
 	for index := range len(words) - 1 {
-		joined = append(joined, slices.Concat(words[:index], []string{words[index] + words[index+1]}, words[index+2:]))
+		alternatives = append(alternatives, slices.Concat(words[:index], []string{words[index] + words[index+1]}, words[index+2:]))
 	}
-	return [][][]string{slices.CompactFunc([][]string{words, canonical}, slices.Equal), joined}
+	return alternatives
 }
 
 // buildPrefixPatterns returns LIKE patterns for name_words. Words hold only letters and digits, so none needs escaping.
