@@ -72,8 +72,9 @@ func TestReplayedRegistrationReturnsTheSamePatient(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
 	input := apptest.BuildPatientInput("Kartini")
+	first := registerPatient(t, f, input)
 
-	require.Equal(t, registerPatient(t, f, input), registerPatient(t, f, input))
+	require.Equal(t, first, registerPatient(t, f, input))
 }
 
 func TestNationalIDOf15DigitsIsRefused(t *testing.T) {

@@ -43,8 +43,9 @@ func TestReplayedUnitCreationReturnsTheSameUnit(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
 	input := buildWardInput("Mawar")
+	first := apptest.Post[api.Unit](t, f.Admin, "/units", input)
 
-	require.Equal(t, apptest.Post[api.Unit](t, f.Admin, "/units", input), apptest.Post[api.Unit](t, f.Admin, "/units", input))
+	require.Equal(t, first, apptest.Post[api.Unit](t, f.Admin, "/units", input))
 }
 
 func TestUnitOfDisabledModuleIsRefused(t *testing.T) {

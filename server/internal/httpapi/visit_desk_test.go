@@ -84,8 +84,9 @@ func TestReplayedAdmissionReturnsTheSameVisit(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
 	input := f.BuildVisitInput(f.CreatePatient(t, "Kartini").ID, api.UnitKindInpatient)
+	first := apptest.Decode[api.Visit](t, sendVisit(t, f, input))
 
-	require.Equal(t, apptest.Decode[api.Visit](t, sendVisit(t, f, input)), apptest.Decode[api.Visit](t, sendVisit(t, f, input)))
+	require.Equal(t, first, apptest.Decode[api.Visit](t, sendVisit(t, f, input)))
 }
 
 func TestConcurrentAdmissionsToOneBedGiveOneSuccess(t *testing.T) {
@@ -172,6 +173,21 @@ func TestCancellationKeepsItsReasonAndFreesTheBed(t *testing.T) {
 	require.Equal(t, api.VisitStatusCancelled, visit.Status)
 	require.Equal(t, "Left before being seen", *visit.CancelReason)
 	require.Empty(t, listOccupiedBedNames(t, f))
+}
+
+func TestCancellationVoidsTheVisitsCharges(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	visit := f.CreateVisit(t, api.UnitKindOutpatient)
+	countCharges := func() (chargeCount int) {
+		require.NoError(t, f.Server.Pool.QueryRow(t.Context(), "SELECT count(*) FROM bill_lines WHERE voided_at IS NULL").Scan(&chargeCount))
+		return chargeCount
+	}
+	require.Equal(t, 1, countCharges())
+
+	sendVisitCancellation(t, f, visit.ID).RequireSuccess(t)
+
+	require.Zero(t, countCharges())
 }
 
 func TestVisitWithClinicalEntryCannotBeCancelled(t *testing.T) {
