@@ -3,6 +3,15 @@ const { randomUUID } = require('node:crypto');
 const { expect, sendRequest, test } = require('../support');
 const { fillVitals, NORMAL_VITALS } = require('../support/vitals');
 
+async function createClinic(app, email) {
+  await app.signIn(email);
+  await app.press('Create a facility');
+  await app.fill({ 'Facility name': 'Klinik Sehat', 'Your name': 'Ani Wulandari' });
+  await app.choose('Clinic');
+  await app.choose('WITA');
+  await app.press('Create facility');
+}
+
 async function inviteMember(app, email, displayName, roles) {
   await app.press('Invite someone');
   await app.fill({ Email: email, 'Display name': displayName });
@@ -18,15 +27,35 @@ async function recordNormalVitals(app) {
   await app.expectText(/^Saved for/);
 }
 
+test('acceptance 1: the creator of a facility is its admin, and it starts empty', async ({ app }) => {
+  await createClinic(app, `owner@${randomUUID().slice(0, 8)}.example`);
+
+  await app.expectText('0 of 3');
+  await app.expectNoText(/Add beds|Choose your tests|Sync status/);
+  await app.openTab('Users');
+  await app.expectText('1 active');
+  await expect(app.getButton(/Ani Wulandari.*Administrator/)).toBeVisible();
+  await app.openTab('Set-up');
+  await app.expectText('3 of 11 switched on');
+  await app.press(/Units and beds/);
+  await app.expectText('No units yet');
+});
+
+test('acceptance 2: a national ID of 15 digits blocks the save', async ({ app, facility }) => {
+  await app.signIn(facility.clerk.email, '/registration/new');
+  await app.fill({ 'Full name': 'Kartini', 'Birth date': '21/04/1960', 'National ID (NIK)': '990101210460000' });
+  await app.choose('Female');
+
+  await app.press('Save patient');
+
+  await app.expectText('must be 16 digits');
+  expect((await facility.clerk.get('/patients?status=all')).items).toEqual([]);
+});
+
 test('a new account sets up a clinic, whose team sees a first patient', async ({ app: owner, openApp }) => {
   test.slow();
   const domain = `${randomUUID().slice(0, 8)}.example`;
-  await owner.signIn(`owner@${domain}`);
-  await owner.press('Create a facility');
-  await owner.fill({ 'Facility name': 'Klinik Sehat', 'Your name': 'Ani Wulandari' });
-  await owner.choose('Clinic');
-  await owner.choose('WITA');
-  await owner.press('Create facility');
+  await createClinic(owner, `owner@${domain}`);
 
   await owner.press(/Add your units/);
   await owner.press('Add these 3 units');

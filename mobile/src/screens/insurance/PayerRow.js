@@ -6,7 +6,7 @@ import { useAccess } from '../../hooks/useAccess';
 import { joinDetails } from '../../utils/format';
 
 /** Opens the payer, eligibility and SEP of `visit`. It is for clerks and cashiers. */
-export function PayerRow({ visit }) {
+export function PayerRow({ visit, ...rowProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (!useAccess().hasModule('insurance')) return null;
@@ -17,6 +17,7 @@ export function PayerRow({ visit }) {
       subtitle={joinDetails(payerText, visit.sepNo && `SEP ${visit.sepNo}`)}
       borderTopWidth={1}
       onPress={() => navigation.navigate('VisitInsurance', { visitId: visit.id })}
+      {...rowProps}
     />
   );
 }

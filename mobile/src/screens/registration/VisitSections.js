@@ -70,7 +70,7 @@ function OpenVisitCard({ patient, visit }) {
           {joinDetails(t('visits.openedAt', { time: formatRecentTime(visit.openedAt) }), t(`payer.${visit.payer}`))}
         </Text>
       </View>
-      {hasRole('clerk') && <PayerRow visit={visit} />}
+      {hasRole('clerk') && <PayerRow visit={visit} {...(!canMove && { borderBottomWidth: 0, paddingBottom: 0 })} />}
       {canMove && (
         <Row flexWrap="wrap">
           <Pill
