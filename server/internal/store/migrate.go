@@ -30,7 +30,8 @@ func Migrate(ctx context.Context, pool *pgxpool.Pool) error {
 	if err != nil {
 		return fmt.Errorf("read migrations: %w", err)
 	}
-	driver, err := migratepgx.WithInstance(stdlib.OpenDBFromPool(pool), &migratepgx.Config{})
+	// The driver keeps its connection after a failed start, so one from pool would make pool.Close wait forever.
+	driver, err := migratepgx.WithInstance(stdlib.OpenDB(*pool.Config().ConnConfig), &migratepgx.Config{})
 	if err != nil {
 		return fmt.Errorf("connect for migration: %w", err)
 	}

@@ -62,3 +62,12 @@ func TestConcurrentMigrationsAllSucceed(t *testing.T) {
 	require.NoError(t, group.Wait())
 	require.NoError(t, store.CheckSchema(t.Context(), pool))
 }
+
+func TestFailedMigrationReleasesThePool(t *testing.T) {
+	t.Parallel()
+	pool := newEmptyPool(t)
+	runSQL(t, pool, "REVOKE CREATE ON SCHEMA public FROM CURRENT_USER")
+
+	require.ErrorContains(t, store.Migrate(t.Context(), pool), "permission denied")
+	require.Zero(t, pool.Stat().AcquiredConns())
+}
