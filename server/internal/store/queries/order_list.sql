@@ -47,9 +47,9 @@ WHERE d.facility_id = @facility_id AND d.id = (
 );
 
 -- name: ListOpenOrders :many
--- An empty unit_ids means every unit.
+-- An empty unit_ids means every unit. The two views exceed join_collapse_limit, so a plain join would read every visit.
 SELECT sqlc.embed(d), v.patient_id, v.unit_name, v.bed_name
-FROM order_details d JOIN visit_details v ON v.facility_id = d.facility_id AND v.id = d.visit_id
+FROM order_details d, LATERAL (SELECT * FROM visit_details own WHERE own.facility_id = d.facility_id AND own.id = d.visit_id OFFSET 0) v
 WHERE d.facility_id = @facility_id AND d.status IN ('ordered', 'inProgress') AND d.kind = ANY (@kinds::text[])
   AND (cardinality(@unit_ids::uuid[]) = 0 OR v.unit_id = ANY (@unit_ids::uuid[]) OR @user_id::uuid IN (d.ordered_by, v.doctor_id))
   AND ((NOT d.urgent)::int, d.ordered_at, d.id) > (@after_rank::bigint, @after_time::timestamptz, @after_id::uuid)
@@ -58,7 +58,7 @@ LIMIT @row_limit::int;
 
 -- name: ListCompletedOrders :many
 SELECT sqlc.embed(d), v.patient_id, v.unit_name, v.bed_name
-FROM order_details d JOIN visit_details v ON v.facility_id = d.facility_id AND v.id = d.visit_id
+FROM order_details d, LATERAL (SELECT * FROM visit_details own WHERE own.facility_id = d.facility_id AND own.id = d.visit_id OFFSET 0) v
 WHERE d.facility_id = @facility_id AND d.completed_at IS NOT NULL AND d.kind = ANY (@kinds::text[])
   AND (cardinality(@unit_ids::uuid[]) = 0 OR v.unit_id = ANY (@unit_ids::uuid[]) OR @user_id::uuid IN (d.ordered_by, v.doctor_id))
   AND (d.completed_at, d.id) < (@before_time::timestamptz, @before_id::uuid)
@@ -67,7 +67,7 @@ LIMIT @row_limit::int;
 
 -- name: ListUnreviewedOrders :many
 SELECT sqlc.embed(d), v.patient_id, v.unit_name, v.bed_name
-FROM order_details d JOIN visit_details v ON v.facility_id = d.facility_id AND v.id = d.visit_id
+FROM order_details d, LATERAL (SELECT * FROM visit_details own WHERE own.facility_id = d.facility_id AND own.id = d.visit_id OFFSET 0) v
 WHERE d.facility_id = @facility_id AND d.status IN ('resulted', 'rejected') AND d.reviewed_at IS NULL
   AND d.kind = ANY (@kinds::text[]) AND @user_id::uuid IN (d.ordered_by, v.doctor_id)
   AND (d.completed_at, d.id) < (@before_time::timestamptz, @before_id::uuid)
