@@ -29,6 +29,7 @@ test('bills', async ({ app, capture, t }) => {
   await capture('billing-09-paid');
   const [receipt] = await Promise.all([app.page.waitForEvent('download'), app.press(t('billing.receiptPdf'))]);
   await app.open('about:blank');
+  await app.page.setViewportSize({ width: 680, height: 960 });
   await app.page.setContent(await fs.readFile(await receipt.path(), 'utf8'));
   await capture('billing-22-receipt');
 });

@@ -44,7 +44,7 @@ func (s *Service) PayBill(ctx context.Context, actor access.Actor, billID uuid.U
 			if err := s.insertPayment(ctx, queries, actor, bill, payment); err != nil {
 				return err
 			}
-			if bill.Supplementary {
+			if bill.Supplementary || bill.Visit.Status == api.VisitStatusClosed {
 				return nil
 			}
 			return s.visits.Close(ctx, tx, actor, visitRow)

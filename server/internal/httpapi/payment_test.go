@@ -46,6 +46,17 @@ func TestPaymentClosesTheVisitAndIsAudited(t *testing.T) {
 	require.Subset(t, f.ListAuditActions(t, bill.Patient.ID), []string{"charge.add", "charge.price", "bill.pay", "visit.close"})
 }
 
+func TestPaymentKeepsTheClosingTimeOfAVisitThatClosedWhileBillingWasOff(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	visitID := f.CreateVisit(t, api.UnitKindOutpatient).ID
+	f.DisableModules(t, api.ModuleBilling)
+	closed := f.FinishVisit(t, visitID)
+	f.DisableModules(t)
+
+	require.Equal(t, closed.ClosedAt, f.SettleVisit(t, visitID, api.PaymentMethodCash).Visit.ClosedAt)
+}
+
 func TestCashBelowTheTotalIsRefused(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
