@@ -16,7 +16,9 @@ function mockEligibility(status, statusText) {
 }
 
 async function checkInVisitForm() {
-  mockServer.onGet('/patients/patient-1').reply(200, buildPatient());
+  mockServer
+    .onGet('/patients/patient-1/registration')
+    .reply(200, { patient: buildPatient(), visitCount: 0, visits: [], merges: [] });
   await renderApp({ roles: ['clerk'], path: 'patients/patient-1/new-visit' });
   await press('Insurance', 'radio');
   await press('Check eligibility');
