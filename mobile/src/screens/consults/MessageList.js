@@ -58,12 +58,19 @@ export function MessageList({ consult, chat, empty }) {
   const { t } = useTranslation();
   const userId = useSession().user.id;
   const listRef = useRef(null);
+  const heightRef = useRef(0);
   const { query, outbox } = chat;
 
   const lastEntryId = outbox.at(-1)?.id;
   useEffect(() => {
     if (lastEntryId) listRef.current?.scrollToEnd({ animated: false });
   }, [lastEntryId]);
+
+  // The keyboard and the attachment menu shrink the list, which would hide the latest message.
+  function keepEndVisible({ nativeEvent: { layout } }) {
+    if (layout.height < heightRef.current) listRef.current?.scrollToEnd({ animated: false });
+    heightRef.current = layout.height;
+  }
 
   function renderRow({ item: { type, text, message, entry } }) {
     if (type === 'message')
@@ -91,18 +98,20 @@ export function MessageList({ consult, chat, empty }) {
         const rows = buildRows({ consult, messages, patientJoinedAt, outbox, t });
         if (rows.length === 0) return <ScrollContent>{empty}</ScrollContent>;
         return (
-          <FlashList
-            ref={listRef}
-            role="log"
-            data={rows}
-            renderItem={renderRow}
-            keyExtractor={(row) => row.id}
-            getItemType={(row) => row.type}
-            maintainVisibleContentPosition={SCROLL_BEHAVIOR}
-            contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom: 14 }}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-          />
+          <View flex={1} onLayout={keepEndVisible}>
+            <FlashList
+              ref={listRef}
+              role="log"
+              data={rows}
+              renderItem={renderRow}
+              keyExtractor={(row) => row.id}
+              getItemType={(row) => row.type}
+              maintainVisibleContentPosition={SCROLL_BEHAVIOR}
+              contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom: 14 }}
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="on-drag"
+            />
+          </View>
         );
       }}
     </QueryView>
