@@ -57,5 +57,10 @@ export function useApiForm({ schema, defaultValues, onSubmit, onSuccess }) {
     }
   }
 
-  return { ...form, submit, submitError, isSavedRef };
+  /** While `isSaved` is true, leaving the screen does not ask whether to discard the input. */
+  function setSaved(isSaved) {
+    isSavedRef.current = isSaved;
+  }
+
+  return { ...form, submit, submitError, isSavedRef, setSaved };
 }

@@ -96,11 +96,10 @@ function PatientForm({ title, subtitle, initialPatient, navigation }) {
       }
       setMrn(patient.mrn);
       form.reset(toFormValues(patient));
-      isSavedRef.current = false;
+      form.setSaved(false);
       navigation.navigate('VisitCreate', { patientId });
     },
   });
-  const { isSavedRef } = form;
 
   async function saveDespiteDuplicate() {
     setDuplicateError(null);
@@ -112,7 +111,7 @@ function PatientForm({ title, subtitle, initialPatient, navigation }) {
   function continueWithRecord(otherPatientId) {
     setDuplicateError(null);
     // Choosing the existing record abandons the typed values, so the discard question is skipped.
-    isSavedRef.current = true;
+    form.setSaved(true);
     if (mrn) navigation.replace('MergeReview', { patientId, otherPatientId });
     else navigation.replace('PatientDetails', { patientId: otherPatientId });
   }
