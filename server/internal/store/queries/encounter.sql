@@ -32,14 +32,16 @@ INSERT INTO diagnoses (facility_id, encounter_id, position, icd10, text, is_prim
 INSERT INTO procedures (facility_id, encounter_id, position, icd9cm, text) VALUES ($1, $2, $3, $4, $5);
 
 -- name: ListEncountersOfVisits :many
+-- (SELECT ...) hides a value from the planner, so that PostgreSQL reuses one plan.
 SELECT sqlc.embed(e), m.display_name AS author_name
 FROM encounters e JOIN members m ON m.facility_id = e.facility_id AND m.user_id = e.author_id
-WHERE e.facility_id = @facility_id AND e.visit_id = ANY (@visit_ids::uuid[])
+WHERE e.facility_id = @facility_id AND e.visit_id = ANY ((SELECT @visit_ids::uuid[])::uuid[])
   AND (e.status = 'signed' OR e.author_id = @reader_id)
 ORDER BY e.updated_at DESC;
 
 -- name: ListDiagnoses :many
-SELECT * FROM diagnoses WHERE facility_id = @facility_id AND encounter_id = ANY (@encounter_ids::uuid[]) ORDER BY position;
+-- (SELECT ...) hides a value from the planner, so that PostgreSQL reuses one plan.
+SELECT * FROM diagnoses WHERE facility_id = @facility_id AND encounter_id = ANY ((SELECT @encounter_ids::uuid[])::uuid[]) ORDER BY position;
 
 -- name: ListProcedures :many
 SELECT * FROM procedures WHERE facility_id = @facility_id AND encounter_id = ANY (@encounter_ids::uuid[]) ORDER BY position;

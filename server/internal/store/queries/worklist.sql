@@ -1,4 +1,5 @@
 -- name: ListOpenVisits :many
+-- (SELECT ...) hides a value from the planner, so that PostgreSQL reuses one plan.
 -- sort_rank ascends: sickest first in inpatient and emergency units, then the rest by arrival, then finished visits.
 SELECT sqlc.embed(v), ranked.sort_rank
 FROM visit_details v, LATERAL (
@@ -14,7 +15,7 @@ FROM visit_details v, LATERAL (
   OFFSET 0
 ) ranked
 WHERE v.facility_id = @facility_id AND v.status IN ('registered', 'inCare', 'awaitingPayment')
-  AND v.unit_id = ANY (@unit_ids::uuid[])
+  AND v.unit_id = ANY ((SELECT @unit_ids::uuid[])::uuid[])
   AND (@status::text = 'open' OR v.status = @status::text)
   AND (sqlc.narg(doctor_id)::uuid IS NULL OR v.doctor_id = sqlc.narg(doctor_id)::uuid)
   AND (ranked.sort_rank, v.opened_at, v.id) > (@after_rank::bigint, @after_time::timestamptz, @after_id::uuid)
