@@ -59,7 +59,7 @@ export function RecordSearchScreen({ navigation, route }) {
           {isSearching ? (
             <QueryList
               query={query}
-              extraData={searchText}
+              key={searchText}
               renderItem={(match) => (
                 <MatchRow
                   match={match}

@@ -98,7 +98,7 @@ function CodeMatches({ system, searchText, selectedCodes, onSelect }) {
         <List
           query={query}
           items={items}
-          extraData={searchText}
+          key={searchText}
           keyExtractor={({ code }) => code}
           header={
             <View gap={14} paddingTop={14}>
