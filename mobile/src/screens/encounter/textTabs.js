@@ -7,6 +7,7 @@ import { Button, Notice, TextField } from '../../components';
 import { isVisitActive } from '../../utils/chart';
 import { MAX_NOTE_FIELD_LENGTH, SOAP_FIELDS } from '../../utils/note';
 import { AiDictation } from '../ai/AiDictation';
+import { VisitOrdersSection } from '../orders/OrderEntries';
 import { LatestVitals } from '../vitals/LatestVitals';
 import { EditorSection } from './EditorSection';
 import { useEncounterContext } from './EncounterContext';
@@ -76,11 +77,12 @@ export function ProgressNoteTab() {
 
 export function PlanTab() {
   const { t } = useTranslation();
+  const { record } = useEncounterContext();
   return (
     <EditorSection title={t('encounter.tabs.plan')}>
       <NoteField name="carePlan" style={{ minHeight: 140 }} />
 
-      {/* Orders */}
+      <VisitOrdersSection record={record} />
     </EditorSection>
   );
 }
