@@ -45,6 +45,7 @@ var steps = []func(*loader, context.Context) error{
 
 	// Other modules
 	(*loader).loadAdministration,
+	(*loader).loadDictation,
 	(*loader).loadRegistrationDesk,
 	(*loader).loadConsults,
 	(*loader).loadConsultPayments,
