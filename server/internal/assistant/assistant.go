@@ -5,8 +5,11 @@ import (
 	"context"
 	"fmt"
 	"regexp"
+	"slices"
 	"strings"
 	"time"
+	"unicode"
+	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -94,10 +97,18 @@ func newRedactor(row store.Patient) func(text string) string {
 			patterns = append(patterns, regexp.QuoteMeta(*identifier))
 		}
 	}
-	pattern := regexp.MustCompile(`(^|[^\pL\pN])(?:` + strings.Join(patterns, "|") + `)($|[^\pL\pN])`)
+	pattern := regexp.MustCompile(strings.Join(patterns, "|"))
+	pattern.Longest()
 	return func(text string) string {
-		// A match consumes its delimiter, so an identifier that directly follows another needs a second pass.
-		return pattern.ReplaceAllString(pattern.ReplaceAllString(text, "$1[patient]$2"), "$1[patient]$2")
+		for _, match := range slices.Backward(pattern.FindAllStringIndex(text, -1)) {
+			before, after := text[:match[0]], text[match[1]:]
+			previous, _ := utf8.DecodeLastRuneInString(before)
+			next, _ := utf8.DecodeRuneInString(after)
+			if !unicode.In(previous, unicode.Letter, unicode.Digit) && !unicode.In(next, unicode.Letter, unicode.Digit) {
+				text = before + "[patient]" + after
+			}
+		}
+		return text
 	}
 }
 

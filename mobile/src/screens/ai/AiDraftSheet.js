@@ -71,7 +71,6 @@ export function AiDraftSheet({ patient, visitId, note, onAccept, onClose }) {
     <Sheet
       icon={SparklesIcon}
       title={t('ai.draft')}
-      subtitle={patient.name}
       trailing={<Chip tone="caution" label={t('ai.notInNote')} />}
       gap={12}
       onClose={requestClose}
@@ -87,7 +86,9 @@ export function AiDraftSheet({ patient, visitId, note, onAccept, onClose }) {
         </Row>
       }
     >
-      <Text variant="secondary">{t('ai.draftHint')}</Text>
+      <Text variant="secondary">
+        <Text variant="secondaryStrong">{patient.name}</Text> · {t('ai.draftHint')}
+      </Text>
       {sections.map((section) => (
         <DraftSection
           key={section.field}
