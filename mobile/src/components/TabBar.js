@@ -5,10 +5,8 @@ import { Row, View } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** The `tabBar` of every bottom tab navigator. A screen's options give its `title`, `icon` and optional `hasDot`. */
+/** The bar of every bottom tab navigator. A screen's options give its `title`, `icon` and optional `hasDot`. */
 export function TabBar({ state, descriptors, navigation, insets }) {
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  if (isKeyboardVisible) return null;
   return (
     <Row
       role="tablist"
@@ -60,6 +58,12 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   );
 }
 
+function NestedTabBar(props) {
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  return isKeyboardVisible ? null : <TabBar {...props} />;
+}
+
+/** The `tabBar` of a navigator inside a Screen, which would lift it above the keyboard if it stayed visible. */
 export function renderTabBar(props) {
-  return <TabBar {...props} />;
+  return <NestedTabBar {...props} />;
 }

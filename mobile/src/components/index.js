@@ -28,7 +28,7 @@ export { List, QueryList, QueryView, StaleDataNotice } from './QueryView';
 export { Footer, Header, Screen, ScrollContent, TitleHeader, useBottomInset } from './Screen';
 export { FullScreenModal, Sheet } from './Sheet';
 export { EmptyState, ErrorState, ModuleDisabledState, NotAllowedState, SkeletonBlock, SkeletonRows } from './states';
-export { renderTabBar } from './TabBar';
+export { renderTabBar, TabBar } from './TabBar';
 export { Greeting, Text } from './Text';
 export { Touchable } from './Touchable';
 export { ChartHeader } from './patient/ChartHeader';

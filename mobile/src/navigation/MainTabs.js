@@ -14,7 +14,7 @@ import UsersIcon from 'lucide-react-native/icons/users';
 import UsersRoundIcon from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 
-import { renderTabBar } from '../components';
+import { TabBar } from '../components';
 import { ORDER_MODULES } from '../constants/orders';
 import { CLINICIANS, CLINICIANS_AND_CLERKS } from '../constants/roles';
 import { useAccess } from '../hooks/useAccess';
@@ -104,7 +104,7 @@ export function MainTabs() {
   const { isAllowed } = useAccess();
   const tabs = [homeTab, ...roleTabs.filter(isAllowed).slice(0, MAX_ROLE_TAB_COUNT), accountTab];
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       {tabs.map(({ name, labelKey, icon, component }) => (
         <Tabs.Screen key={name} name={name} component={component} options={{ title: t(labelKey), icon }} />
       ))}

@@ -9,6 +9,7 @@ import {
   verifySignInCode,
 } from '../../services/auth.service';
 import { createFacility } from '../../services/facility.service';
+import { unlockApp } from '../../store/appLock';
 import { endSession, getToken, startSession, useSessionStore } from '../../store/session';
 import { useScreenQuery } from './useScreenQuery';
 
@@ -17,7 +18,14 @@ export function useRequestSignInCode() {
 }
 
 export function useVerifySignInCode() {
-  return useMutation({ mutationFn: async (input) => startSession(await verifySignInCode(input)) });
+  return useMutation({
+    async mutationFn(input) {
+      const session = await verifySignInCode(input);
+      // Fetching the code may have kept the app in the background for long enough to lock it.
+      unlockApp();
+      await startSession(session);
+    },
+  });
 }
 
 /** Refreshes the session's memberships whenever the screen gains the focus. */
