@@ -1,6 +1,7 @@
 import ActivityIcon from 'lucide-react-native/icons/activity';
 import AmbulanceIcon from 'lucide-react-native/icons/ambulance';
 import BedDoubleIcon from 'lucide-react-native/icons/bed-double';
+import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
 import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
 import FileChartIcon from 'lucide-react-native/icons/file-chart-line';
 import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
@@ -109,7 +110,14 @@ export const tiles = [
   },
   { key: 'claims', icon: ShieldCheckIcon, route: 'Claims', roles: ['cashier'], modules: ['insurance'] },
 
-  // Teleconsultation
+  {
+    key: 'consults',
+    icon: MessagesSquareIcon,
+    route: 'Consults',
+    roles: ['doctor'],
+    modules: ['telemedicine'],
+    countKey: 'consultsToday',
+  },
 
   { key: 'setup', icon: Settings2Icon, route: 'Setup', roles: ['admin'] },
   { key: 'members', icon: UsersRoundIcon, route: 'Members', roles: ['admin'] },
