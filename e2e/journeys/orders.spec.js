@@ -147,17 +147,17 @@ test('"<10" stays as typed and off the graph, 12,0 has no flag, and 11,9 is low'
   ]);
   await lab.signIn(facility.labStaff.email);
   await lab.expectText('Your work');
-  async function enterResult(testName, analyte, value, range) {
+  async function enterResult(testName, analyte, value, range, otherValues) {
     await lab.open(`/orders/${(await orderStarterTest(facility, visit, testName)).id}/result`);
     await lab.press(`Edit the unit or range of ${analyte}`);
-    await lab.fill({ 'Reference range': range, [analyte]: value });
+    await lab.fill({ 'Reference range': range, [analyte]: value, ...otherValues });
     await releaseResult(lab);
     await lab.expectText('Result released');
   }
   await enterResult('Troponin T', 'Troponin T', '<10', '<14');
   await enterResult('Troponin T', 'Troponin T', '13', '<14');
-  await enterResult('Blood count', 'Haemoglobin', '12,0', '12,0-16,0');
-  await enterResult('Blood count', 'Haemoglobin', '11,9', '12,0-16,0');
+  await enterResult('Blood count', 'Haemoglobin', '12,0', '12,0-16,0', { Platelets: '284' });
+  await enterResult('Blood count', 'Haemoglobin', '11,9', '12,0-16,0', { Platelets: '301' });
 
   const nurse = await openApp();
   await nurse.signIn(facility.nurse.email, `/patients/${patient.id}`);

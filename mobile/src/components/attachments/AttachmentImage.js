@@ -32,7 +32,8 @@ export function AttachmentImage({ path, uri, label, ...imageProps }) {
       ) : (
         <Image
           source={source}
-          alt={label}
+          accessible={Boolean(label)}
+          accessibilityLabel={label}
           cachePolicy="none"
           style={StyleSheet.absoluteFill}
           onLoad={() => setStatus('loaded')}
