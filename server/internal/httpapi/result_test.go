@@ -73,7 +73,9 @@ func TestReplayedResultStoresOneVersionAndOneAlert(t *testing.T) {
 	f := apptest.NewFacility(t)
 	order, input := createLabOrder(t, f), markCritical(apptest.BuildResultInput("5,1"))
 
-	require.Equal(t, f.RecordResult(t, order.ID, input), f.RecordResult(t, order.ID, input))
+	first := f.RecordResult(t, order.ID, input)
+
+	require.Equal(t, first, f.RecordResult(t, order.ID, input))
 	require.Len(t, listOpenAlerts(t, f.Doctor), 1)
 }
 
