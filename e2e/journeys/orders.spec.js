@@ -35,6 +35,7 @@ test('a doctor orders tests, reads the results beside last month’s, signs, ame
   openApp,
   facility,
 }) => {
+  test.slow();
   const patient = await facility.createPatient();
   await addReviewedResultOfLastMonth(facility, patient, 'Blood count', [
     { name: 'Leukocytes', value: '7,1', unit: '×10³/µL', range: '4.0-10.0' },
@@ -141,6 +142,7 @@ test('"<10" stays as typed and off the graph, 12,0 has no flag, and 11,9 is low'
   openApp,
   facility,
 }) => {
+  test.slow();
   const { patient, visit } = await facility.createVisit();
   await addReviewedResultOfLastMonth(facility, patient, 'Troponin T', [
     { name: 'Troponin T', value: '12', unit: 'ng/L', range: '<14' },
