@@ -50,6 +50,7 @@ test('a doctor orders tests, reads the results beside last month’s, signs, ame
     await doctor.openTab('Plan');
     await doctor.press('Order tests');
     await doctor.search('platelets');
+    await doctor.expectNoText('Electrolytes');
     await doctor.getRole('checkbox', /^Blood count/).click();
     await doctor.search('chest');
     await doctor.getRole('checkbox', /^Chest X-ray/).click();

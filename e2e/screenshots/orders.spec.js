@@ -35,6 +35,7 @@ test('results', async ({ app, capture, t }) => {
   await app.getRole('checkbox', /^Electrolytes/).click();
   await capture('orders-1-choose');
   await app.search('culture');
+  await app.expectNoText('Electrolytes');
   await app.getRole('checkbox', /^Blood culture/).click();
   await app.press(t('orders.continue', { count: 2 }));
   await capture('orders-2-confirm');
