@@ -134,16 +134,9 @@ function ExpectedAnalytes({ record: { analytes, previousOrder } }) {
   return (
     <Section title={t('orders.toMeasure')} gap={0}>
       {analytes.map((analyte) => (
-        <ListRow
-          key={analyte.name}
-          title={analyte.name}
-          subtitle={formatRange(analyte)}
-          trailing={
-            <View maxWidth="50%">
-              <PreviousValue previousOrder={previousOrder} row={analyte} />
-            </View>
-          }
-        />
+        <ListRow key={analyte.name} title={analyte.name} subtitle={formatRange(analyte)}>
+          <PreviousValue previousOrder={previousOrder} row={analyte} />
+        </ListRow>
       ))}
     </Section>
   );

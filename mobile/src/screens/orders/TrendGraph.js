@@ -39,7 +39,8 @@ export function TrendGraph({ entries, selectedOrderId, onSelect, height = 110 })
               width={width}
               height={Math.max(2, band.bottom - band.top)}
               rx={5}
-              fill={palette.successBackground}
+              fill={palette.success}
+              fillOpacity={0.2}
             />
           )}
           {selectedPoint && (
