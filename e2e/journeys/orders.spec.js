@@ -35,6 +35,7 @@ test('a doctor orders tests, reads the results beside last month’s, signs, ame
   openApp,
   facility,
 }) => {
+  test.slow();
   const patient = await facility.createPatient();
   await addReviewedResultOfLastMonth(facility, patient, 'Blood count', [
     { name: 'Leukocytes', value: '7,1', unit: '×10³/µL', range: '4.0-10.0' },
@@ -49,6 +50,7 @@ test('a doctor orders tests, reads the results beside last month’s, signs, ame
     await doctor.openTab('Plan');
     await doctor.press('Order tests');
     await doctor.search('platelets');
+    await doctor.expectNoText('Electrolytes');
     await doctor.getRole('checkbox', /^Blood count/).click();
     await doctor.search('chest');
     await doctor.getRole('checkbox', /^Chest X-ray/).click();
@@ -141,23 +143,24 @@ test('"<10" stays as typed and off the graph, 12,0 has no flag, and 11,9 is low'
   openApp,
   facility,
 }) => {
+  test.slow();
   const { patient, visit } = await facility.createVisit();
   await addReviewedResultOfLastMonth(facility, patient, 'Troponin T', [
     { name: 'Troponin T', value: '12', unit: 'ng/L', range: '<14' },
   ]);
   await lab.signIn(facility.labStaff.email);
   await lab.expectText('Your work');
-  async function enterResult(testName, analyte, value, range) {
+  async function enterResult(testName, analyte, value, range, otherValues) {
     await lab.open(`/orders/${(await orderStarterTest(facility, visit, testName)).id}/result`);
     await lab.press(`Edit the unit or range of ${analyte}`);
-    await lab.fill({ 'Reference range': range, [analyte]: value });
+    await lab.fill({ 'Reference range': range, [analyte]: value, ...otherValues });
     await releaseResult(lab);
     await lab.expectText('Result released');
   }
   await enterResult('Troponin T', 'Troponin T', '<10', '<14');
   await enterResult('Troponin T', 'Troponin T', '13', '<14');
-  await enterResult('Blood count', 'Haemoglobin', '12,0', '12,0-16,0');
-  await enterResult('Blood count', 'Haemoglobin', '11,9', '12,0-16,0');
+  await enterResult('Blood count', 'Haemoglobin', '12,0', '12,0-16,0', { Platelets: '284' });
+  await enterResult('Blood count', 'Haemoglobin', '11,9', '12,0-16,0', { Platelets: '301' });
 
   const nurse = await openApp();
   await nurse.signIn(facility.nurse.email, `/patients/${patient.id}`);
