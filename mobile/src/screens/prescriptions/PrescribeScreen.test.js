@@ -149,3 +149,35 @@ test('marks the PDF of a dispensed prescription as a copy', async () => {
   const html = await printPrescription(buildPrescription({ status: 'dispensed', resolvedAt: getMinutesAgo(1) }));
   expect(html).toContain('Do not dispense from it');
 });
+
+test('shows a prescription with its status in History', async () => {
+  await openChart({ path: 'patients/patient-1', prescriptions: [buildPrescription()] });
+  await press('History', 'tab');
+  expect(await screen.findByText('1 medicine · at pharmacy')).toBeOnTheScreen();
+});
+
+test('leaves cancelled prescriptions out of the visit summary', async () => {
+  const cancelled = buildPrescription({
+    id: 'cancelled',
+    status: 'cancelled',
+    items: [buildLine({ name: 'Ibuprofen' })],
+  });
+  const summary = buildChart({ items: [buildRecord({ prescriptions: [buildPrescription(), cancelled] })] });
+  mockServer.onGet('/visits/visit-1/record').reply(200, summary);
+  const { printPdf } = await openChart({ path: VISIT_PATH });
+  await press('Print');
+  await waitFor(() => expect(printPdf).toHaveBeenCalled());
+  expect(printPdf.mock.calls[0][0].html.match(/Paracetamol|Ibuprofen/g)).toEqual(['Paracetamol']);
+});
+
+test('points out an unsubmitted draft before the visit is finished', async () => {
+  await openChart({ path: `${VISIT_PATH}/finish`, prescriptions: [buildPrescription({ status: 'draft' })] });
+  expect(await screen.findByText(/still a draft/)).toBeOnTheScreen();
+});
+
+test('points out an unsubmitted draft before a note is signed', async () => {
+  await openChart({ path: 'patients/patient-1', prescriptions: [buildPrescription({ status: 'draft' })] });
+  await press('Write note');
+  await press('Review and sign');
+  expect(await screen.findByText(/still a draft/)).toBeOnTheScreen();
+});
