@@ -1,7 +1,9 @@
+import AtSignIcon from 'lucide-react-native/icons/at-sign';
 import ArrowRightLeftIcon from 'lucide-react-native/icons/arrow-right-left';
 import ContactIcon from 'lucide-react-native/icons/contact';
 import DoorOpenIcon from 'lucide-react-native/icons/door-open';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
+import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
 import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
 import PillIcon from 'lucide-react-native/icons/pill';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
@@ -27,7 +29,20 @@ export const chartActions = [
 
   { labelKey: 'move.title', icon: ArrowRightLeftIcon, route: 'MoveVisit', needsActiveVisit: true },
 
-  // Teleconsultation
+  {
+    labelKey: 'consults.book.title',
+    icon: MessagesSquareIcon,
+    route: 'BookConsult',
+    roles: ['doctor'],
+    modules: ['telemedicine'],
+  },
+  {
+    labelKey: 'consults.account.title',
+    icon: AtSignIcon,
+    route: 'ConsultAccount',
+    roles: ['doctor', 'clerk'],
+    modules: ['telemedicine'],
+  },
 
   { labelKey: 'chart.visitRecord', icon: FileTextIcon, route: 'VisitRecord', needsActiveVisit: true },
   { labelKey: 'patient.details', icon: ContactIcon, route: 'PatientDetails' },
