@@ -94,7 +94,10 @@ CREATE TABLE stock_levels (
   facility_id uuid NOT NULL,
   item_id uuid NOT NULL,
   location_id uuid NOT NULL,
+  -- Copied from items, so that the stock list is filtered and sorted on this table alone.
   sort_name text COLLATE "C" NOT NULL,
+  search_words text NOT NULL,
+  item_active boolean NOT NULL,
   -- The first date on which the unexpired quantity is below the minimum. NULL if no minimum applies.
   below_minimum_from date,
   -- The earliest expiry of a batch that is not empty.
