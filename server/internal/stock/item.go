@@ -128,7 +128,7 @@ func ListItems(ctx context.Context, queries *store.Queries, actor access.Actor, 
 	if err != nil {
 		return api.ItemList{}, fmt.Errorf("list items: %w", err)
 	}
-	rows, nextCursor := cursor.CutPage(rows, pageSize, getItemPosition)
+	rows, nextCursor := cursor.CutPage(rows, pageSize, func(row store.Item) cursor.Position { return cursor.Position{ID: row.ID} })
 	return api.ItemList{Items: store.ConvertRows(rows, convertItem), NextCursor: nextCursor}, nil
 }
 
@@ -144,11 +144,7 @@ func buildSearchPatterns(search *string) (typed, canonical []string) {
 	return typed, canonical
 }
 
-// getItemPosition leaves out the item's name, which can exceed a cursor's length. decodeItemCursor looks it up.
-func getItemPosition(row store.Item) cursor.Position {
-	return cursor.Position{ID: row.ID}
-}
-
+// decodeItemCursor looks up the name of the cursor's item. A cursor holds only the ID, because a name can exceed its length.
 func decodeItemCursor(ctx context.Context, queries *store.Queries, actor access.Actor, encoded *string) (cursor.Position, error) {
 	position, err := cursor.Decode(encoded, cursor.Position{})
 	if err != nil || encoded == nil {

@@ -48,9 +48,14 @@ func (s *Service) ListStock(ctx context.Context, actor access.Actor, params api.
 	if err != nil {
 		return api.StockList{}, fmt.Errorf("list stock of unit %s: %w", location.ID, err)
 	}
-	rows, nextCursor := cursor.CutPage(rows, pageSize, func(row store.ListStockLevelsRow) cursor.Position { return getItemPosition(row.Item) })
+	rows, nextCursor := cursor.CutPage(rows, pageSize, func(row store.StockLevel) cursor.Position { return cursor.Position{ID: row.ItemID} })
 
-	itemIDs := store.ConvertRows(rows, func(row store.ListStockLevelsRow) uuid.UUID { return row.Item.ID })
+	itemIDs := store.ConvertRows(rows, func(row store.StockLevel) uuid.UUID { return row.ItemID })
+	itemRows, err := queries.ListItemsByID(ctx, store.ListItemsByIDParams{FacilityID: actor.FacilityID, Ids: itemIDs})
+	if err != nil {
+		return api.StockList{}, fmt.Errorf("list items of stock levels: %w", err)
+	}
+	items := store.GroupRows(itemRows, func(row store.Item) uuid.UUID { return row.ID })
 	batches, err := ListBatches(ctx, queries, actor, itemIDs, &location.ID)
 	if err != nil {
 		return api.StockList{}, err
@@ -59,8 +64,8 @@ func (s *Service) ListStock(ctx context.Context, actor access.Actor, params api.
 	if err != nil {
 		return api.StockList{}, err
 	}
-	levels := store.ConvertRows(rows, func(row store.ListStockLevelsRow) api.StockLevel {
-		return buildLevel(convertItem(row.Item), row.StockLevel, batches, transits, today)
+	levels := store.ConvertRows(rows, func(row store.StockLevel) api.StockLevel {
+		return buildLevel(convertItem(items[row.ItemID][0]), row, batches, transits, today)
 	})
 	return api.StockList{Items: levels, NextCursor: nextCursor}, nil
 }

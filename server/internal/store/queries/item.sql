@@ -12,6 +12,9 @@ SELECT * FROM items WHERE facility_id = $1 AND id = $2;
 -- name: LockItems :many
 SELECT * FROM items WHERE facility_id = @facility_id AND id = ANY (@ids::uuid[]) ORDER BY id FOR NO KEY UPDATE;
 
+-- name: ListItemsByID :many
+SELECT * FROM items WHERE facility_id = @facility_id AND id = ANY (@ids::uuid[]);
+
 -- name: ListItems :many
 SELECT * FROM items
 WHERE facility_id = @facility_id AND (active OR @include_inactive::boolean)

@@ -23,15 +23,15 @@ SELECT c.facility_id, @type::text, c.item_id, c.location_id, c.id, @qty::int, sq
 FROM changed c;
 
 -- name: EnsureStockLevels :exec
-INSERT INTO stock_levels (facility_id, item_id, location_id, sort_name)
-SELECT i.facility_id, i.id, @location_id::uuid, i.sort_name FROM items i
+INSERT INTO stock_levels (facility_id, item_id, location_id, sort_name, search_words, item_active)
+SELECT i.facility_id, i.id, @location_id::uuid, i.sort_name, i.search_words, i.active FROM items i
 WHERE i.facility_id = @facility_id AND i.id = ANY (@item_ids::uuid[])
 ON CONFLICT DO NOTHING;
 
 -- name: RefreshStockLevels :exec
 -- The unexpired quantity falls below the minimum on the day after the latest expiry that is needed to reach it.
 UPDATE stock_levels l SET
-  sort_name = i.sort_name,
+  sort_name = i.sort_name, search_words = i.search_words, item_active = i.active,
   first_expiry = (
     SELECT min(b.expiry) FROM stock_batches b
     WHERE b.facility_id = l.facility_id AND b.item_id = l.item_id AND b.location_id = l.location_id AND b.qty > 0
@@ -60,23 +60,27 @@ WHERE facility_id = @facility_id AND item_id = @item_id AND (qty > 0 OR expiry >
 ORDER BY qty = 0, expiry, batch;
 
 -- name: ListStockLevels :many
-SELECT sqlc.embed(l), sqlc.embed(i)
-FROM stock_levels l JOIN items i ON i.facility_id = l.facility_id AND i.id = l.item_id
+-- coalesce hides the filter's selectivity. The planner underestimates it, and would sort every row of the location
+-- instead of reading the name index until the page is full.
+SELECT l.* FROM stock_levels l
 WHERE l.facility_id = @facility_id AND l.location_id = @location_id
   AND (l.sort_name, l.item_id) > (@after_name::text, @after_id::uuid)
-  AND (i.active OR l.first_expiry IS NOT NULL)
-  AND (i.search_words LIKE ALL (@typed_patterns::text[]) OR i.search_words LIKE ALL (@canonical_patterns::text[]))
-  AND CASE @filter::text
-    WHEN 'belowMinimum' THEN l.below_minimum_from <= @today::date
-    WHEN 'expired' THEN l.first_expiry < @today::date
-    WHEN 'expiring' THEN l.first_expiry <= @expiring_until::date AND EXISTS (
-      SELECT FROM stock_batches b
-      WHERE b.facility_id = l.facility_id AND b.item_id = l.item_id AND b.location_id = l.location_id AND b.qty > 0
-        AND b.expiry >= @today::date AND b.expiry <= @expiring_until::date
-      OFFSET 0
-    )
-    ELSE true
-  END
+  AND coalesce(
+    (l.item_active OR l.first_expiry IS NOT NULL)
+    AND (l.search_words LIKE ALL (@typed_patterns::text[]) OR l.search_words LIKE ALL (@canonical_patterns::text[]))
+    AND CASE @filter::text
+      WHEN 'belowMinimum' THEN l.below_minimum_from <= @today::date
+      WHEN 'expired' THEN l.first_expiry < @today::date
+      WHEN 'expiring' THEN l.first_expiry <= @expiring_until::date AND (l.first_expiry >= @today::date OR EXISTS (
+        SELECT FROM stock_batches b
+        WHERE b.facility_id = l.facility_id AND b.item_id = l.item_id AND b.location_id = l.location_id AND b.qty > 0
+          AND b.expiry >= @today::date AND b.expiry <= @expiring_until::date
+        OFFSET 0
+      ))
+      ELSE true
+    END,
+    false
+  )
 ORDER BY l.sort_name, l.item_id
 LIMIT @row_limit::int;
 
