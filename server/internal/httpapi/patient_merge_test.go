@@ -167,3 +167,27 @@ func TestOppositeConcurrentMergesGiveOneSuccess(t *testing.T) {
 		require.Equal(t, map[int]int{http.StatusCreated: 1, http.StatusConflict: 1}, apptest.CountStatuses(responses))
 	}
 }
+
+func TestUndoKeepsAConsultAndItsVisitOnOnePatient(t *testing.T) {
+	t.Parallel()
+	for name, hasEarlierMerge := range map[string]bool{"link of the source": false, "link of a redirected record": true} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			f := apptest.NewFacility(t)
+			sourceID, targetID := f.CreateLinkedPatient(t).PatientID, f.CreatePatient(t, "Slamet Riyadi").ID
+			consult := f.BookConsult(t, sourceID, 0)
+			if hasEarlierMerge {
+				survivorID := f.CreatePatient(t, "Kartini").ID
+				mergePatients(t, f, sourceID, survivorID)
+				sourceID = survivorID
+			}
+			mergeID := mergePatients(t, f, sourceID, targetID)
+			apptest.Post[api.Consult](t, f.Doctor, buildConsultPath(consult, "/start"), nil)
+
+			sendMergeUndo(t, f, mergeID).RequireSuccess(t)
+
+			require.Len(t, f.GetChart(t, sourceID).Items, 1)
+			require.Empty(t, f.GetChart(t, targetID).Items)
+		})
+	}
+}

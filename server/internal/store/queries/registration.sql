@@ -91,3 +91,8 @@ ORDER BY m.moved_at DESC;
 -- name: CancelVisit :exec
 UPDATE visits SET status = 'cancelled', cancelled_at = @now::timestamptz, cancel_reason = @reason::text
 WHERE facility_id = @facility_id AND id = @id;
+
+-- name: ListConsultVisitIDsOfLinkedPatients :many
+SELECT c.visit_id::uuid FROM account_links l
+JOIN consults c ON c.facility_id = l.facility_id AND c.link_id = l.id
+WHERE l.facility_id = @facility_id AND l.patient_id = ANY (@patient_ids::uuid[]) AND c.visit_id IS NOT NULL;
