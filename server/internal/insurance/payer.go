@@ -31,7 +31,7 @@ func (s *Service) CreateVisit(ctx context.Context, actor access.Actor, input api
 		if lookupErr != nil {
 			return lookupErr
 		}
-		return s.storeEligibility(ctx, queries, actor.FacilityID, input.ID, eligibility)
+		return storeEligibility(ctx, queries, actor.FacilityID, input.ID, eligibility, s.now())
 	})
 }
 
@@ -55,7 +55,7 @@ func (s *Service) ChangePayer(ctx context.Context, actor access.Actor, visitID u
 		case !c.canChangePayer():
 			return errPayerLocked
 		case payer == api.PayerInsurance:
-			return s.storeEligibility(ctx, queries, actor.FacilityID, visitID, eligibility)
+			return storeEligibility(ctx, queries, actor.FacilityID, visitID, eligibility, s.now())
 		default:
 			return s.removeInsurance(ctx, queries, actor.FacilityID, visitID)
 		}
@@ -94,10 +94,10 @@ func (s *Service) runEligibilityCheck(ctx context.Context, job syncjob.Job) erro
 func (s *Service) prepareRecheck(ctx context.Context, before coverage, timeout time.Duration) (coverageChange, error) {
 	eligibility, err := s.lookUpParticipant(ctx, before.getFacilityActor(), getPatientNumber(before.Patient), before.VisitDetail.OpenedAt, timeout)
 	return func(queries *store.Queries, c coverage) error {
-		if !c.acceptsEligibility() {
+		if !c.acceptsEligibility() || getPatientNumber(c.Patient) != getPatientNumber(before.Patient) {
 			return nil
 		}
-		return s.storeEligibility(ctx, queries, c.VisitDetail.FacilityID, c.VisitDetail.ID, &eligibility)
+		return storeEligibility(ctx, queries, c.VisitDetail.FacilityID, c.VisitDetail.ID, &eligibility, s.now())
 	}, err
 }
 
@@ -123,7 +123,7 @@ func (s *Service) requireNotInactive(ctx context.Context, actor access.Actor, nu
 }
 
 // storeEligibility sets the payer to insurance. If eligibility is nil, it sets the recheck flag and enqueues the job.
-func (s *Service) storeEligibility(ctx context.Context, queries *store.Queries, facilityID, visitID uuid.UUID, eligibility *api.Eligibility) error {
+func storeEligibility(ctx context.Context, queries *store.Queries, facilityID, visitID uuid.UUID, eligibility *api.Eligibility, now time.Time) error {
 	status := string(api.VisitEligibilityRecheck)
 	if eligibility != nil {
 		status = string(eligibility.Status)
@@ -134,7 +134,7 @@ func (s *Service) storeEligibility(ctx context.Context, queries *store.Queries, 
 	}
 	job := buildJob(facilityID, visitID, api.SyncResourceTypeEligibilityCheck)
 	if eligibility == nil {
-		return syncjob.Enqueue(ctx, queries, job, s.now())
+		return syncjob.Enqueue(ctx, queries, job, now)
 	}
 	lastCheck, err := json.Marshal(eligibility)
 	if err != nil {
@@ -143,7 +143,7 @@ func (s *Service) storeEligibility(ctx context.Context, queries *store.Queries, 
 	if err := queries.SetEligibilityCheck(ctx, store.SetEligibilityCheckParams{FacilityID: facilityID, VisitID: visitID, LastCheck: lastCheck}); err != nil {
 		return fmt.Errorf("store eligibility of visit %s: %w", visitID, err)
 	}
-	return syncjob.Resolve(ctx, queries, job, s.now())
+	return syncjob.Resolve(ctx, queries, job, now)
 }
 
 func (s *Service) removeInsurance(ctx context.Context, queries *store.Queries, facilityID, visitID uuid.UUID) error {

@@ -31,13 +31,17 @@ var errNationalIDTaken = apperr.NewConflict("nationalIdTaken", "nationalId alrea
 
 // Service manages patient records.
 type Service struct {
-	pool *pgxpool.Pool
-	now  func() time.Time
+	pool                 *pgxpool.Pool
+	onIdentifiersChanged ChangeHandler
+	now                  func() time.Time
 }
 
-// NewService returns a Service.
-func NewService(pool *pgxpool.Pool, now func() time.Time) *Service {
-	return &Service{pool: pool, now: now}
+// ChangeHandler runs in the transaction that has locked and changed patientID.
+type ChangeHandler func(ctx context.Context, queries *store.Queries, facilityID, patientID uuid.UUID, now time.Time) error
+
+// NewService returns a Service that calls onIdentifiersChanged when an update changes nationalId or insuranceNo.
+func NewService(pool *pgxpool.Pool, onIdentifiersChanged ChangeHandler, now func() time.Time) *Service {
+	return &Service{pool: pool, onIdentifiersChanged: onIdentifiersChanged, now: now}
 }
 
 // CreatePatient registers a patient under the facility's next record number.

@@ -38,6 +38,11 @@ func (s *Service) UpdatePatient(ctx context.Context, actor access.Actor, patient
 		if err := updateRow(ctx, queries, actor, input, previous.Unidentified && !isBeingIdentified); err != nil {
 			return api.Patient{}, err
 		}
+		if !isSameText(previous.NationalID, input.NationalID) || !isSameText(previous.InsuranceNo, input.InsuranceNo) {
+			if err := s.onIdentifiersChanged(ctx, queries, actor.FacilityID, patientID, s.now()); err != nil {
+				return api.Patient{}, err
+			}
+		}
 		err = audit.Record(ctx, queries, actor, audit.Entry{Action: "patient.update", ResourceID: patientID, PatientID: &patientID, At: s.now()})
 		if err != nil {
 			return api.Patient{}, err
@@ -45,6 +50,10 @@ func (s *Service) UpdatePatient(ctx context.Context, actor access.Actor, patient
 		row, err := queries.GetPatient(ctx, store.GetPatientParams{FacilityID: actor.FacilityID, ID: patientID})
 		return Convert(row), err
 	})
+}
+
+func isSameText(a, b *string) bool {
+	return a == b || (a != nil && b != nil && *a == *b)
 }
 
 func updateRow(ctx context.Context, queries *store.Queries, actor access.Actor, input api.PatientInput, isUnidentified bool) error {

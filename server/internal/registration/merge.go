@@ -13,6 +13,7 @@ import (
 	"selasar.id/server/internal/access"
 	"selasar.id/server/internal/apperr"
 	"selasar.id/server/internal/audit"
+	"selasar.id/server/internal/insurance"
 	"selasar.id/server/internal/replay"
 	"selasar.id/server/internal/store"
 )
@@ -75,6 +76,9 @@ func (s *Service) merge(ctx context.Context, queries *store.Queries, actor acces
 	if err := setIdentifiers(ctx, queries, target, cmp.Or(target.NationalID, source.NationalID), cmp.Or(target.InsuranceNo, source.InsuranceNo)); err != nil {
 		return err
 	}
+	if err := insurance.InvalidateEligibility(ctx, queries, actor.FacilityID, target.ID, s.now()); err != nil {
+		return err
+	}
 	return s.auditPair(ctx, queries, actor, audit.Entry{Action: "patient.merge", ResourceID: input.ID}, source.ID, target.ID)
 }
 
@@ -127,6 +131,11 @@ func (s *Service) undo(ctx context.Context, queries *store.Queries, actor access
 	}
 	if err := setIdentifiers(ctx, queries, source, merge.NationalID, source.InsuranceNo); err != nil {
 		return err
+	}
+	for _, patientID := range []uuid.UUID{source.ID, target.ID} {
+		if err := insurance.InvalidateEligibility(ctx, queries, actor.FacilityID, patientID, s.now()); err != nil {
+			return err
+		}
 	}
 	return s.auditPair(ctx, queries, actor, audit.Entry{Action: "patient.undoMerge", ResourceID: merge.ID}, source.ID, target.ID)
 }

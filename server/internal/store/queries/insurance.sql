@@ -37,3 +37,18 @@ UPDATE visit_insurance SET sep_status = $3, insurer_message = $4 WHERE facility_
 
 -- name: SetDischargeResult :exec
 UPDATE visit_insurance SET discharge_reported_at = $3, insurer_message = $4 WHERE facility_id = $1 AND visit_id = $2;
+
+-- name: LockVisitsWithOutdatedEligibility :many
+-- A closed visit counts only if it has a paid bill, because only then can a supplementary bill be its first claim.
+SELECT v.id FROM visits v
+JOIN patients p ON p.facility_id = v.facility_id AND p.id = v.patient_id
+LEFT JOIN visit_insurance i ON i.facility_id = v.facility_id AND i.visit_id = v.id
+WHERE v.facility_id = $1 AND v.patient_id = $2 AND v.payer = 'insurance'
+  AND (i.last_check #>> '{participant,insuranceNo}' = p.insurance_no) IS NOT TRUE
+  AND (v.status <> 'closed' OR EXISTS (SELECT FROM bills b WHERE b.facility_id = v.facility_id AND b.visit_id = v.id AND b.status = 'paid'))
+ORDER BY v.id
+FOR NO KEY UPDATE OF v;
+
+-- name: ClearInsurerAnswers :exec
+UPDATE visit_insurance SET last_check = NULL, sep_status = CASE sep_status WHEN 'verified' THEN 'unverified' ELSE sep_status END
+WHERE facility_id = $1 AND visit_id = $2;
