@@ -206,3 +206,30 @@ func TestReportedAllergyWarnsOnOutsidePrescription(t *testing.T) {
 
 	sendDispense(t, f, input.ID).RequireError(t, http.StatusConflict, "allergyUnacknowledged")
 }
+
+func TestVisitOfAnOutsidePrescriptionRefusesClinicalEntries(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	visitID := apptest.Post[api.Prescription](t, f.Pharmacist, "/outside-prescriptions", buildOutsideInput(t, f, stockParacetamol(t, f, 10))).VisitID
+
+	for _, response := range []apptest.Response{
+		f.Doctor.Send(t, http.MethodPost, "/prescriptions", apptest.BuildPrescriptionInput(visitID, apptest.BuildFreeTextLine("Cetirizine"))),
+		f.Doctor.Send(t, http.MethodPut, "/encounters/"+uuid.NewString(), apptest.BuildEncounterInput(visitID)),
+		f.Nurse.Send(t, http.MethodPost, "/vitals", apptest.BuildNormalVitals(visitID)),
+	} {
+		response.RequireError(t, http.StatusConflict, "visitPharmacyOnly")
+	}
+}
+
+func TestCancelledVisitOfAnOutsidePrescriptionHasACancellationTime(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	input := buildOutsideInput(t, f, stockParacetamol(t, f, 10))
+	apptest.Post[api.Prescription](t, f.Pharmacist, "/outside-prescriptions", input)
+
+	returnPrescription(t, f, input.ID)
+
+	visit := f.GetChart(t, input.PatientID).Items[0].Visit
+	require.NotNil(t, visit.CancelledAt)
+	require.Nil(t, visit.ClosedAt)
+}

@@ -62,7 +62,7 @@ func (s *Service) queueOutsidePrescription(ctx context.Context, tx pgx.Tx, actor
 	if err := s.visits.Open(ctx, tx, actor, visitInput, api.VisitChannelOutsidePrescription); err != nil {
 		return err
 	}
-	visitRow, err := visit.LockForClinicalEntry(ctx, queries, actor, visitID, s.now())
+	visitRow, err := visit.LockAndStartCare(ctx, queries, actor, visitID, s.now())
 	if err != nil {
 		return err
 	}

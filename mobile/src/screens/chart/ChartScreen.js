@@ -43,7 +43,8 @@ function ClinicalChart({ patientId, visitId }) {
   const query = useChart(patientId);
   useOfflineOpenAudit(query, query.data?.patient);
 
-  const activeRecords = query.data?.items.filter(({ visit }) => isVisitActive(visit)) ?? [];
+  const activeRecords =
+    query.data?.items.filter(({ visit }) => isVisitActive(visit) && visit.channel !== 'outsidePrescription') ?? [];
   const activeRecord = activeRecords.find(({ visit }) => visit.id === visitId) ?? activeRecords[0];
   return (
     <QueryScreen query={query} title={t('chart.title')}>

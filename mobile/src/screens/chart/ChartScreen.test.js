@@ -18,6 +18,12 @@ test('one request paints Summary, History and Vitals', async () => {
   expect(mockServer.history.get.filter(({ url }) => url.startsWith('/patients/'))).toHaveLength(1);
 });
 
+test('the visit of an outside prescription is not the active visit', async () => {
+  await openChart(buildChart({ items: [buildRecord({ visit: buildVisit({ channel: 'outsidePrescription' }) })] }));
+  expect(await screen.findByText(/No visit is in care/)).toBeOnTheScreen();
+  expect(screen.queryByText('Record vitals')).toBeNull();
+});
+
 test('an empty allergy list does not read as none', async () => {
   await openChart(buildChart({ allergies: { status: 'notAsked', items: [] } }));
   expect(await screen.findByText('Allergies not asked')).toBeOnTheScreen();

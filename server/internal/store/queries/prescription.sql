@@ -91,5 +91,5 @@ WHERE p.facility_id = @facility_id AND p.status = 'submitted' AND p.for_pharmacy
 SELECT count(*)::int FROM prescriptions WHERE facility_id = $1 AND prescriber_id = $2 AND status = 'returned';
 
 -- name: CancelOutsidePrescriptionVisit :exec
-UPDATE visits SET status = 'cancelled', closed_at = @now::timestamptz
+UPDATE visits SET status = 'cancelled', cancelled_at = @now::timestamptz
 WHERE facility_id = @facility_id AND id = @id AND channel = 'outsidePrescription' AND status IN ('registered', 'inCare');
