@@ -202,3 +202,19 @@ func TestOrderCancelledAfterPaymentKeepsThePaidTotal(t *testing.T) {
 	require.Equal(t, paid.Total, bill.Total)
 	require.NotNil(t, listBillLinesOfKind(bill, api.BillLineKindTest)[0].VoidReason)
 }
+
+func TestProcedureRepeatedInSiblingAddendaIsChargedOnce(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	visit := f.CreateVisit(t, api.UnitKindOutpatient)
+	original, addendum := apptest.BuildEncounterInput(visit.ID), apptest.BuildEncounterInput(visit.ID)
+	original.Procedures = []api.Procedure{}
+	addendum.AddendumToID = new(f.SignNote(t, original).ID)
+	// An unsigned sibling has no charge, so it must not suppress one.
+	f.SaveDraft(t, addendum)
+
+	f.SignNote(t, addendum)
+	f.SignNote(t, addendum)
+
+	require.Len(t, listBillLinesOfKind(f.GetBill(t, visit.ID), api.BillLineKindProcedure), 1)
+}

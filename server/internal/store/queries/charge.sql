@@ -42,18 +42,16 @@ LEFT JOIN price_list_entries p ON p.facility_id = u.facility_id AND p.unit_id = 
 WHERE u.facility_id = @facility_id AND u.id = @unit_id;
 
 -- name: ListProcedureCharges :many
--- A procedure that an addendum repeats from a note that it corrects is left out.
-WITH RECURSIVE corrected AS (
-  SELECT e.addendum_to_id AS id FROM encounters e WHERE e.facility_id = @facility_id AND e.id = @encounter_id
-  UNION
-  SELECT e.addendum_to_id FROM corrected c JOIN encounters e ON e.facility_id = @facility_id AND e.id = c.id
-)
+-- A procedure that an addendum repeats from its original, or from another signed addendum to it, is left out.
 SELECT s.id, coalesce(p.name, s.text) AS description, p.price
 FROM procedures s
+JOIN encounters e ON e.facility_id = s.facility_id AND e.id = s.encounter_id
 LEFT JOIN price_list_entries p ON p.facility_id = s.facility_id AND p.icd9cm = s.icd9cm AND p.active
 WHERE s.facility_id = @facility_id AND s.encounter_id = @encounter_id AND NOT EXISTS (
-  SELECT FROM corrected c
-  JOIN procedures earlier ON earlier.facility_id = s.facility_id AND earlier.encounter_id = c.id AND earlier.icd9cm = s.icd9cm
+  SELECT FROM encounters related
+  JOIN procedures earlier ON earlier.facility_id = related.facility_id AND earlier.encounter_id = related.id
+  WHERE related.facility_id = e.facility_id AND related.visit_id = e.visit_id AND related.id <> e.id AND related.status = 'signed'
+    AND e.addendum_to_id IN (related.id, related.addendum_to_id) AND earlier.icd9cm = s.icd9cm
 )
 ORDER BY s.position;
 
