@@ -172,3 +172,14 @@ func TestConsultStepsAreAudited(t *testing.T) {
 
 	require.Subset(t, room.ListAuditActions(t, room.patient.PatientID), []string{"consult.book", "consult.start", "consult.open", "consult.end"})
 }
+
+func TestNoShowIsPossibleOnceTheDraftPrescriptionIsDiscarded(t *testing.T) {
+	t.Parallel()
+	room := createConsultRoom(t)
+	draft := room.SavePrescriptionDraft(t, *room.consult.VisitID, apptest.BuildFreeTextLine("Cetirizine"))
+	room.Doctor.Send(t, http.MethodPost, room.buildPath("/no-show"), nil).RequireError(t, http.StatusConflict, "careStarted")
+
+	room.Doctor.Send(t, http.MethodDelete, buildPrescriptionPath(draft.ID, ""), nil).RequireSuccess(t)
+
+	room.Doctor.Send(t, http.MethodPost, room.buildPath("/no-show"), nil).RequireSuccess(t)
+}

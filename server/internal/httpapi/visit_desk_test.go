@@ -232,3 +232,15 @@ func TestHomeCountsTodaysUncancelledVisitsForClerks(t *testing.T) {
 	require.Equal(t, new(1), apptest.Get[api.Home](t, f.Clerk, "/home").Counts.VisitsToday)
 	require.Nil(t, apptest.Get[api.Home](t, f.Nurse, "/home").Counts.VisitsToday)
 }
+
+func TestVisitCanBeCancelledOnceItsDraftNoteIsDiscarded(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	visit := f.CreateVisit(t, api.UnitKindOutpatient)
+	draft := f.SaveDraft(t, apptest.BuildEncounterInput(visit.ID))
+	sendVisitCancellation(t, f, visit.ID).RequireError(t, http.StatusConflict, "careStarted")
+
+	f.Doctor.Send(t, http.MethodDelete, "/encounters/"+draft.ID.String(), nil).RequireSuccess(t)
+
+	sendVisitCancellation(t, f, visit.ID).RequireSuccess(t)
+}

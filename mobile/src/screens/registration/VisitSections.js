@@ -44,7 +44,7 @@ function OpenVisitCard({ patient, visit }) {
   const [isCancelling, setIsCancelling] = useState(false);
   const cancelVisit = useCancelVisit(visit.id);
   const canMove = isVisitActive(visit) && visit.channel === 'inPerson';
-  const canCancel = canMove && hasRole('clerk') && visit.status === 'registered';
+  const canCancel = canMove && hasRole('clerk');
 
   async function submitCancellation(reason) {
     await cancelVisit.mutateAsync(reason);

@@ -203,10 +203,13 @@ test('a registered visit is cancelled with a reason', async () => {
   expect(await waitForBody('post', '/visits/visit-1/cancel')).toEqual({ reason: 'Opened by mistake' });
 });
 
-test('a visit in care offers no cancellation', async () => {
+test('cancelling a visit in care shows why the server refuses', async () => {
+  mockServer.onPost('/visits/visit-1/cancel').reply(409, { code: 'careStarted', message: 'careStarted' });
   await openAsClerk('patients/patient-1', buildRegistration({ visits: [wardVisit] }));
-  await screen.findByText('Move patient');
-  expect(screen.queryByText('Cancel visit')).toBeNull();
+  await press('Cancel visit');
+  await press('Opened by mistake');
+  await press('Cancel visit');
+  expect(await screen.findByText(/Care has already started/)).toBeOnTheScreen();
 });
 
 describe('a merge', () => {

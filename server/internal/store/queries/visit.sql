@@ -20,3 +20,11 @@ UPDATE visits SET status = 'closed', closed_at = @now::timestamptz WHERE facilit
 
 -- name: SetVisitSpo2Scale :exec
 UPDATE visits SET spo2_scale = $3 WHERE facility_id = $1 AND id = $2;
+
+-- name: HasClinicalEntry :one
+SELECT EXISTS (
+  SELECT 1 FROM vital_signs s WHERE s.facility_id = @facility_id AND s.visit_id = @visit_id
+  UNION ALL SELECT 1 FROM encounters e WHERE e.facility_id = @facility_id AND e.visit_id = @visit_id
+  UNION ALL SELECT 1 FROM orders o WHERE o.facility_id = @facility_id AND o.visit_id = @visit_id
+  UNION ALL SELECT 1 FROM prescriptions p WHERE p.facility_id = @facility_id AND p.visit_id = @visit_id
+);
