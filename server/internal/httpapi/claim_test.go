@@ -204,3 +204,38 @@ func TestClaimExportExcludesOtherDaysAndFacilities(t *testing.T) {
 	require.Zero(t, apptest.Post[api.ClaimExport](t, f.Cashier, "/claims/export", buildClaimExportInput(f, 1)).ClaimCount)
 	require.Zero(t, apptest.Post[api.ClaimExport](t, f.Server.AddFacility(t).Cashier, "/claims/export", buildClaimExportInput(f, 0)).ClaimCount)
 }
+
+func TestCancellationReleasesTheSep(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	visitID := f.CreateInsuredVisit(t, api.UnitKindOutpatient).ID
+	addVerifiedSep(t, f, visitID)
+
+	cancelled := apptest.Decode[api.Visit](t, sendVisitCancellation(t, f, visitID))
+
+	sendSep(t, f, f.CreateInsuredVisit(t, api.UnitKindOutpatient).ID, api.SepInput{SepNo: exampleSepNo}).RequireSuccess(t)
+	require.Nil(t, cancelled.SepNo)
+}
+
+func TestCancelledVisitRefusesASep(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	visitID := f.CreateInsuredVisit(t, api.UnitKindOutpatient).ID
+	sendVisitCancellation(t, f, visitID).RequireSuccess(t)
+
+	sendSep(t, f, visitID, api.SepInput{SepNo: exampleSepNo}).RequireError(t, http.StatusConflict, "visitCancelled")
+}
+
+func TestCancellationResolvesTheInsuranceJobs(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	visitID := createVisitDuringOutage(t, f, fake.BPJSActiveParticipant.CardNo).ID
+	sendSep(t, f, visitID, api.SepInput{SepNo: exampleSepNo}).RequireSuccess(t)
+	f.Server.ExhaustRetries(t)
+
+	sendVisitCancellation(t, f, visitID).RequireSuccess(t)
+
+	for _, resourceType := range []api.SyncResourceType{api.SyncResourceTypeEligibilityCheck, api.SyncResourceTypeSepVerification} {
+		require.EqualValues(t, "sent", f.GetSyncJob(t, visitID, resourceType).Status, resourceType)
+	}
+}

@@ -16,6 +16,7 @@ import (
 	"selasar.id/server/internal/normalize"
 	"selasar.id/server/internal/store"
 	"selasar.id/server/internal/syncjob"
+	"selasar.id/server/internal/visit"
 )
 
 const (
@@ -47,6 +48,8 @@ func (s *Service) SetSep(ctx context.Context, actor access.Actor, visitID uuid.U
 	}
 	return s.changeCoverageAsUser(ctx, actor, visitID, "visit.setSep", func(queries *store.Queries, c coverage) error {
 		switch {
+		case c.VisitDetail.Status == string(api.VisitStatusCancelled):
+			return visit.ErrCancelled
 		case !c.isInsured():
 			return errNotInsured
 		case !UsesSep(c.FacilityType):

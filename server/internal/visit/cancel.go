@@ -14,6 +14,7 @@ import (
 	"selasar.id/server/internal/charge"
 	"selasar.id/server/internal/normalize"
 	"selasar.id/server/internal/store"
+	"selasar.id/server/internal/syncjob"
 )
 
 var errCareStarted = apperr.NewConflict("careStarted", "the visit is finished, or has a clinical entry or draft")
@@ -53,8 +54,27 @@ func (s *Service) Cancel(ctx context.Context, tx pgx.Tx, actor access.Actor, vis
 	if err := queries.CancelVisit(ctx, store.CancelVisitParams{FacilityID: actor.FacilityID, ID: row.ID, Reason: reason, Now: s.now()}); err != nil {
 		return fmt.Errorf("cancel visit %s: %w", row.ID, err)
 	}
+	if row.Payer == string(api.PayerInsurance) {
+		if err := s.releaseInsurance(ctx, queries, row); err != nil {
+			return err
+		}
+	}
 	if err := charge.VoidVisit(ctx, queries, actor, visitID, reason, s.now()); err != nil {
 		return err
 	}
 	return audit.Record(ctx, queries, actor, audit.Entry{Action: "visit.cancel", ResourceID: row.ID, PatientID: &row.PatientID, At: s.now()})
+}
+
+// releaseInsurance makes the SEP number of a locked visit available to another visit, and resolves its insurance jobs.
+func (s *Service) releaseInsurance(ctx context.Context, queries *store.Queries, row store.Visit) error {
+	if err := queries.ClearVisitSep(ctx, store.ClearVisitSepParams{FacilityID: row.FacilityID, VisitID: row.ID}); err != nil {
+		return fmt.Errorf("clear SEP of visit %s: %w", row.ID, err)
+	}
+	for _, resourceType := range []api.SyncResourceType{api.SyncResourceTypeEligibilityCheck, api.SyncResourceTypeSepVerification} {
+		job := syncjob.Job{FacilityID: row.FacilityID, VisitID: row.ID, Target: api.SyncTargetInsurance, ResourceType: resourceType, ResourceID: row.ID}
+		if err := syncjob.Resolve(ctx, queries, job, s.now()); err != nil {
+			return err
+		}
+	}
+	return nil
 }

@@ -52,3 +52,8 @@ FOR NO KEY UPDATE OF v;
 -- name: ClearInsurerAnswers :exec
 UPDATE visit_insurance SET last_check = NULL, sep_status = CASE sep_status WHEN 'verified' THEN 'unverified' ELSE sep_status END
 WHERE facility_id = $1 AND visit_id = $2;
+
+-- name: ClearVisitSep :exec
+WITH visit AS (UPDATE visits v SET sep_no = NULL WHERE v.facility_id = @facility_id AND v.id = @visit_id)
+UPDATE visit_insurance i SET sep_no = NULL, sep_status = NULL, insurer_message = NULL
+WHERE i.facility_id = @facility_id AND i.visit_id = @visit_id;
