@@ -88,7 +88,7 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	server.Alerts = alert.NewService(pool, now)
 	server.Encounters = encounter.NewService(pool, now)
 	server.Consults = consult.NewService(pool, consult.Dependencies{
-		Attachments: server.Attachments, Encounters: server.Encounters, Mail: mailSender, Visits: server.Visits,
+		Attachments: server.Attachments, Encounters: server.Encounters, Facilities: server.Facilities, Mail: mailSender, Visits: server.Visits,
 	}, now)
 	server.Home = home.NewService(pool, server.Facilities, server.Alerts, now)
 

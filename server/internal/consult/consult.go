@@ -20,6 +20,7 @@ import (
 	"selasar.id/server/internal/attachment"
 	"selasar.id/server/internal/audit"
 	"selasar.id/server/internal/encounter"
+	"selasar.id/server/internal/facility"
 	"selasar.id/server/internal/mail"
 	"selasar.id/server/internal/store"
 	"selasar.id/server/internal/visit"
@@ -42,6 +43,7 @@ var (
 type Dependencies struct {
 	Attachments *attachment.Store
 	Encounters  *encounter.Service
+	Facilities  *facility.Service
 	Mail        *mail.Sender
 	Visits      *visit.Service
 }
@@ -104,19 +106,24 @@ func getOwnConsult(ctx context.Context, queries *store.Queries, actor access.Act
 	return row, err
 }
 
-// lockOwnConsult locks a consult whose doctor is the actor, after its visit if it has one, and reads it under the lock.
+// lockOwnConsult is lockConsult for a consult whose doctor is the actor.
 func lockOwnConsult(ctx context.Context, queries *store.Queries, actor access.Actor, consultID uuid.UUID) (store.ConsultDetail, error) {
 	row, err := getOwnConsult(ctx, queries, actor, consultID)
 	if err != nil {
 		return row, err
 	}
-	if row.VisitID != nil {
-		if _, err := visit.Lock(ctx, queries, actor, *row.VisitID); err != nil {
-			return row, err
+	return lockConsult(ctx, queries, actor, consultID, row.VisitID)
+}
+
+// lockConsult locks a consult, after visitID unless that is nil, and reads it under the lock.
+func lockConsult(ctx context.Context, queries *store.Queries, actor access.Actor, consultID uuid.UUID, visitID *uuid.UUID) (store.ConsultDetail, error) {
+	if visitID != nil {
+		if _, err := visit.Lock(ctx, queries, actor, *visitID); err != nil {
+			return store.ConsultDetail{}, err
 		}
 	}
 	if err := queries.LockConsult(ctx, store.LockConsultParams{FacilityID: actor.FacilityID, ID: consultID}); err != nil {
-		return row, fmt.Errorf("lock consult %s: %w", consultID, err)
+		return store.ConsultDetail{}, fmt.Errorf("lock consult %s: %w", consultID, err)
 	}
 	return getDetail(ctx, queries, actor, consultID)
 }

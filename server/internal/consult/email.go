@@ -50,16 +50,23 @@ var monthAbbreviations = map[api.Language][12]string{
 // A failed delivery does not undo the change: the result has EmailSent false, and repeating the request sends again.
 func (s *Service) changeAndNotify(ctx context.Context, actor access.Actor, consultID uuid.UUID, template emailTemplate, change func(tx pgx.Tx) error) (api.Consult, error) {
 	row, err := s.changeConsult(ctx, actor, consultID, change)
-	if err != nil || row.EmailSent || row.LinkRemovedAt != nil {
-		return convertConsult(row), err
+	if err != nil {
+		return api.Consult{}, err
 	}
-	if err := s.services.Mail.Send(ctx, buildEmail(template, row)); err != nil {
-		slog.WarnContext(ctx, "consult email was not sent", "consult_id", consultID, "error", err)
+	return s.notifyPatient(ctx, row, template)
+}
+
+func (s *Service) notifyPatient(ctx context.Context, row store.ConsultDetail, template emailTemplate) (api.Consult, error) {
+	if row.EmailSent || row.LinkRemovedAt != nil {
 		return convertConsult(row), nil
 	}
-	err = store.New(s.pool).MarkConsultEmailSent(ctx, store.MarkConsultEmailSentParams{FacilityID: row.FacilityID, ID: row.ID, SlotAt: row.SlotAt, Status: row.Status})
+	if err := s.services.Mail.Send(ctx, buildEmail(template, row)); err != nil {
+		slog.WarnContext(ctx, "consult email was not sent", "consult_id", row.ID, "error", err)
+		return convertConsult(row), nil
+	}
+	err := store.New(s.pool).MarkConsultEmailSent(ctx, store.MarkConsultEmailSentParams{FacilityID: row.FacilityID, ID: row.ID, SlotAt: row.SlotAt, Status: row.Status})
 	if err != nil {
-		return api.Consult{}, fmt.Errorf("mark email of consult %s as sent: %w", consultID, err)
+		return api.Consult{}, fmt.Errorf("mark email of consult %s as sent: %w", row.ID, err)
 	}
 	row.EmailSent = true
 	return convertConsult(row), nil

@@ -143,8 +143,12 @@ func (s *Service) abandonConsult(ctx context.Context, tx pgx.Tx, actor access.Ac
 	case status == statusNoShow && s.now().Before(row.SlotAt):
 		return errSlotNotBegun
 	}
+	return s.cancelVisitAndClose(ctx, queries, actor, row, status)
+}
+
+func (s *Service) cancelVisitAndClose(ctx context.Context, queries *store.Queries, actor access.Actor, row store.ConsultDetail, status string) error {
 	if row.VisitID != nil {
-		if err := s.services.Visits.Cancel(ctx, tx, actor, *row.VisitID, "The teleconsultation did not take place"); err != nil {
+		if err := s.services.Visits.Cancel(ctx, queries, actor, *row.VisitID, "The teleconsultation did not take place"); err != nil {
 			return err
 		}
 	}

@@ -35,7 +35,12 @@ func (s *Service) ListMembers(ctx context.Context, actor access.Actor) ([]api.Me
 }
 
 // UpdateMember replaces a member's name, roles, units and active flag, and audits each of them that changed.
-func (s *Service) UpdateMember(ctx context.Context, actor access.Actor, userID uuid.UUID, input api.MemberInput) (updated api.Member, err error) {
+func (s *Service) UpdateMember(ctx context.Context, actor access.Actor, userID uuid.UUID, input api.MemberInput) (api.Member, error) {
+	return s.UpdateMemberWithCallback(ctx, actor, userID, input, func(*store.Queries) error { return nil })
+}
+
+// UpdateMemberWithCallback is UpdateMember, and calls onUpdated in its transaction.
+func (s *Service) UpdateMemberWithCallback(ctx context.Context, actor access.Actor, userID uuid.UUID, input api.MemberInput, onUpdated func(*store.Queries) error) (updated api.Member, err error) {
 	err = s.runLocked(ctx, actor, func(queries *store.Queries, _ store.Facility) error {
 		previous, err := getMember(ctx, queries, actor, userID)
 		if err != nil {
@@ -67,7 +72,7 @@ func (s *Service) UpdateMember(ctx context.Context, actor access.Actor, userID u
 				return err
 			}
 		}
-		return nil
+		return onUpdated(queries)
 	})
 	return updated, err
 }

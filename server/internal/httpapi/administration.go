@@ -59,7 +59,7 @@ func (s *Server) InviteMember(ctx context.Context, request api.InviteMemberReque
 }
 
 func (s *Server) UpdateMember(ctx context.Context, request api.UpdateMemberRequestObject) (api.UpdateMemberResponseObject, error) {
-	member, err := s.Facilities.UpdateMember(ctx, getActor(ctx), request.ID, *request.Body)
+	member, err := s.Consults.UpdateMember(ctx, getActor(ctx), request.ID, *request.Body)
 	return api.UpdateMember200JSONResponse(member), err
 }
 

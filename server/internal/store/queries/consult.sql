@@ -42,6 +42,9 @@ UPDATE consults SET status = 'cancelled', ended_at = @now::timestamptz, email_se
 WHERE facility_id = @facility_id AND link_id = @link_id AND status = 'booked'
 RETURNING id;
 
+-- name: ListOpenConsultsOfDoctor :many
+SELECT id, visit_id FROM consults WHERE facility_id = $1 AND doctor_id = $2 AND status IN ('booked', 'live') ORDER BY visit_id, id;
+
 -- name: MarkConsultEmailSent :exec
 UPDATE consults SET email_sent = true WHERE facility_id = $1 AND id = $2 AND slot_at = $3 AND status = $4;
 
