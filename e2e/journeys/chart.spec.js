@@ -180,3 +180,14 @@ test('acceptance 11: offline vitals survive a restart and upload on reconnection
     alerts: [{ status: 'open' }],
   });
 });
+
+test("a chart that stays open shows a colleague's new reading", async ({ app, facility }) => {
+  const { patient, visit } = await facility.createVisit();
+  await app.signIn(facility.doctor.email, `/patients/${patient.id}`);
+  await app.expectText(/No vitals yet/);
+
+  const values = { rr: 22, spo2: 95, onO2: false, sbp: 112, hr: 104, consciousness: 'alert', tempC: 38.2 };
+  await facility.nurse.post('/vitals', { id: randomUUID(), visitId: visit.id, ...values });
+
+  await expect(app.getRole('img', 'Score 5, medium')).toBeVisible({ timeout: 60_000 });
+});

@@ -13,7 +13,9 @@ import {
 } from '../test/fixtures';
 import { fill, listRequestBodies, mockHome, mockServer, press, renderApp } from '../test/renderApp';
 import { enqueueUpload, uploadEntries } from './offline/uploads';
+import { listPatients } from './services/patient.service';
 import { LOCK_AFTER_MS } from './store/appLock';
+import { requestConfirmation } from './store/overlays';
 
 const listStoredKeys = (adapters, prefix) => [...adapters.storage.rows.keys()].filter((key) => key.startsWith(prefix));
 
@@ -154,6 +156,15 @@ describe('loss of access', () => {
     await press('Sign out anyway');
     expect(await screen.findByText(/1 entry by Ns\. Dewi Anggraini waits/)).toBeOnTheScreen();
     expect(listStoredKeys(adapters, 'cache:')).toEqual([]);
+  });
+
+  test('an expired session closes a dialog that names a patient', async () => {
+    await prefetchWard();
+    mockServer.onGet('/patients').reply(401, { code: 'unauthenticated' });
+    act(() => void requestConfirmation({ title: 'Siti Rahmawati', confirmLabel: 'Understood' }));
+    await act(() => listPatients({}).catch(() => {}));
+    await screen.findByText(/session has ended/);
+    expect(screen.queryByText('Siti Rahmawati')).toBeNull();
   });
 
   test.each([

@@ -1,47 +1,15 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import XIcon from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_PADDING } from '../constants/theme';
-import { useOverlayStore } from '../store/overlays';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Row, View } from './layout';
-import { OverlayHost } from './OverlayHost';
+import { ModalFrame } from './ModalFrame';
 import { Footer } from './Screen';
 import { Text } from './Text';
-
-function ModalFrame({ onClose, animationType, backgroundColor, children }) {
-  const { top } = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
-  function handleBackButton() {
-    const { dialog } = useOverlayStore.getState();
-    return dialog ? dialog.close(false) : onClose();
-  }
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : animationType}
-      onRequestClose={handleBackButton}
-    >
-      <BottomTabBarHeightContext value={undefined}>
-        <OverlayHost>
-          <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-            <View flex={1} paddingTop={top} backgroundColor={backgroundColor}>
-              {children}
-            </View>
-          </KeyboardAvoidingView>
-        </OverlayHost>
-      </BottomTabBarHeightContext>
-    </Modal>
-  );
-}
 
 /** Covers the whole screen while it is mounted. Give it a Header with `isModal` and `onBack`. */
 export function FullScreenModal({ onClose, children }) {

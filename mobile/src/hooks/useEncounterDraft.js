@@ -1,8 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { AppState } from 'react-native';
 
 import { createDraftWriter } from '../offline/draftWriter';
+import { findEntry } from '../offline/uploads';
 import { NOTE_FIELDS } from '../utils/note';
 
 function buildFormValues(note) {
@@ -21,8 +23,22 @@ function buildFormValues(note) {
  * @param {{ patient: object, visitId: string, note?: object, addendumToId?: string }} options
  */
 export function useEncounterDraft(options) {
-  const form = useForm({ defaultValues: buildFormValues(options.note) });
-  const [writer] = useState(() => createDraftWriter({ ...options, getContent: form.getValues }));
+  // A queued entry, even a rejected one, is newer than the server's version.
+  const note = findEntry(options.note?.id)?.preview ?? options.note;
+  const form = useForm({ defaultValues: buildFormValues(note) });
+  const [writer] = useState(() => createDraftWriter({ ...options, note, getContent: form.getValues }));
+
+  // Another editor, opened over this one, may have changed the same draft.
+  useFocusEffect(
+    useCallback(() => {
+      const { encounterId, version } = writer.store.getState();
+      const queuedNote = findEntry(encounterId)?.preview;
+      if (queuedNote?.version > version) {
+        form.reset(buildFormValues(queuedNote));
+        writer.continueFrom(queuedNote);
+      }
+    }, [form, writer]),
+  );
 
   useEffect(() => {
     const unsubscribe = form.subscribe({ formState: { values: true }, callback: writer.scheduleSave });

@@ -15,6 +15,13 @@ import { imageAdapters } from './imageAdapters';
 const SECURE_STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 const A4_PAGE = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
 
+function decodeBase64(base64) {
+  const binary = atob(base64);
+  const bytes = new Uint8Array(binary.length);
+  for (let index = 0; index < binary.length; index++) bytes[index] = binary.charCodeAt(index);
+  return bytes;
+}
+
 /** AES-256-GCM. `context` is authenticated, so a value cannot be moved to another row. */
 const cipher = {
   generateKey: async () => (await AESEncryptionKey.generate()).encoded('hex'),
@@ -26,7 +33,7 @@ const cipher = {
   async decrypt(base64, hexKey, context) {
     const key = await AESEncryptionKey.import(hexKey, 'hex');
     // On Android, fromCombined accepts only bytes.
-    const sealedData = AESSealedData.fromCombined(Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0)));
+    const sealedData = AESSealedData.fromCombined(decodeBase64(base64));
     const options = { additionalData: new TextEncoder().encode(context) };
     return new TextDecoder().decode(await aesDecryptAsync(sealedData, key, options));
   },
@@ -61,6 +68,15 @@ async function sharePdf({ name, html }) {
   await shareFile({ name: `${name}.pdf`, mimeType: 'application/pdf', content });
 }
 
+async function printPdf({ html }) {
+  try {
+    await Print.printAsync({ html, ...A4_PAGE });
+  } catch (error) {
+    // iOS reports a cancelled print dialog with this code.
+    if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  }
+}
+
 export function createDeviceAdapters() {
   // By default NetInfo polls a third party's URL.
   NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -86,7 +102,7 @@ export function createDeviceAdapters() {
     launchPdfPicker: async () => (await getDocumentAsync({ type: 'application/pdf' })).assets?.[0],
     shareFile,
     sharePdf,
-    printPdf: ({ html }) => Print.printAsync({ html, ...A4_PAGE }),
+    printPdf,
     deleteExports,
   };
 }

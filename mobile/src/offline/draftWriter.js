@@ -89,6 +89,12 @@ export function createDraftWriter({ patient, visitId, note, addendumToId, getCon
     return { encounterId, version };
   }
 
+  /** Takes over the edit session of `queuedNote`, whose content `getContent` now returns. */
+  function continueFrom(queuedNote) {
+    store.setState(startEditSession(queuedNote));
+    savedContentJson = JSON.stringify(getContent());
+  }
+
   /** Moves content that the server rejected to a new draft, which is an addendum if the note has been signed. */
   async function moveToNewDraft() {
     const rejected = store.getState();
@@ -108,5 +114,5 @@ export function createDraftWriter({ patient, visitId, note, addendumToId, getCon
     await discardEntry(encounterId);
   }
 
-  return { store, scheduleSave, saveNow, uploadNow, moveToNewDraft, discard };
+  return { store, scheduleSave, saveNow, uploadNow, continueFrom, moveToNewDraft, discard };
 }

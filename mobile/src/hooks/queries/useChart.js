@@ -1,5 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { focusManager, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
 
 import { useOwnEntries } from '../../offline/uploads';
 import {
@@ -14,6 +15,7 @@ import { usePagedQuery } from './useScreenQuery';
 
 /** A screen that is opened from the chart reuses a chart that is this recent. */
 const REUSE_TIME_MS = 60_000;
+const CHART_POLL_INTERVAL_MS = 30_000;
 
 export const chartKeys = {
   all: ['chart'],
@@ -52,6 +54,40 @@ export function useChart(patientId, options) {
     ...options,
   });
   return useQueuedEntries(query);
+}
+
+/** Fetches the first page of a chart into the cache. The server audits it as a prefetch, not as an opening. */
+export async function refreshCachedChart(queryClient, patientId, signal) {
+  const queryKey = chartKeys.history(patientId);
+  const cachedData = queryClient.getQueryData(queryKey);
+  const requestedAt = Date.now();
+  const page = await getPatientHistory(patientId, { prefetch: true }, signal);
+  // Whatever reached the cache during the request, such as an uploaded draft, may be newer than the response.
+  if (queryClient.getQueryData(queryKey) !== cachedData) return;
+
+  const areLaterPagesValid = cachedData?.pages[0].nextCursor === page.nextCursor;
+  const data = areLaterPagesValid
+    ? { ...cachedData, pages: [page, ...cachedData.pages.slice(1)] }
+    : { pages: [page], pageParams: [null] };
+  queryClient.setQueryDefaults(queryKey, { meta: { persist: true } });
+  queryClient.setQueryData(queryKey, data, { updatedAt: requestedAt });
+}
+
+/** Shows colleagues' entries on a chart that stays open. A failure shows through the offline notice. */
+export function useChartPolling(patientId) {
+  const queryClient = useQueryClient();
+  useFocusEffect(
+    useCallback(() => {
+      const controller = new AbortController();
+      const timer = setInterval(() => {
+        if (focusManager.isFocused()) refreshCachedChart(queryClient, patientId, controller.signal).catch(() => {});
+      }, CHART_POLL_INTERVAL_MS);
+      return () => {
+        clearInterval(timer);
+        controller.abort();
+      };
+    }, [queryClient, patientId]),
+  );
 }
 
 /** `useChart` for a screen that is opened from the chart. */

@@ -1,9 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { CARE_UNIT_KINDS, CLINICIANS, MONITORED_UNIT_KINDS } from '../../constants/roles';
-import { getPatientHistory } from '../../services/chart.service';
 import { useAccess } from '../useAccess';
-import { chartKeys } from './useChart';
+import { chartKeys, refreshCachedChart } from './useChart';
 import { useCareUnits, useHome } from './useHome';
 import { buildPatientListOptions } from './usePatients';
 import { buildPagedOptions } from './useScreenQuery';
@@ -40,17 +39,9 @@ async function prefetchCharts(queryClient, units, signal) {
   const { pages } = await fetchList(queryClient, allUnitIds);
   const activeItems = pages.flatMap((page) => page.items).filter(({ visit }) => !visit.finishedAt);
 
-  queryClient.setQueryDefaults(chartKeys.all, { meta: { persist: true } });
   for (const unitIds of otherFilters) await fetchList(queryClient, unitIds);
   for (const item of activeItems) {
-    if (isChartCurrent(queryClient, item)) continue;
-    const queryKey = chartKeys.history(item.patient.id);
-    const requestedAt = Date.now();
-    const page = await getPatientHistory(item.patient.id, { prefetch: true }, signal);
-    // An open chart loads itself, and may hold more pages than this one.
-    if (!queryClient.getQueryCache().find({ queryKey })?.isActive()) {
-      queryClient.setQueryData(queryKey, { pages: [page], pageParams: [null] }, { updatedAt: requestedAt });
-    }
+    if (!isChartCurrent(queryClient, item)) await refreshCachedChart(queryClient, item.patient.id, signal);
   }
   return activeItems.length;
 }

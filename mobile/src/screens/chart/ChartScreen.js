@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChartHeader, QueryScreen, renderTabBar, Screen, StaleDataNotice } from '../../components';
 import { CLINICIANS } from '../../constants/roles';
-import { useChart } from '../../hooks/queries/useChart';
+import { useChart, useChartPolling } from '../../hooks/queries/useChart';
 import { useAccess } from '../../hooks/useAccess';
 import { useOfflineOpenAudit } from '../../hooks/useOfflineOpenAudit';
 import { isVisitActive } from '../../utils/chart';
@@ -41,6 +41,7 @@ export function ChartScreen(screenProps) {
 function ClinicalChart({ patientId, visitId }) {
   const { t } = useTranslation();
   const query = useChart(patientId);
+  useChartPolling(patientId);
   useOfflineOpenAudit(query, query.data?.patient);
 
   const activeRecords = query.data?.items.filter(({ visit }) => isVisitActive(visit)) ?? [];

@@ -158,8 +158,10 @@ function EditorActions({ isAboveTabBar, isEmbedded }) {
 
   function showSignedNote({ id, addendumToId, visitId }) {
     setIsReviewing(false);
-    // popTo returns to the original note's screen, or replaces the editor if that screen is not open.
-    navigation.popTo('Note', { patientId: chart.patient.id, visitId, encounterId: addendumToId ?? id });
+    const encounterId = addendumToId ?? id;
+    const previousRoute = navigation.getState().routes.at(-2);
+    if (previousRoute?.name === 'Note' && previousRoute.params.encounterId === encounterId) navigation.goBack();
+    else navigation.replace('Note', { patientId: chart.patient.id, visitId, encounterId });
   }
 
   // A multi-line field's return key adds a line, so iOS needs another way to close the keyboard.

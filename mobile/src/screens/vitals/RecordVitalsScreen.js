@@ -113,13 +113,16 @@ function VitalsForm({ chart, record, rejectedEntryId, remainingCount, onDone }) 
   const { patient } = chart;
   const isOffline = useIsOffline();
   const [readingId] = useState(() => rejectedEntryId ?? createId());
+  const [wasPregnant] = useState(record.pregnant);
   const [defaultValues] = useState(() =>
-    buildFormValues(findEntry(rejectedEntryId)?.payload ?? { pregnant: record.pregnant }),
+    buildFormValues({ pregnant: wasPregnant, ...findEntry(rejectedEntryId)?.payload }),
   );
 
-  async function submitReading(values) {
-    const unscoredReason = getUnscoredReason(patient.birthDate, getLocalDate(values.takenAt), values.pregnant);
-    const input = { id: readingId, visitId: record.visit.id, ...values };
+  async function submitReading({ pregnant, ...values }) {
+    const unscoredReason = getUnscoredReason(patient.birthDate, getLocalDate(values.takenAt), pregnant);
+    // An unchanged switch is not sent, so that a stale chart cannot undo a colleague's change.
+    const pregnancyChange = pregnant === wasPregnant ? {} : { pregnant };
+    const input = { id: readingId, visitId: record.visit.id, ...values, ...pregnancyChange };
     const result = await saveReading(input, { patient, spo2Scale: record.spo2Scale, unscoredReason });
     if (result.rejection) throw new ApiError(result.rejection);
     return result;

@@ -2,13 +2,18 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildChart, buildPatient, buildReading, buildRecord } from '../../../test/fixtures';
 import { fill, listRequestBodies, mockServer, press, renderApp } from '../../../test/renderApp';
+import { assessReading } from '../../utils/warningScore';
 
 const NORMAL_VALUES = { 'Resp. rate': '16', 'SpO₂': '98', Systolic: '120', Pulse: '70', Temperature: '37' };
 const HIGH_VALUES = { 'Resp. rate': '26', 'SpO₂': '95', Systolic: '105', Pulse: '115', Temperature: '38.5' };
 
+function scoreReading(input) {
+  return buildReading({ ...input, ...assessReading(input, { spo2Scale: 1 }) });
+}
+
 function openForm(chart = buildChart()) {
   mockServer.onGet('/patients/patient-1/history').reply(200, chart);
-  mockServer.onPost('/vitals').reply(({ data }) => [201, buildReading(JSON.parse(data))]);
+  mockServer.onPost('/vitals').reply(({ data }) => [201, scoreReading(JSON.parse(data))]);
   return renderApp({ path: 'patients/patient-1/visits/visit-1/vitals/new' });
 }
 
@@ -101,6 +106,19 @@ test('stays open with its values when the phone cannot store the reading', async
   await press('Save vitals');
   expect(await screen.findByText(/could not store the entry/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Pulse')).toHaveDisplayValue('70');
+});
+
+test("leaves the visit's pregnancy flag alone unless the switch is changed", async () => {
+  await openForm();
+  await fillForm(NORMAL_VALUES);
+  expect(await saveForm()).not.toHaveProperty('pregnant');
+});
+
+test('sends a changed pregnancy switch', async () => {
+  await openForm();
+  await fillForm(NORMAL_VALUES);
+  await press('Pregnant', 'switch');
+  expect(await saveForm()).toMatchObject({ pregnant: true });
 });
 
 test('gives a child no score', async () => {
