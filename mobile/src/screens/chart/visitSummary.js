@@ -49,7 +49,10 @@ export function buildVisitSummary({ patient, allergies, items: [record] }) {
   const { visit } = record;
   const isSigned = (note) => note.status === 'signed';
   const notes = record.encounters.filter((note) => isSigned(note) && !note.addendumToId).reverse();
-  const period = [visit.openedAt, visit.finishedAt].filter(Boolean).map(formatDateTime).join(' – ');
+  const period = [visit.openedAt, visit.finishedAt]
+    .filter(Boolean)
+    .map((instant) => formatDateTime(instant))
+    .join(' – ');
   const readings = listValidReadings(record).slice(0, 1);
 
   return buildDocument({
