@@ -84,7 +84,7 @@ func (s *Server) UploadQrisImage(ctx context.Context, request api.UploadQrisImag
 
 func (s *Server) GetQrisImage(ctx context.Context, _ api.GetQrisImageRequestObject) (api.GetQrisImageResponseObject, error) {
 	file, err := s.Billing.OpenQrisImage(ctx, getActor(ctx))
-	return api.GetQrisImage200ImageResponse{Body: file.Content, ContentType: file.ContentType, ContentLength: int64(file.ByteCount)}, err
+	return api.GetQrisImage200ImageResponse{Body: file.Content, ContentType: file.ContentType}, err
 }
 
 func (s *Server) GetInvoicePage(ctx context.Context, request api.GetInvoicePageRequestObject) (api.GetInvoicePageResponseObject, error) {

@@ -87,6 +87,5 @@ func (s *Server) UploadConsultAttachment(ctx context.Context, request api.Upload
 
 func (s *Server) GetConsultAttachment(ctx context.Context, request api.GetConsultAttachmentRequestObject) (api.GetConsultAttachmentResponseObject, error) {
 	file, err := s.Consults.OpenAttachment(ctx, getActor(ctx), request.ID, request.AttachmentID)
-	// With a ContentLength below minCompressedBytes, the gzip middleware labels the uncompressed body as gzip.
 	return api.GetConsultAttachment200AsteriskResponse{Body: file.Content, ContentType: file.ContentType}, err
 }

@@ -68,5 +68,5 @@ func (s *Server) UploadOrderImage(ctx context.Context, request api.UploadOrderIm
 
 func (s *Server) GetOrderImage(ctx context.Context, request api.GetOrderImageRequestObject) (api.GetOrderImageResponseObject, error) {
 	file, err := s.Orders.OpenImage(ctx, getActor(ctx), request.ID, request.ImageID)
-	return api.GetOrderImage200ImageResponse{Body: file.Content, ContentType: file.ContentType, ContentLength: int64(file.ByteCount)}, err
+	return api.GetOrderImage200ImageResponse{Body: file.Content, ContentType: file.ContentType}, err
 }

@@ -20,7 +20,8 @@ import (
 const (
 	maxJSONBytes = 1 << 20
 	// maxUploadBytes is the attachment limit of 15 MB plus the multipart framing.
-	maxUploadBytes     = 15<<20 + 64<<10
+	maxUploadBytes = 15<<20 + 64<<10
+	// Handlers must not set Content-Length: below this size, the gzip middleware would label a raw body as gzip.
 	minCompressedBytes = 1024
 )
 
