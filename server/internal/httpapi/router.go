@@ -9,8 +9,9 @@ import (
 	"strings"
 	"time"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 
 	"selasar.id/server/api"
 	"selasar.id/server/internal/access"
@@ -21,8 +22,8 @@ const (
 	maxJSONBytes = 1 << 20
 	// maxUploadBytes is the attachment limit of 15 MB plus the multipart framing.
 	maxUploadBytes = 15<<20 + 64<<10
-	// Handlers must not set Content-Length: below this size, the gzip middleware would label a raw body as gzip.
-	minCompressedBytes = 1024
+	// A smaller response fits the first flight of TCP packets, so compressing it saves no round trip.
+	minCompressedBytes = 12 << 10
 )
 
 type actorKey struct{}
@@ -44,7 +45,7 @@ func NewRouter(server *Server, trustedProxies []string) (http.Handler, error) {
 	if err := router.SetTrustedProxies(trustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(logRequest, gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes)), gin.CustomRecoveryWithWriter(nil, recoverPanic))
+	router.Use(logRequest, gin.CustomRecoveryWithWriter(nil, recoverPanic))
 	router.NoRoute(func(c *gin.Context) {
 		c.JSON(http.StatusNotFound, api.Error{Code: "unknownRoute", Message: "no operation has this method and path"})
 	})
@@ -62,7 +63,11 @@ func NewRouter(server *Server, trustedProxies []string) (http.Handler, error) {
 	api.RegisterHandlersWithOptions(guarded, handler, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeMalformedRequest(c, err) },
 	})
-	return router, nil
+	compress, err := gzhttp.NewWrapper(gzhttp.MinSize(minCompressedBytes), gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
+	if err != nil {
+		return nil, fmt.Errorf("create compression handler: %w", err)
+	}
+	return compress(router), nil
 }
 
 // checkRequest limits the body, then authenticates, authorizes and validates the request.

@@ -42,9 +42,11 @@ WHERE a.facility_id = @facility_id AND a.status = 'open' AND (
 ORDER BY a.raised_at DESC;
 
 -- name: ListAlertsOfVisits :many
-SELECT * FROM alert_details WHERE facility_id = @facility_id AND visit_id = ANY (@visit_ids::uuid[]) ORDER BY raised_at DESC;
+-- (SELECT ...) hides a value from the planner, so that PostgreSQL reuses one plan.
+SELECT * FROM alert_details WHERE facility_id = @facility_id AND visit_id = ANY ((SELECT @visit_ids::uuid[])::uuid[]) ORDER BY raised_at DESC;
 
 -- name: ListAlertReadings :many
+-- (SELECT ...) hides a value from the planner, so that PostgreSQL reuses one plan.
 -- previous_ews is -1 if the preceding reading is absent, unscored or incomplete.
 SELECT sqlc.embed(d), coalesce((
   SELECT CASE WHEN NOT s.incomplete THEN s.ews END FROM vital_signs s
@@ -52,4 +54,4 @@ SELECT sqlc.embed(d), coalesce((
   ORDER BY s.taken_at DESC, s.id DESC LIMIT 1
 ), -1)::int AS previous_ews
 FROM vital_sign_details d
-WHERE d.facility_id = @facility_id AND d.id = ANY (@ids::uuid[]);
+WHERE d.facility_id = @facility_id AND d.id = ANY ((SELECT @ids::uuid[])::uuid[]);

@@ -44,7 +44,8 @@ ORDER BY e.updated_at DESC;
 SELECT * FROM diagnoses WHERE facility_id = @facility_id AND encounter_id = ANY ((SELECT @encounter_ids::uuid[])::uuid[]) ORDER BY position;
 
 -- name: ListProcedures :many
-SELECT * FROM procedures WHERE facility_id = @facility_id AND encounter_id = ANY (@encounter_ids::uuid[]) ORDER BY position;
+-- (SELECT ...) hides a value from the planner, so that PostgreSQL reuses one plan.
+SELECT * FROM procedures WHERE facility_id = @facility_id AND encounter_id = ANY ((SELECT @encounter_ids::uuid[])::uuid[]) ORDER BY position;
 
 -- name: ListEncounterDrafts :many
 SELECT e.id, e.visit_id, e.addendum_to_id, e.updated_at, sqlc.embed(p)

@@ -1,5 +1,6 @@
 -- name: ListOrdersOfVisits :many
-SELECT * FROM order_details WHERE facility_id = @facility_id AND visit_id = ANY (@visit_ids::uuid[])
+-- (SELECT ...) hides a value from the planner, so that PostgreSQL reuses one plan.
+SELECT * FROM order_details WHERE facility_id = @facility_id AND visit_id = ANY ((SELECT @visit_ids::uuid[])::uuid[])
 ORDER BY ordered_at DESC, test_name, id;
 
 -- name: ListEarlierOrders :many

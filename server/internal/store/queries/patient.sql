@@ -25,7 +25,8 @@ WHERE p.facility_id = @facility_id AND p.id = (
 SELECT * FROM patients WHERE facility_id = $1 AND id = $2 FOR NO KEY UPDATE;
 
 -- name: ListPatientsByID :many
-SELECT * FROM patients WHERE facility_id = @facility_id AND id = ANY (@ids::uuid[]);
+-- (SELECT ...) hides a value from the planner, so that PostgreSQL reuses one plan.
+SELECT * FROM patients WHERE facility_id = @facility_id AND id = ANY ((SELECT @ids::uuid[])::uuid[]);
 
 -- name: ListNewestPatients :many
 SELECT * FROM patients

@@ -74,6 +74,7 @@ INSERT INTO visit_moves (
 ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11);
 
 -- name: ListVisitMoves :many
+-- (SELECT ...) hides a value from the planner, so that PostgreSQL reuses one plan.
 SELECT m.id, m.visit_id, m.moved_at, author.display_name AS moved_by_name,
   from_unit.name AS from_unit_name, from_bed.name AS from_bed_name, from_doctor.display_name AS from_doctor_name,
   to_unit.name AS to_unit_name, to_bed.name AS to_bed_name, to_doctor.display_name AS to_doctor_name
@@ -85,7 +86,7 @@ LEFT JOIN beds from_bed ON from_bed.facility_id = m.facility_id AND from_bed.id 
 LEFT JOIN beds to_bed ON to_bed.facility_id = m.facility_id AND to_bed.id = m.to_bed_id
 LEFT JOIN members from_doctor ON from_doctor.facility_id = m.facility_id AND from_doctor.user_id = m.from_doctor_id
 LEFT JOIN members to_doctor ON to_doctor.facility_id = m.facility_id AND to_doctor.user_id = m.to_doctor_id
-WHERE m.facility_id = @facility_id AND m.visit_id = ANY (@visit_ids::uuid[])
+WHERE m.facility_id = @facility_id AND m.visit_id = ANY ((SELECT @visit_ids::uuid[])::uuid[])
 ORDER BY m.moved_at DESC;
 
 -- name: CancelVisit :exec

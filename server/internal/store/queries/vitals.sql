@@ -31,8 +31,9 @@ ORDER BY taken_at DESC, id DESC
 LIMIT @row_limit::int;
 
 -- name: ListLatestVitalSigns :many
+-- (SELECT ...) hides a value from the planner, so that PostgreSQL reuses one plan.
 -- Returns up to row_limit readings for each visit.
-SELECT d.* FROM (SELECT DISTINCT unnest(@visit_ids::uuid[]) AS id) visit, LATERAL (
+SELECT d.* FROM (SELECT DISTINCT unnest((SELECT @visit_ids::uuid[])::uuid[]) AS id) visit, LATERAL (
   SELECT * FROM vital_sign_details s
   WHERE s.facility_id = @facility_id AND s.visit_id = visit.id AND (@include_voided::boolean OR s.voided_at IS NULL)
   ORDER BY s.taken_at DESC, s.id DESC LIMIT @row_limit::int

@@ -44,12 +44,14 @@ WHERE v.facility_id = @facility_id AND v.id = ANY (ARRAY(
 ORDER BY v.opened_at DESC, v.id DESC;
 
 -- name: ListOpenVisitsOfPatients :many
+-- (SELECT ...) hides a value from the planner, so that PostgreSQL reuses one plan.
 SELECT DISTINCT ON (v.patient_id) v.* FROM visit_details v
-WHERE v.facility_id = @facility_id AND v.patient_id = ANY (@patient_ids::uuid[])
+WHERE v.facility_id = @facility_id AND v.patient_id = ANY ((SELECT @patient_ids::uuid[])::uuid[])
   AND v.status NOT IN ('closed', 'cancelled')
 ORDER BY v.patient_id, v.status = 'awaitingPayment', v.unit_kind = 'outpatient', v.opened_at DESC;
 
 -- name: ListVisitClinicalFlags :many
+-- (SELECT ...) hides a value from the planner, so that PostgreSQL reuses one plan.
 SELECT visit.id::uuid AS visit_id,
   coalesce((
     SELECT d.text FROM encounters e JOIN diagnoses d ON d.facility_id = e.facility_id AND d.encounter_id = e.id
@@ -59,7 +61,7 @@ SELECT visit.id::uuid AS visit_id,
   EXISTS (
     SELECT FROM alerts a WHERE a.facility_id = @facility_id AND a.visit_id = visit.id AND a.status = 'open'
   ) AS has_open_alert
-FROM (SELECT unnest(@visit_ids::uuid[]) AS id) visit;
+FROM (SELECT unnest((SELECT @visit_ids::uuid[])::uuid[]) AS id) visit;
 
 -- name: CountVisitsInCare :one
 SELECT
