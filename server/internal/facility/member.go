@@ -66,6 +66,12 @@ func (s *Service) UpdateMemberWithCallback(ctx context.Context, actor access.Act
 		if !hasAdmin {
 			return errLastAdmin
 		}
+		// A member may have been deactivated because their phone was lost, so its token must not work again.
+		if !previous.Active && updated.Active {
+			if err := queries.RevokeUserSessions(ctx, store.RevokeUserSessionsParams{UserID: userID, Now: s.now()}); err != nil {
+				return fmt.Errorf("revoke sessions of user %s: %w", userID, err)
+			}
+		}
 		for _, entry := range listMemberChanges(previous, updated, grant.unitNames) {
 			entry.ResourceID, entry.At = userID, s.now()
 			if err := audit.Record(ctx, queries, actor, entry); err != nil {

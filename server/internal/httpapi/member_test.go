@@ -97,15 +97,23 @@ func TestRoleChangeAppliesToNextRequest(t *testing.T) {
 	f.Nurse.Send(t, http.MethodGet, "/visits", nil).RequireSuccess(t)
 }
 
-func TestTokenOfDeactivatedMemberIsRefusedUntilReactivation(t *testing.T) {
+func TestTokenOfDeactivatedMemberIsRefusedAtOnce(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
 
 	sendMemberUpdate(t, f.Admin, f.Nurse.ID, buildMemberInput(false, api.RoleNurse)).RequireSuccess(t)
 	f.Nurse.Send(t, http.MethodGet, "/patients", nil).RequireError(t, http.StatusForbidden, "noMembership")
+}
+
+func TestReactivatedMemberMustSignInAgain(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	sendMemberUpdate(t, f.Admin, f.Nurse.ID, buildMemberInput(false, api.RoleNurse)).RequireSuccess(t)
 
 	sendMemberUpdate(t, f.Admin, f.Nurse.ID, buildMemberInput(true, api.RoleNurse)).RequireSuccess(t)
-	f.Nurse.Send(t, http.MethodGet, "/patients", nil).RequireSuccess(t)
+
+	f.Nurse.Send(t, http.MethodGet, "/patients", nil).RequireError(t, http.StatusUnauthorized, "unauthenticated")
+	f.Server.SignIn(t, f.Nurse.Email).Send(t, http.MethodGet, "/patients", nil).RequireSuccess(t)
 }
 
 func TestLastAdminCannotBeRemoved(t *testing.T) {

@@ -30,6 +30,9 @@ INSERT INTO sessions (user_id, expires_at) VALUES ($1, $2) RETURNING id;
 -- name: RevokeSession :exec
 UPDATE sessions SET revoked_at = @now::timestamptz WHERE id = @id;
 
+-- name: RevokeUserSessions :exec
+UPDATE sessions SET revoked_at = @now::timestamptz WHERE user_id = @user_id AND revoked_at IS NULL;
+
 -- name: GetSessionUser :one
 SELECT sqlc.embed(u), s.expires_at FROM sessions s JOIN users u ON u.id = s.user_id WHERE s.id = $1;
 
