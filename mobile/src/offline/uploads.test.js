@@ -1,5 +1,5 @@
 import MockAdapter from 'axios-mock-adapter';
-import fc from 'fast-check';
+import { constant, oneof, sample } from 'fast-check';
 
 import { createTestAdapters } from '../../test/adapters';
 import { buildPatient, buildSession } from '../../test/fixtures';
@@ -107,12 +107,12 @@ test('a row that cannot be decrypted is counted and kept', async () => {
 test('each of 1,000 entries ends up stored under its author or still queued, whatever fails', async () => {
   const seed = 20270110;
   const weigh = (weights) =>
-    fc.oneof(...Object.entries(weights).map(([value, weight]) => ({ weight, arbitrary: fc.constant(value) })));
-  const outcomes = fc.sample(
-    weigh({ stored: 14, responseLost: 2, timeout: 2, serverError: 2, expired: 1, rejected: 1 }),
-    { seed, numRuns: 20_000 },
-  );
-  const events = fc.sample(weigh({ none: 20, restart: 1, changeUser: 2 }), { seed, numRuns: 1000 });
+    oneof(...Object.entries(weights).map(([value, weight]) => ({ weight, arbitrary: constant(value) })));
+  const outcomes = sample(weigh({ stored: 14, responseLost: 2, timeout: 2, serverError: 2, expired: 1, rejected: 1 }), {
+    seed,
+    numRuns: 20_000,
+  });
+  const events = sample(weigh({ none: 20, restart: 1, changeUser: 2 }), { seed, numRuns: 1000 });
 
   // Like the server, this stores a record once per ID. It also keeps every token that the ID was sent with.
   const storedTokensById = new Map();

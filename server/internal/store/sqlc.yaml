@@ -24,7 +24,10 @@ sql:
           - { db_type: pg_catalog.int4, go_type: int }
           - { db_type: pg_catalog.int4, nullable: true, go_type: { type: int, pointer: true } }
           - { db_type: integer, go_type: int }
-          - { column: price_list_entries.analytes, go_type: { import: selasar.id/server/api, type: Analyte, slice: true } }
+          - {
+              column: price_list_entries.analytes,
+              go_type: { import: selasar.id/server/api, type: Analyte, slice: true },
+            }
           - { column: '*.result_values', go_type: { import: selasar.id/server/api, type: ResultValue, slice: true } }
           - column: prescription_lines.acknowledged_warnings
             go_type: { import: selasar.id/server/api, type: AllergyWarning, slice: true }
