@@ -34,7 +34,7 @@ CREATE TABLE diagnoses (
   id uuid NOT NULL DEFAULT gen_random_uuid(),
   encounter_id uuid NOT NULL,
   position int NOT NULL,
-  icd10 text NOT NULL,
+  icd10 text COLLATE "C" NOT NULL,
   text text NOT NULL,
   is_primary boolean NOT NULL,
   PRIMARY KEY (facility_id, id),

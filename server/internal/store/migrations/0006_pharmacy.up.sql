@@ -14,6 +14,7 @@ CREATE TABLE items (
   PRIMARY KEY (facility_id, id)
 );
 CREATE INDEX ON items (facility_id, sort_name, id);
+CREATE INDEX ON items USING gin (search_words gin_trgm_ops);
 CREATE UNIQUE INDEX items_name_form ON items (facility_id, sort_name, lower(form));
 
 CREATE TABLE prescriptions (
@@ -94,9 +95,8 @@ CREATE TABLE stock_levels (
   facility_id uuid NOT NULL,
   item_id uuid NOT NULL,
   location_id uuid NOT NULL,
-  -- Copied from items, so that the stock list is filtered and sorted on this table alone.
+  -- Copied from items, so that the stock list is sorted on this table alone.
   sort_name text COLLATE "C" NOT NULL,
-  search_words text NOT NULL,
   item_active boolean NOT NULL,
   -- The first date on which the unexpired quantity is below the minimum. NULL if no minimum applies.
   below_minimum_from date,

@@ -13,6 +13,7 @@ CREATE TABLE account_links (
   FOREIGN KEY (facility_id, linked_by) REFERENCES members
 );
 CREATE UNIQUE INDEX ON account_links (facility_id, patient_id) WHERE removed_at IS NULL;
+CREATE INDEX ON account_links (facility_id, patient_id);
 CREATE INDEX ON account_links (user_id) WHERE removed_at IS NULL;
 
 CREATE TABLE consults (

@@ -16,8 +16,11 @@ SELECT * FROM items WHERE facility_id = @facility_id AND id = ANY (@ids::uuid[])
 SELECT * FROM items WHERE facility_id = @facility_id AND id = ANY (@ids::uuid[]);
 
 -- name: ListItems :many
+-- LIKE ALL cannot use the trigram index, so the first pattern is also tested alone.
 SELECT * FROM items
 WHERE facility_id = @facility_id AND (active OR @include_inactive::boolean)
+  AND (cardinality(@typed_patterns::text[]) = 0
+    OR search_words LIKE (@typed_patterns::text[])[1] OR search_words LIKE (@canonical_patterns::text[])[1])
   AND (search_words LIKE ALL (@typed_patterns::text[]) OR search_words LIKE ALL (@canonical_patterns::text[]))
   AND (sort_name, id) > (@after_name::text, @after_id::uuid)
 ORDER BY sort_name, id
