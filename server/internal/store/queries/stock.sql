@@ -65,14 +65,14 @@ ORDER BY qty = 0, expiry, batch;
 SELECT l.* FROM stock_levels l
 WHERE l.facility_id = @facility_id AND l.location_id = @location_id
   AND (l.sort_name, l.item_id) > (@after_name::text, @after_id::uuid)
+  AND (cardinality(@typed_patterns::text[]) = 0 OR l.item_id = ANY (ARRAY(
+    SELECT i.id FROM items i
+    WHERE i.facility_id = @facility_id
+      AND (i.search_words LIKE (@typed_patterns::text[])[1] OR i.search_words LIKE (@canonical_patterns::text[])[1])
+      AND (i.search_words LIKE ALL (@typed_patterns::text[]) OR i.search_words LIKE ALL (@canonical_patterns::text[]))
+  )))
   AND coalesce(
     (l.item_active OR l.first_expiry IS NOT NULL)
-    AND (cardinality(@typed_patterns::text[]) = 0 OR l.item_id IN (
-      SELECT i.id FROM items i
-      WHERE i.facility_id = @facility_id
-        AND (i.search_words LIKE (@typed_patterns::text[])[1] OR i.search_words LIKE (@canonical_patterns::text[])[1])
-        AND (i.search_words LIKE ALL (@typed_patterns::text[]) OR i.search_words LIKE ALL (@canonical_patterns::text[]))
-    ))
     AND CASE @filter::text
       WHEN 'belowMinimum' THEN l.below_minimum_from <= @today::date
       WHEN 'expired' THEN l.first_expiry < @today::date
