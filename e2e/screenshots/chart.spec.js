@@ -1,4 +1,4 @@
-const { createDemoClient, test } = require('../support');
+const { test } = require('../support');
 
 test('sign-in', async ({ app, capture, t }) => {
   await app.open();
@@ -35,8 +35,10 @@ test('ward', async ({ app, capture, t }) => {
 });
 
 test('chart', async ({ app, capture, t }) => {
-  const { items } = await (await createDemoClient('nurse')).get('/patients?search=siti rahmawati');
-  await app.signInToDemo('nurse', `/patients/${items[0].patient.id}`);
+  await app.signInToDemo('nurse');
+  await app.expectText(t('home.yourWork'));
+  await app.openTab(t('tabs.patients'));
+  await app.press(/Siti Rahmawati/);
   await app.expectText(t('chart.thisVisit'));
   await capture('chart-1-summary');
   await app.openTab(t('chart.tabs.history'));

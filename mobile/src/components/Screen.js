@@ -14,6 +14,9 @@ import { Row, View } from './layout';
 import { NewAlertBanner } from './NewAlertBanner';
 import { Text } from './Text';
 
+/** A longer title, such as a full name, is set smaller instead of being cut. */
+const LONG_TITLE_LENGTH = 32;
+
 /** The root of a screen. It clears the status bar, and shrinks above the keyboard, so a Footer stays visible. */
 export function Screen({ children }) {
   const { top } = useSafeAreaInsets();
@@ -48,7 +51,11 @@ export function Header({ title, subtitle, trailing, isModal, onBack, children })
           onPress={onBack ?? (() => navigation.goBack())}
         />
         <View flex={1} paddingRight={8}>
-          <Text variant="heading" role="heading" numberOfLines={3}>
+          <Text
+            variant="heading"
+            role="heading"
+            {...(title?.length > LONG_TITLE_LENGTH && { fontSize: 17, lineHeight: 22 })}
+          >
             {title}
           </Text>
           {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}

@@ -77,12 +77,13 @@ function VitalTile({ parameter, reading, unit, children }) {
   const value = formatVital(parameter, reading);
   return (
     <View width="33.33%" padding={4}>
-      <Card accessible flexGrow={1} gap={0} paddingHorizontal={10} paddingVertical={10}>
+      <Card accessible flexGrow={1} gap={0} paddingLeft={10} paddingRight={6} paddingVertical={10}>
         <Text variant="secondary" numberOfLines={1}>
           {t(`vitals.short.${parameter}`)}
         </Text>
         <Text
           variant="figure"
+          fontSize={23}
           color={getVitalColor(parameter, reading)}
           {...(value.length > 5 && { fontSize: 14, lineHeight: 19, paddingVertical: 5 })}
         >
