@@ -7,6 +7,8 @@ const { appPort, appUrl, serverPort, serverUrl } = require('./support/addresses'
 
 const rootDirectory = path.join(__dirname, '..');
 
+const SMALL_VIEWPORT = { width: 360, height: 740 };
+
 function findChromium() {
   return process.env.CHROMIUM_PATH ?? execSync('command -v chromium || command -v chromium-browser').toString().trim();
 }
@@ -42,7 +44,8 @@ module.exports = defineConfig({
     { name: 'journeys', testDir: 'journeys' },
     buildScreenshotProject('light', { colorScheme: 'light' }),
     buildScreenshotProject('dark', { colorScheme: 'dark' }),
-    buildScreenshotProject('indonesian', { locale: 'id-ID', viewport: { width: 360, height: 740 } }),
+    buildScreenshotProject('indonesian', { locale: 'id-ID', viewport: SMALL_VIEWPORT }),
+    buildScreenshotProject('large-text', { hasLargeText: true, isMobile: true, viewport: SMALL_VIEWPORT }),
   ],
   webServer: [
     {

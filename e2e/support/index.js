@@ -15,7 +15,23 @@ function collectErrors(page, errors) {
   });
 }
 
+/**
+ * Emulates a phone's 130% text size, which react-native-web ignores. Chromium applies `text-size-adjust` only with
+ * `isMobile`. As on a phone, tab labels stop at 110% and text in SVG is not scaled.
+ */
+function enlargeText() {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(`
+    html { text-size-adjust: 130% !important }
+    [role="tablist"] { text-size-adjust: 110% }
+    svg { text-size-adjust: 100% }
+  `);
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
 const test = baseTest.extend({
+  hasLargeText: [false, { option: true }],
+
   pageErrors: async ({ browserName: _ }, use) => {
     const errors = [];
     await use(errors);
@@ -44,8 +60,9 @@ const test = baseTest.extend({
   /** Translates a key into the project's language, for specs that run in both. */
   t: async ({ locale }, use) => use(createTranslator(locale.slice(0, 2))),
 
-  /** Saves the screen as screenshots/<light|dark|indonesian>/<name>.png, once it has loaded. */
-  capture: async ({ page }, use, { project }) => {
+  /** Saves the screen as screenshots/<project>/<name>.png, once it has loaded. */
+  capture: async ({ page, hasLargeText }, use, { project }) => {
+    if (hasLargeText) await page.addInitScript(enlargeText);
     const directory = path.join(__dirname, '../../screenshots', project.name.replace('screenshots-', ''));
     await use(async (name, { isLoading = false } = {}) => {
       if (!isLoading) await expect(page.getByRole('progressbar').filter({ visible: true })).toHaveCount(0);
