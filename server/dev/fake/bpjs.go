@@ -52,6 +52,8 @@ type BPJS struct {
 	faults       map[string]BPJSFault
 	participants []BPJSParticipant
 	seps         map[string]BPJSSEP
+	// onNextRequest is nil unless SetNextRequestCallback has been called since the last request.
+	onNextRequest func()
 }
 
 // bpjsReply is an envelope before encryption. A nil result is sent as null.
@@ -106,13 +108,24 @@ func (b *BPJS) SetClockOffset(offset time.Duration) {
 	b.clockOffset = offset
 }
 
+// SetNextRequestCallback makes the next request wait for callback before it is answered.
+func (b *BPJS) SetNextRequestCallback(callback func()) {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	b.onNextRequest = callback
+}
+
 // wrapOperation adds the faults, authentication and the envelope to operation, which runs under the mutex.
 func (b *BPJS) wrapOperation(operation func(*http.Request) bpjsReply) http.HandlerFunc {
 	return func(w http.ResponseWriter, r *http.Request) {
 		credentials := GetBPJSCredentials(r.Header.Get("X-cons-id"))
 		b.mutex.Lock()
-		fault, now := b.faults[credentials.ConsumerID], time.Now().Add(b.clockOffset)
+		fault, now, callback := b.faults[credentials.ConsumerID], time.Now().Add(b.clockOffset), b.onNextRequest
+		b.onNextRequest = nil
 		b.mutex.Unlock()
+		if callback != nil {
+			callback()
+		}
 
 		switch {
 		case fault == BPJSFaultTimeout:

@@ -3,11 +3,16 @@ package apptest
 import (
 	"context"
 	"database/sql"
+	"sync"
+	"sync/atomic"
 	"testing"
+	"time"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/peterldowns/pgtestdb"
 	"github.com/peterldowns/pgtestdb/migrators/common"
+	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"selasar.id/server/dev/fixture"
@@ -28,6 +33,24 @@ func NewPool(t *testing.T) *pgxpool.Pool {
 	require.NoError(t, err)
 	t.Cleanup(pool.Close)
 	return pool
+}
+
+// CommitWhenBlocking runs operation, and commits tx once operation waits for a lock or has returned.
+func (s *Server) CommitWhenBlocking(t *testing.T, tx pgx.Tx, operation func()) {
+	t.Helper()
+	var hasReturned atomic.Bool
+	var group sync.WaitGroup
+	defer group.Wait()
+	group.Go(func() {
+		defer hasReturned.Store(true)
+		operation()
+	})
+	assert.Eventually(t, func() bool {
+		var isBlocked bool
+		row := s.Pool.QueryRow(t.Context(), "SELECT EXISTS (SELECT FROM pg_stat_activity WHERE $1 = ANY (pg_blocking_pids(pid)))", tx.Conn().PgConn().PID())
+		return row.Scan(&isBlocked) == nil && isBlocked || hasReturned.Load()
+	}, time.Minute, 10*time.Millisecond)
+	require.NoError(t, tx.Commit(t.Context()))
 }
 
 // migrator builds the template database that each test's database is copied from.

@@ -18,6 +18,11 @@ func setCardNo(t *testing.T, f *apptest.Facility, patientID uuid.UUID, cardNo st
 	f.Clerk.Send(t, http.MethodPut, "/patients/"+patientID.String(), input).RequireSuccess(t)
 }
 
+// setCardNoDuringNextLookup commits the correction after BPJS has received a request, and before it answers.
+func setCardNoDuringNextLookup(t *testing.T, f *apptest.Facility, patientID uuid.UUID, cardNo string) {
+	f.Server.Fakes.BPJS.SetNextRequestCallback(func() { setCardNo(t, f, patientID, cardNo) })
+}
+
 func getEligibility(t *testing.T, f *apptest.Facility, visitID uuid.UUID) api.VisitEligibility {
 	return *getVisitInsurance(t, f, visitID).Visit.Eligibility
 }
@@ -45,6 +50,51 @@ func TestJobsRecheckEligibilityAndSepWithTheCorrectedCardNumber(t *testing.T) {
 	insurance := getVisitInsurance(t, f, visit.ID)
 	require.Equal(t, api.VisitEligibilityInactive, *insurance.Visit.Eligibility)
 	require.Equal(t, api.SepStatusMismatch, *insurance.SepStatus)
+}
+
+func TestCardNumberCorrectedDuringVisitCreationRequiresARecheck(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	f.ConnectInsurer(t)
+	input := f.BuildInsuredVisitInput(t, fake.BPJSActiveParticipant.CardNo, api.UnitKindOutpatient)
+	setCardNoDuringNextLookup(t, f, input.PatientID, fake.BPJSUnpaidParticipant.CardNo)
+
+	visit := apptest.Post[api.Visit](t, f.Clerk, "/visits", input)
+
+	require.Equal(t, api.VisitEligibilityRecheck, *visit.Eligibility)
+	f.Server.RunDueJobs(t)
+	require.Equal(t, api.VisitEligibilityInactive, getEligibility(t, f, visit.ID))
+}
+
+func TestCardNumberCorrectedDuringAPayerChangeRequiresARecheck(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	f.ConnectInsurer(t)
+	visit := f.CreateVisit(t, api.UnitKindOutpatient)
+	setCardNo(t, f, visit.PatientID, fake.BPJSActiveParticipant.CardNo)
+	setCardNoDuringNextLookup(t, f, visit.PatientID, fake.BPJSUnpaidParticipant.CardNo)
+
+	sendPayerChange(t, f, visit.ID, api.PayerInsurance).RequireSuccess(t)
+
+	require.Equal(t, api.VisitEligibilityRecheck, getEligibility(t, f, visit.ID))
+	f.Server.RunDueJobs(t)
+	require.Equal(t, api.VisitEligibilityInactive, getEligibility(t, f, visit.ID))
+}
+
+func TestPayerChangeWaitsForAnUncommittedCorrection(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	f.ConnectInsurer(t)
+	visit := f.CreateVisit(t, api.UnitKindOutpatient)
+	setCardNo(t, f, visit.PatientID, fake.BPJSActiveParticipant.CardNo)
+	correction, err := f.Server.Pool.Begin(t.Context())
+	require.NoError(t, err)
+	_, err = correction.Exec(t.Context(), "UPDATE patients SET insurance_no = $2 WHERE id = $1", visit.PatientID, fake.BPJSUnpaidParticipant.CardNo)
+	require.NoError(t, err)
+
+	f.Server.CommitWhenBlocking(t, correction, func() { sendPayerChange(t, f, visit.ID, api.PayerInsurance) })
+
+	require.Equal(t, api.VisitEligibilityRecheck, getEligibility(t, f, visit.ID))
 }
 
 func TestClaimedVisitKeepsItsEligibilityAfterACorrection(t *testing.T) {

@@ -31,7 +31,11 @@ func (s *Service) CreateVisit(ctx context.Context, actor access.Actor, input api
 		if lookupErr != nil {
 			return lookupErr
 		}
-		return storeEligibility(ctx, queries, actor.FacilityID, input.ID, eligibility, s.now())
+		c, err := getCoverage(ctx, queries, actor.FacilityID, input.ID)
+		if err != nil {
+			return err
+		}
+		return s.setInsurancePayer(ctx, queries, c, number, eligibility)
 	})
 }
 
@@ -44,9 +48,10 @@ func (s *Service) ChangePayer(ctx context.Context, actor access.Actor, visitID u
 	if before.VisitDetail.Payer == string(payer) {
 		return s.GetVisitInsurance(ctx, actor, visitID)
 	}
+	number := getPatientNumber(before.Patient)
 	var eligibility *api.Eligibility
 	if payer == api.PayerInsurance && before.canChangePayer() {
-		if eligibility, err = s.requireNotInactive(ctx, actor, getPatientNumber(before.Patient), before.VisitDetail.OpenedAt); err != nil {
+		if eligibility, err = s.requireNotInactive(ctx, actor, number, before.VisitDetail.OpenedAt); err != nil {
 			return api.VisitInsurance{}, err
 		}
 	}
@@ -55,55 +60,11 @@ func (s *Service) ChangePayer(ctx context.Context, actor access.Actor, visitID u
 		case !c.canChangePayer():
 			return errPayerLocked
 		case payer == api.PayerInsurance:
-			return storeEligibility(ctx, queries, actor.FacilityID, visitID, eligibility, s.now())
+			return s.setInsurancePayer(ctx, queries, c, number, eligibility)
 		default:
 			return s.removeInsurance(ctx, queries, actor.FacilityID, visitID)
 		}
 	})
-}
-
-// RecheckEligibility asks BPJS again and stores its answer. Without an answer it returns the cause and changes nothing.
-func (s *Service) RecheckEligibility(ctx context.Context, actor access.Actor, visitID uuid.UUID) (api.VisitInsurance, error) {
-	before, err := getCoverage(ctx, store.New(s.pool), actor.FacilityID, visitID)
-	if err != nil {
-		return api.VisitInsurance{}, err
-	}
-	if !before.isInsured() {
-		return api.VisitInsurance{}, errNotInsured
-	}
-	change, err := s.prepareRecheck(ctx, before, s.config.Timeout)
-	if err != nil {
-		return api.VisitInsurance{}, err
-	}
-	return s.changeCoverageAsUser(ctx, actor, visitID, "eligibility.check", change)
-}
-
-func (s *Service) runEligibilityCheck(ctx context.Context, job syncjob.Job) error {
-	before, err := getCoverage(ctx, store.New(s.pool), job.FacilityID, job.VisitID)
-	if err != nil || !before.acceptsEligibility() {
-		return err
-	}
-	change, err := s.prepareRecheck(ctx, before, jobTimeout)
-	if err != nil {
-		return err
-	}
-	return s.changeCoverage(ctx, job.FacilityID, job.VisitID, change)
-}
-
-// prepareRecheck asks BPJS about the date on which the visit opened, and returns the change that stores the answer.
-func (s *Service) prepareRecheck(ctx context.Context, before coverage, timeout time.Duration) (coverageChange, error) {
-	eligibility, err := s.lookUpParticipant(ctx, before.getFacilityActor(), getPatientNumber(before.Patient), before.VisitDetail.OpenedAt, timeout)
-	return func(queries *store.Queries, c coverage) error {
-		if !c.acceptsEligibility() || getPatientNumber(c.Patient) != getPatientNumber(before.Patient) {
-			return nil
-		}
-		return storeEligibility(ctx, queries, c.VisitDetail.FacilityID, c.VisitDetail.ID, &eligibility, s.now())
-	}, err
-}
-
-// acceptsEligibility is false for a claimed visit, which keeps the answer that its claim rests on.
-func (c coverage) acceptsEligibility() bool {
-	return c.isInsured() && c.ClaimedByName == "" && c.VisitDetail.Status != string(api.VisitStatusCancelled)
 }
 
 // requireNotInactive returns an active eligibility, or nil if BPJS gives no answer.
@@ -120,6 +81,15 @@ func (s *Service) requireNotInactive(ctx context.Context, actor access.Actor, nu
 	default:
 		return &eligibility, nil
 	}
+}
+
+// setInsurancePayer stores eligibility, the answer for checkedNumber. It sets the recheck flag instead if the patient's
+// number has changed since the lookup began.
+func (s *Service) setInsurancePayer(ctx context.Context, queries *store.Queries, c coverage, checkedNumber string, eligibility *api.Eligibility) error {
+	if getPatientNumber(c.Patient) != checkedNumber {
+		eligibility = nil
+	}
+	return storeEligibility(ctx, queries, c.VisitDetail.FacilityID, c.VisitDetail.ID, eligibility, s.now())
 }
 
 // storeEligibility sets the payer to insurance. If eligibility is nil, it sets the recheck flag and enqueues the job.

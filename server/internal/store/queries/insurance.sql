@@ -17,6 +17,11 @@ JOIN patients p ON p.facility_id = v.facility_id AND p.id = v.patient_id
 LEFT JOIN visit_insurance i ON i.facility_id = v.facility_id AND i.visit_id = v.id
 WHERE v.facility_id = $1 AND v.id = $2;
 
+-- name: LockPatientOfVisit :exec
+SELECT FROM patients p JOIN visits v ON v.facility_id = p.facility_id AND v.patient_id = p.id
+WHERE v.facility_id = $1 AND v.id = $2
+FOR SHARE OF p;
+
 -- name: SetVisitPayer :exec
 UPDATE visits SET payer = $3, eligibility = $4, sep_no = CASE WHEN $3 = 'insurance' THEN sep_no END WHERE facility_id = $1 AND id = $2;
 
