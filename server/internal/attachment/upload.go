@@ -23,7 +23,9 @@ import (
 const (
 	maxFileBytes = 15 << 20
 	// maxImagePixels bounds the memory that decoding needs, whatever the size of the compressed file.
-	maxImagePixels    = 52_000_000
+	maxImagePixels = 52_000_000
+	// maxSourceEdge bounds the memory that resizing needs, which grows with the longer edge.
+	maxSourceEdge     = 20_000
 	maxImageEdge      = 2560
 	jpegQuality       = 90
 	maxFileNameLength = 120
@@ -43,7 +45,7 @@ var decoderSlots = make(chan struct{}, 2)
 var (
 	errMalformedBody = apperr.NewInvalidField("file", "required", "must follow the part id in a multipart body")
 	errFileTooLarge  = apperr.New(apperr.KindTooLarge, "tooLarge", "file exceeds 15 MB")
-	errImageTooLarge = apperr.New(apperr.KindTooLarge, "imageTooLarge", "file has more than 52 megapixels")
+	errImageTooLarge = apperr.New(apperr.KindTooLarge, "imageTooLarge", "file has more than 52 megapixels, or an edge above 20,000 pixels")
 	errDamagedImage  = apperr.New(apperr.KindInvalid, "damagedFile", "file is an incomplete or damaged image")
 )
 
@@ -121,7 +123,7 @@ func reencodeImage(upload Upload, format imaging.Format) (Upload, error) {
 	if err != nil {
 		return Upload{}, errDamagedImage
 	}
-	if config.Width*config.Height > maxImagePixels {
+	if max(config.Width, config.Height) > maxSourceEdge || config.Width*config.Height > maxImagePixels {
 		return Upload{}, errImageTooLarge
 	}
 

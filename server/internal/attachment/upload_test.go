@@ -82,6 +82,7 @@ func TestNewUploadRefusesContent(t *testing.T) {
 		"PDF on an image route": {[]byte("%PDF-1.4\n"), "unsupportedFileType"},
 		"truncated JPEG":        {validJPEG[:len(validJPEG)/2], "damagedFile"},
 		"400 megapixels":        {oversizedPNG.Bytes(), "imageTooLarge"},
+		"20,001 pixels wide":    {encodeJPEG(t, 20_001, 1), "imageTooLarge"},
 		"15 MB and one byte":    {make([]byte, maxFileBytes+1), "tooLarge"},
 	} {
 		t.Run(name, func(t *testing.T) {
