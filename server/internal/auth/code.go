@@ -50,7 +50,8 @@ func (s *Service) RequestCode(ctx context.Context, input api.SignInCodeInput) er
 	}
 	if err := s.mail.Send(ctx, buildCodeMessage(email, code, input.Language)); err != nil {
 		// An undelivered code must neither count against the limit nor replace a delivered one.
-		return errors.Join(err, store.New(s.pool).DeleteSignInCode(ctx, codeID))
+		// One that was attempted stays, because an SMTP outage would otherwise allow unlimited guesses.
+		return errors.Join(err, store.New(s.pool).DeleteUnattemptedSignInCode(ctx, codeID))
 	}
 	return nil
 }

@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"fmt"
+	"net"
 	"net/http"
 	"regexp"
 	"strconv"
@@ -14,6 +15,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"selasar.id/server/api"
+	"selasar.id/server/internal/app"
 	"selasar.id/server/internal/apptest"
 )
 
@@ -208,6 +210,27 @@ func TestUndeliveredCodesNeitherCountNorReplaceTheDeliveredOne(t *testing.T) {
 	}
 
 	sendVerification(t, server, signInEmail, code).RequireSuccess(t)
+}
+
+func TestUndeliveredCodesCountOnceTheyAreGuessedAt(t *testing.T) {
+	t.Parallel()
+	smtpListener, err := net.ListenTCP("tcp", &net.TCPAddr{IP: net.IPv4(127, 0, 0, 1)})
+	require.NoError(t, err)
+	defer smtpListener.Close()
+	server := apptest.NewServer(t, func(config *app.Config) { config.SMTP.Port = smtpListener.Addr().(*net.TCPAddr).Port })
+	// Each delivery fails after one guess at its code.
+	go func() {
+		for connection, err := smtpListener.Accept(); err == nil; connection, err = smtpListener.Accept() {
+			sendVerification(t, server, signInEmail, "guess")
+			_ = connection.Close()
+		}
+	}()
+
+	for range 5 {
+		sendCodeRequest(t, server, signInEmail).RequireError(t, http.StatusServiceUnavailable, "mailUnavailable")
+	}
+
+	sendCodeRequest(t, server, signInEmail).RequireError(t, http.StatusTooManyRequests, "tooManyCodes")
 }
 
 func TestSessionLastsSevenDaysEvenIfItsTokenIsReissued(t *testing.T) {

@@ -10,8 +10,8 @@ WHERE email = @email AND consumed_at IS NULL AND created_at > sqlc.arg(now)::tim
 -- name: InsertSignInCode :one
 INSERT INTO sign_in_codes (email, code_hash, created_at) VALUES ($1, $2, $3) RETURNING id;
 
--- name: DeleteSignInCode :exec
-DELETE FROM sign_in_codes WHERE id = $1;
+-- name: DeleteUnattemptedSignInCode :exec
+DELETE FROM sign_in_codes WHERE id = $1 AND attempts = 0;
 
 -- name: AttemptSignInCode :one
 -- One statement counts the attempt and consumes the latest code, so concurrent guesses cannot exceed the limit.
