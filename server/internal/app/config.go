@@ -4,6 +4,8 @@ import (
 	"errors"
 	"fmt"
 	"math"
+	"net/url"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 
@@ -17,6 +19,8 @@ import (
 const (
 	minSecretKeyLength  = 32
 	minDatabasePoolSize = 4
+	// appRequestTimeout is the time after which the phone app abandons a request.
+	appRequestTimeout = 15 * time.Second
 )
 
 // Config holds the operator's settings. docs/operations.md describes each variable.
@@ -59,9 +63,18 @@ func (c Config) validate() error {
 	}
 	require(len(c.SecretKey) >= minSecretKeyLength, "SECRET_KEY must have at least 32 characters")
 	require(len(c.EncryptionKey) >= minSecretKeyLength, "ENCRYPTION_KEY must have at least 32 characters")
+	require(isEmptyOrHTTPURL(c.BPJS.VClaimURL), "BPJS_VCLAIM_URL must be an http or https URL")
+	require(isEmptyOrHTTPURL(c.BPJS.PCareURL), "BPJS_PCARE_URL must be an http or https URL")
+	require(c.BPJS.Timeout > 0 && c.BPJS.Timeout < appRequestTimeout, "BPJS_TIMEOUT must be above 0s and below 15s")
+	require(isEmptyOrHTTPURL(c.National.BaseURL), "SATUSEHAT_BASE_URL must be an http or https URL")
 	require(c.National.RequestsPerSecond > 0, "SATUSEHAT_REQUESTS_PER_SECOND must be greater than 0")
 	require(c.National.RequestTimeout > 0, "SATUSEHAT_REQUEST_TIMEOUT must be greater than 0")
 	require(c.DatabasePoolSize >= minDatabasePoolSize, "DATABASE_POOL_SIZE must be at least 4")
 	require(c.Port >= 1 && c.Port <= math.MaxUint16, "PORT must be from 1 to 65535")
 	return errors.Join(problems...)
+}
+
+func isEmptyOrHTTPURL(text string) bool {
+	parsed, err := url.Parse(text)
+	return text == "" || err == nil && parsed.Host != "" && (parsed.Scheme == "http" || parsed.Scheme == "https")
 }

@@ -46,7 +46,10 @@ func TestMissingVariableIsNamed(t *testing.T) {
 }
 
 func TestEveryInvalidVariableIsNamed(t *testing.T) {
-	invalidVariables := map[string]string{"SECRET_KEY": "short-secret", "ENCRYPTION_KEY": "short-secret", "PORT": "70000", "DATABASE_POOL_SIZE": "1"}
+	invalidVariables := map[string]string{
+		"SECRET_KEY": "short-secret", "ENCRYPTION_KEY": "short-secret", "PORT": "70000", "DATABASE_POOL_SIZE": "1",
+		"BPJS_TIMEOUT": "30s", "BPJS_VCLAIM_URL": "vclaim.example", "BPJS_PCARE_URL": "ftp://pcare.example", "SATUSEHAT_BASE_URL": "https://",
+	}
 
 	_, err := loadConfig(t, invalidVariables)
 
