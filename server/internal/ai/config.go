@@ -6,8 +6,8 @@ import (
 	"time"
 )
 
-// maxTimeout is below the app's timeout of 70 s for the AI routes, so that the user sees the server's answer.
-const maxTimeout = 65 * time.Second
+// MaxTimeout is below the app's timeout of 70 s for the AI routes, so that the user sees the server's answer.
+const MaxTimeout = 65 * time.Second
 
 // Config locates the operator's endpoint. An empty BaseURL means that none is connected.
 type Config struct {
@@ -33,8 +33,8 @@ func (c Config) validate() error {
 		return errors.New("AI_BASE_URL must be an http or https URL, such as https://ai.hospital.example/v1")
 	case c.Model == "":
 		return errors.New("AI_MODEL must be set together with AI_BASE_URL")
-	case c.Timeout <= 0 || c.Timeout > maxTimeout:
-		return errors.New("AI_TIMEOUT must be above 0s and at most " + maxTimeout.String())
+	case c.Timeout <= 0 || c.Timeout > MaxTimeout:
+		return errors.New("AI_TIMEOUT must be above 0s and at most " + MaxTimeout.String())
 	case c.MaxTokens <= 0 || c.MaxTokens >= c.ContextTokens:
 		return errors.New("AI_MAX_TOKENS must be above 0 and below AI_CONTEXT_TOKENS")
 	default:
