@@ -33,7 +33,7 @@ func runServe(ctx context.Context, _ []string) error {
 		return err
 	}
 	defer stopWorkers()
-	go application.Auth.PruneUntilCancelled(ctx)
+	go application.Pruner.PruneUntilCancelled(ctx)
 
 	address := net.JoinHostPort(config.Host, strconv.Itoa(config.Port))
 	slog.Info("serving", "address", address)

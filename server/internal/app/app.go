@@ -30,6 +30,7 @@ import (
 	"selasar.id/server/internal/pharmacy"
 	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/pricelist"
+	"selasar.id/server/internal/prune"
 	"selasar.id/server/internal/registration"
 	"selasar.id/server/internal/stock"
 	"selasar.id/server/internal/syncjob"
@@ -43,6 +44,7 @@ type App struct {
 	*httpapi.Server
 	Handler     http.Handler
 	Credentials *credential.Store
+	Pruner      *prune.Service
 }
 
 // New constructs every service on pool. now is the clock of all business rules.
@@ -96,5 +98,5 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	if err != nil {
 		return nil, err
 	}
-	return &App{Server: server, Handler: handler, Credentials: credentials}, nil
+	return &App{Server: server, Handler: handler, Credentials: credentials, Pruner: prune.NewService(pool, server.Attachments, now)}, nil
 }

@@ -75,6 +75,11 @@ func (s *Store) Open(ctx context.Context, queries *store.Queries, facilityID, at
 	return File{Attachment: Convert(row), Content: content}, nil
 }
 
+// RemoveFile removes the file of an attachment whose row has been deleted.
+func (s *Store) RemoveFile(storageName string) error {
+	return os.Remove(s.buildPath(storageName))
+}
+
 // GetByIDs returns the attachments of facilityID among attachmentIDs.
 func GetByIDs(ctx context.Context, queries *store.Queries, facilityID uuid.UUID, attachmentIDs []uuid.UUID) (map[uuid.UUID]api.Attachment, error) {
 	rows, err := queries.ListAttachments(ctx, store.ListAttachmentsParams{FacilityID: facilityID, Ids: attachmentIDs})

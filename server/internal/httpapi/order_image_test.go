@@ -15,6 +15,13 @@ import (
 	"selasar.id/server/internal/apptest"
 )
 
+func listAttachmentFiles(t *testing.T, f *apptest.Facility) []string {
+	t.Helper()
+	filePaths, err := fs.Glob(os.DirFS(f.Server.Config.AttachmentDirectory), "*/*")
+	require.NoError(t, err)
+	return filePaths
+}
+
 func TestResultImageIsServedToNurse(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
@@ -48,8 +55,7 @@ func TestReplayedUploadStoresOneFileUnderRandomName(t *testing.T) {
 	image := apptest.Post[api.Attachment](t, f.LabStaff, path, body)
 	apptest.Post[api.Attachment](t, f.LabStaff, path, body)
 
-	filePaths, err := fs.Glob(os.DirFS(f.Server.Config.AttachmentDirectory), "*/*")
-	require.NoError(t, err)
+	filePaths := listAttachmentFiles(t, f)
 	require.Len(t, filePaths, 1)
 	require.NotContains(t, filePaths[0], "thorax")
 	require.NotContains(t, filePaths[0], image.ID.String())
