@@ -62,6 +62,11 @@ func Add(ctx context.Context, queries *store.Queries, actor access.Actor, line L
 	if err != nil {
 		return err
 	}
+	return AddToBill(ctx, queries, actor, visit, billID, line)
+}
+
+// AddToBill writes line to billID, an unsettled bill of a visit that the caller has locked.
+func AddToBill(ctx context.Context, queries *store.Queries, actor access.Actor, visit store.Visit, billID uuid.UUID, line Line) error {
 	lineID, err := queries.InsertBillLine(ctx, store.InsertBillLineParams{
 		FacilityID:  actor.FacilityID,
 		BillID:      billID,

@@ -124,6 +124,17 @@ func TestLateChargeDoesNotRaiseAnIssuedInvoice(t *testing.T) {
 	require.True(t, f.GetBill(t, bill.VisitID).Supplementary)
 }
 
+func TestCashiersLineJoinsTheInvoicedBill(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	bill := issueInvoice(t, f, f.CreateDueBill(t))
+
+	corrected := apptest.Post[api.Bill](t, f.Cashier, "/bills/"+bill.ID.String()+"/lines", buildBillLineInput(1, 5000))
+
+	require.Equal(t, bill.Total+5000, corrected.Total)
+	require.Contains(t, getInvoicePage(t, f, bill.Invoice.Path), "Rp 55.000")
+}
+
 func TestPartialBankAccountIsRefused(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
