@@ -74,7 +74,7 @@ func TestSearchByNumber(t *testing.T) {
 	input.NationalID, input.InsuranceNo = new("9901010101900001"), new("0009900000001")
 	registerPatient(t, f, input)
 
-	for _, text := range []string{"000002", "2", "00-00-02", "9901010101900001", "9901 0101.0190-0001", "0009900000001"} {
+	for _, text := range []string{"000002", "2", "00-00-02", "RM 000002", "No. RM: 2", "mrn000002", "9901010101900001", "9901 0101.0190-0001", "0009900000001"} {
 		require.Equal(t, []string{"Kartini"}, searchPatientNames(t, f, text), text)
 	}
 }

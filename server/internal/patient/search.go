@@ -3,6 +3,7 @@ package patient
 import (
 	"context"
 	"fmt"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -26,6 +27,9 @@ const (
 var muhammadVariants = []string{
 	"m", "moh", "moch", "muh", "mhd", "muhamad", "muhammed", "mohamad", "mohammad", "mohammed", "mochamad", "mochammad", "muchamad",
 }
+
+// mrnLabelPattern matches the label that screens and documents print before a record number.
+var mrnLabelPattern = regexp.MustCompile(`(?i)^\s*(?:no\.?\s*)?(?:rm|mrn):?`)
 
 // spellingReplacer maps the pre-1972 Indonesian spelling to the current one: Soekarno, Djoko, Tjahjo, Achmad, Sjarif.
 var spellingReplacer = strings.NewReplacer("oe", "u", "dj", "j", "tj", "c", "sj", "sy", "ch", "h", "kh", "h")
@@ -96,7 +100,7 @@ func Search(ctx context.Context, queries *store.Queries, facilityID uuid.UUID, t
 
 // findIDs tries word prefixes in any order, then one typo, then a mid-word fragment.
 func findIDs(ctx context.Context, queries *store.Queries, facilityID uuid.UUID, text string) ([]uuid.UUID, error) {
-	if digits, isNumber := normalize.Digits(text); isNumber {
+	if digits, isNumber := normalize.Digits(mrnLabelPattern.ReplaceAllString(text, "")); isNumber {
 		return queries.SearchPatientsByNumber(ctx, store.SearchPatientsByNumberParams{
 			FacilityID: facilityID, Digits: digits, Mrn: fmt.Sprintf("%06s", digits),
 		})
