@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"net/http"
+	"slices"
 	"testing"
 
 	"github.com/google/uuid"
@@ -102,6 +103,15 @@ func TestStarterTestsPassTheAdminsValidation(t *testing.T) {
 			require.Equal(t, entry, apptest.Put[api.PriceListEntry](t, facility.Admin, "/price-list/"+entry.ID.String(), input))
 		}
 	}
+}
+
+func TestIndonesianStarterRangesHaveDecimalCommas(t *testing.T) {
+	t.Parallel()
+	entries := loadStarterTests(t, apptest.NewFacility(t), api.LanguageID)
+
+	uricAcid := entries[slices.IndexFunc(entries, func(entry api.PriceListEntry) bool { return entry.Name == "Asam urat" })].Analytes[0]
+
+	require.Equal(t, []string{"2,4-6,0", "3,4-7,0"}, []string{*uricAcid.Range, *uricAcid.MaleRange})
 }
 
 func TestLoadingStarterTestsAgainKeepsEditsAndAddsNothing(t *testing.T) {

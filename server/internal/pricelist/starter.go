@@ -57,6 +57,9 @@ func readStarterTests(facilityID uuid.UUID, language api.Language) ([]store.Inse
 	var tests []store.InsertStarterTestParams
 	for _, record := range records {
 		cells := store.ConvertRows(record, func(cell string) string { return selectTranslation(cell, language) })
+		if language == api.LanguageID {
+			cells[6], cells[7] = strings.ReplaceAll(cells[6], ".", ","), strings.ReplaceAll(cells[7], ".", ",")
+		}
 		testID := uuid.NewSHA1(facilityID, []byte(cells[0]))
 		if len(tests) == 0 || tests[len(tests)-1].ID != testID {
 			tests = append(tests, store.InsertStarterTestParams{
