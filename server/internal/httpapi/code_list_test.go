@@ -54,6 +54,13 @@ func signDiagnosis(t *testing.T, f *apptest.Facility, visit api.Visit, code, tex
 	f.SignNote(t, input)
 }
 
+func TestEverydayTermListsItsUsualCodeFirst(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+
+	require.Equal(t, "A09.9", listMatchingCodes(t, f.Doctor, api.CodeSystemIcd10, "diare")[0])
+}
+
 func TestCodeSearchMatchesCodesWordsAndSynonyms(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
