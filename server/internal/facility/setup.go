@@ -30,16 +30,17 @@ func (s *Service) GetSetup(ctx context.Context, actor access.Actor) (api.Facilit
 		UnitCount:         counts.UnitCount,
 		BedCount:          counts.BedCount,
 		MemberCount:       counts.MemberCount,
-		Checklist:         buildChecklist(actor, counts),
+		Checklist:         buildChecklist(actor, api.FacilityType(row.Type), counts),
 	}, nil
 }
 
-func buildChecklist(actor access.Actor, counts store.CountFacilitySetupRow) []api.SetupTask {
+func buildChecklist(actor access.Actor, facilityType api.FacilityType, counts store.CountFacilitySetupRow) []api.SetupTask {
 	tasks := []api.SetupTask{{Step: api.SetupStepUnits, Done: counts.UnitCount > 0}}
 	if actor.HasModule(api.ModuleInpatient) {
 		tasks = append(tasks, api.SetupTask{Step: api.SetupStepBeds, Done: counts.BedCount > 0})
 	}
-	tasks = append(tasks, api.SetupTask{Step: api.SetupStepMembers, Done: counts.MemberCount > 1})
+	canWorkAlone := facilityType == api.FacilityTypePharmacy && actor.HasRole(api.RolePharmacist)
+	tasks = append(tasks, api.SetupTask{Step: api.SetupStepMembers, Done: counts.MemberCount > 1 || canWorkAlone})
 	// A pharmacy prices its medicines as stock items, and has nothing to put on the price list.
 	if actor.HasModule(api.ModuleBilling) && actor.HasModule(api.ModuleOutpatient, api.ModuleInpatient, api.ModuleEmergency) {
 		tasks = append(tasks, api.SetupTask{Step: api.SetupStepPrices, Done: counts.HasPrices})

@@ -71,6 +71,18 @@ func TestChecklistFollowsSetup(t *testing.T) {
 	require.Equal(t, []api.SetupTask{{Step: api.SetupStepUnits, Done: true}, {Step: api.SetupStepMembers}, {Step: api.SetupStepPrices}}, getFacilitySetup(t, admin).Checklist)
 }
 
+func TestPharmacistWhoRunsAPharmacyAloneNeedsNoOtherMember(t *testing.T) {
+	t.Parallel()
+	admin := createClinic(t, apptest.NewServer(t))
+	details := buildFacilityDetails()
+	details.Type = api.FacilityTypePharmacy
+	apptest.Put[api.Facility](t, admin, "/facility", details)
+
+	sendMemberUpdate(t, admin, apptest.Get[api.Session](t, admin, "/auth/session").User.ID, buildMemberInput(true, api.RoleAdmin, api.RolePharmacist)).RequireSuccess(t)
+
+	require.Contains(t, getFacilitySetup(t, admin).Checklist, api.SetupTask{Step: api.SetupStepMembers, Done: true})
+}
+
 func TestFacilityDetailsReachEveryMember(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
