@@ -35,7 +35,7 @@ func (s *Service) AddImage(ctx context.Context, actor access.Actor, orderID uuid
 		if err := queries.InsertOrderImage(ctx, store.InsertOrderImageParams{FacilityID: actor.FacilityID, OrderID: orderID, AttachmentID: image.ID}); err != nil {
 			return api.Attachment{}, fmt.Errorf("link image %s to order %s: %w", image.ID, orderID, err)
 		}
-		return image, s.recordAudit(ctx, queries, actor, "order.addImage", orderID, row.patientID)
+		return image, s.recordAudit(ctx, queries, actor, "order.addImage", orderID, row.PatientID)
 	})
 }
 

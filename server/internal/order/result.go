@@ -36,7 +36,7 @@ func (s *Service) RecordResult(ctx context.Context, actor access.Actor, orderID 
 	case input.BaseVersion > 0 && normalize.Optional(input.CorrectionReason) == nil:
 		return api.Order{}, apperr.NewInvalidField("correctionReason", "required", "is required if baseVersion is above 0")
 	}
-	return s.changeOrder(ctx, actor, orderID, func(queries *store.Queries, row lockedOrder) error {
+	return s.changeOrder(ctx, actor, orderID, func(queries *store.Queries, row store.Order) error {
 		if err := checkPerformer(ctx, queries, actor, row.Kind); err != nil {
 			return err
 		}
@@ -46,7 +46,7 @@ func (s *Service) RecordResult(ctx context.Context, actor access.Actor, orderID 
 	})
 }
 
-func (s *Service) insertResult(ctx context.Context, queries *store.Queries, actor access.Actor, row lockedOrder, input api.ResultInput, values []api.ResultValue) error {
+func (s *Service) insertResult(ctx context.Context, queries *store.Queries, actor access.Actor, row store.Order, input api.ResultInput, values []api.ResultValue) error {
 	if row.StopReason != nil {
 		return errStopped
 	}
@@ -56,7 +56,7 @@ func (s *Service) insertResult(ctx context.Context, queries *store.Queries, acto
 	if err := checkImagesOfOrder(ctx, queries, actor, row.ID, input.ImageIds); err != nil {
 		return err
 	}
-	if err := s.updateAlert(ctx, queries, row.Order, summarizeCriticalValues(values)); err != nil {
+	if err := s.updateAlert(ctx, queries, row, summarizeCriticalValues(values)); err != nil {
 		return err
 	}
 	result := store.InsertResultParams{
@@ -74,7 +74,7 @@ func (s *Service) insertResult(ctx context.Context, queries *store.Queries, acto
 	if err != nil {
 		return fmt.Errorf("set result of order %s: %w", row.ID, err)
 	}
-	return s.recordAudit(ctx, queries, actor, action, row.ID, row.patientID)
+	return s.recordAudit(ctx, queries, actor, action, row.ID, row.PatientID)
 }
 
 func interpretValues(inputs []api.ResultValueInput) ([]api.ResultValue, error) {
@@ -190,5 +190,5 @@ func (s *Service) reviewResult(ctx context.Context, queries *store.Queries, acto
 	if err := queries.ReviewOrder(ctx, store.ReviewOrderParams{FacilityID: actor.FacilityID, ID: orderID, UserID: actor.UserID, Now: s.now()}); err != nil {
 		return fmt.Errorf("review order %s: %w", orderID, err)
 	}
-	return s.recordAudit(ctx, queries, actor, "result.review", orderID, row.patientID)
+	return s.recordAudit(ctx, queries, actor, "result.review", orderID, row.PatientID)
 }

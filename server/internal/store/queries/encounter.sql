@@ -13,8 +13,16 @@ ON CONFLICT (facility_id, id) DO UPDATE SET
   ai_assisted = encounters.ai_assisted OR excluded.ai_assisted, updated_at = excluded.updated_at;
 
 -- name: SignEncounter :exec
-UPDATE encounters SET status = 'signed', signed_at = @now::timestamptz, updated_at = @now::timestamptz, dictation = ''
-WHERE facility_id = @facility_id AND id = @id;
+WITH signed AS (
+  UPDATE encounters e SET status = 'signed', signed_at = @now::timestamptz, updated_at = @now::timestamptz, dictation = ''
+  WHERE e.facility_id = @facility_id AND e.id = @id
+  RETURNING e.facility_id, e.id, e.visit_id, e.signed_at
+)
+INSERT INTO signed_diagnoses (facility_id, visit_id, diagnosis_id, patient_id, icd10, text, signed_at)
+SELECT d.facility_id, v.id, d.id, v.patient_id, d.icd10, d.text, signed.signed_at
+FROM signed
+JOIN diagnoses d ON d.facility_id = signed.facility_id AND d.encounter_id = signed.id
+JOIN visits v ON v.facility_id = signed.facility_id AND v.id = signed.visit_id;
 
 -- name: DeleteEncounter :exec
 DELETE FROM encounters WHERE facility_id = $1 AND id = $2;

@@ -1,6 +1,6 @@
 -- name: InsertOrder :exec
-INSERT INTO orders (facility_id, id, visit_id, test_id, kind, test_name, category, urgent, note, ordered_by, ordered_at)
-VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11);
+INSERT INTO orders (facility_id, id, visit_id, patient_id, test_id, kind, test_name, category, urgent, note, ordered_by, ordered_at)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12);
 
 -- name: GetOrder :one
 SELECT * FROM orders WHERE facility_id = $1 AND id = $2;

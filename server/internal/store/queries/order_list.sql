@@ -11,8 +11,8 @@ WHERE d.facility_id = @facility_id AND d.id = ANY (ARRAY(
     SELECT o.id, o.visit_id, o.ordered_at,
       o.reviewed_at IS NULL AS is_outstanding,
       row_number() OVER (PARTITION BY o.test_id, o.status ORDER BY o.ordered_at DESC) AS recency
-    FROM visits v JOIN orders o ON o.facility_id = v.facility_id AND o.visit_id = v.id
-    WHERE v.facility_id = @facility_id AND v.patient_id = @patient_id AND o.status <> 'cancelled'
+    FROM orders o
+    WHERE o.facility_id = @facility_id AND o.patient_id = @patient_id AND o.status <> 'cancelled'
       AND (o.status <> 'rejected' OR o.reviewed_at IS NULL)
   ) ranked
   WHERE (ranked.is_outstanding OR ranked.recency <= @results_per_test::int) AND ranked.visit_id <> ALL (@loaded_visit_ids::uuid[])
@@ -24,8 +24,8 @@ ORDER BY d.ordered_at DESC, d.test_name, d.id;
 -- name: ListPatientOrders :many
 SELECT d.* FROM order_details d
 WHERE d.facility_id = @facility_id AND d.id = ANY (ARRAY(
-  SELECT o.id FROM visits v JOIN orders o ON o.facility_id = v.facility_id AND o.visit_id = v.id
-  WHERE v.facility_id = @facility_id AND v.patient_id = @patient_id
+  SELECT o.id FROM orders o
+  WHERE o.facility_id = @facility_id AND o.patient_id = @patient_id
     AND (o.ordered_at, o.id) < (@before_time::timestamptz, @before_id::uuid)
     AND (sqlc.narg(analyte)::text IS NULL OR EXISTS (
       SELECT FROM results r, jsonb_array_elements(r.result_values) AS result_value
@@ -41,8 +41,8 @@ ORDER BY d.ordered_at DESC, d.id DESC;
 -- The patient's latest result of the same test before started_before: no row or one.
 SELECT d.* FROM order_details d
 WHERE d.facility_id = @facility_id AND d.id = (
-  SELECT o.id FROM visits v JOIN orders o ON o.facility_id = v.facility_id AND o.visit_id = v.id
-  WHERE v.facility_id = @facility_id AND v.patient_id = @patient_id AND o.test_id = @test_id
+  SELECT o.id FROM orders o
+  WHERE o.facility_id = @facility_id AND o.patient_id = @patient_id AND o.test_id = @test_id
     AND o.status = 'resulted' AND o.started_at < @started_before::timestamptz
   ORDER BY o.started_at DESC LIMIT 1
 );
