@@ -14,6 +14,10 @@ export function isConsultOpen({ status }) {
   return status === 'booked' || status === 'live';
 }
 
+export function isImageType(mimeType) {
+  return mimeType.startsWith('image/');
+}
+
 export function getSlotEnd({ slotAt, durationMinutes }) {
   return Date.parse(slotAt) + durationMinutes * MINUTE_MS;
 }

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { i18n } from '../../lib/i18n';
+import { eraseUnsentMessages } from '../../offline/unsentMessages';
 import {
   getSession,
   requestSignInCode,
@@ -52,5 +53,5 @@ export function useCreateFacility() {
 /** Signs out at once, also while offline. The token is then gone from the phone, and expires by itself. */
 export async function signOut() {
   const token = getToken();
-  await Promise.allSettled([endSession(), revokeSession(token)]);
+  await Promise.allSettled([endSession(), eraseUnsentMessages(), revokeSession(token)]);
 }

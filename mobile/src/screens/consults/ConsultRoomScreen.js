@@ -18,7 +18,8 @@ import {
   TextButton,
   View,
 } from '../../components';
-import { useConsultChat, useConsultRoom } from '../../hooks/queries/useConsultRoom';
+import { useConsultChat } from '../../hooks/queries/useConsultChat';
+import { useConsultRoom } from '../../hooks/queries/useConsultRoom';
 import { useChangeConsult } from '../../hooks/queries/useConsults';
 import { useNow } from '../../hooks/useNow';
 import { useSession } from '../../store/session';

@@ -7,11 +7,10 @@ import { Icon, Row, showError, Text, TextButton, Touchable, View } from '../../c
 import { AttachmentImage, ImageViewer } from '../../components/attachments';
 import { useOpenConsultDocument } from '../../hooks/queries/useConsultRoom';
 import { buildConsultAttachmentPath } from '../../services/consult.service';
+import { isImageType } from '../../utils/consult';
 import { formatIdentity, formatTime, joinDetails } from '../../utils/format';
 
 const PHOTO_WIDTH = 208;
-
-export const isImageType = (mimeType) => mimeType.startsWith('image/');
 
 function Bubble({ isOwn, senderName, text, status, children }) {
   return (
@@ -127,7 +126,12 @@ export function MessageBubble({ consult, message, isOwn }) {
   );
 }
 
-/** An outbox entry of `useConsultChat`. Retry is not offered after a refusal, which would only be repeated. */
+function describeFailure(t, { error, hadFile }) {
+  if (!error) return t(hadFile ? 'consults.chat.keptWithoutFile' : 'consults.chat.kept');
+  return error.code === 'offline' ? t('consults.chat.offline') : describeError(error);
+}
+
+/** An OutboxEntry. Retry is not offered after a refusal, which would only be repeated. */
 export function OutboxBubble({ consult, entry, onRetry, onRemove }) {
   const { t } = useTranslation();
   const { id, text, file, status, error } = entry;
@@ -145,7 +149,7 @@ export function OutboxBubble({ consult, entry, onRetry, onRemove }) {
       {status === 'failed' && (
         <Row gap={20} paddingVertical={10} paddingLeft={40} justifyContent="flex-end">
           <Text variant="secondary" role="alert" color="$danger" flexShrink={1} textAlign="right">
-            {error.code === 'offline' ? t('consults.chat.offline') : describeError(error)}
+            {describeFailure(t, entry)}
           </Text>
           <TextButton label={t('common.remove')} color="$textSecondary" onPress={onRemove} />
           {!isRefused && <TextButton label={t('common.retry')} onPress={onRetry} />}

@@ -10,10 +10,12 @@ import { useTranslation } from 'react-i18next';
 import { FieldMessage, Footer, Icon, IconButton, Input, Pill, PillRow, Row, Text, View } from '../../components';
 import { AttachmentImage, CameraDeniedNotice, useImagePicker } from '../../components/attachments';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { isImageType } from './MessageBubble';
+import { isImageType } from '../../utils/consult';
 import { useDocumentPicker } from './useDocumentPicker';
 
 const MAX_TEXT_LENGTH = 4000;
+
+const isLostOnLeaving = ({ status, file, isStored }) => status !== 'sent' && (Boolean(file) || !isStored);
 
 function FilePreview({ file, onRemove }) {
   const { t } = useTranslation();
@@ -47,7 +49,7 @@ function FilePreview({ file, onRemove }) {
 }
 
 /**
- * Writes messages to the `chat` of `useConsultChat`, and asks before the screen is left with anything unsent.
+ * Writes messages to the `chat` of `useConsultChat`, and asks before the screen is left with input that is not stored.
  * Use `isHidden` instead of unmounting it, which would drop the text and delete the picked files.
  */
 export function MessageComposer({ chat, isHidden }) {
@@ -60,7 +62,7 @@ export function MessageComposer({ chat, isHidden }) {
   const hasContent = text.trim() !== '' || Boolean(file);
   const isTooLong = text.length > MAX_TEXT_LENGTH;
   const canSend = hasContent && !isTooLong && !isPicking;
-  useDiscardGuard(hasContent || chat.outbox.some(({ status }) => status !== 'sent'));
+  useDiscardGuard(hasContent || chat.outbox.some(isLostOnLeaving));
 
   async function attachFrom(source) {
     const pickedFile = source === 'document' ? await pickDocument() : (await pickImages(source))[0];

@@ -5,7 +5,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Footer, Header, Notice, QueryScreen, Screen, View } from '../../components';
-import { useConsultChat, useConsultRoom } from '../../hooks/queries/useConsultRoom';
+import { useConsultChat } from '../../hooks/queries/useConsultChat';
+import { useConsultRoom } from '../../hooks/queries/useConsultRoom';
 import { formatSlot, isConsultOpen } from '../../utils/consult';
 import { joinDetails } from '../../utils/format';
 import { ConsultStatusChip } from './ConsultList';

@@ -11,7 +11,8 @@ import {
 } from '../../../test/consultFixtures';
 import { buildSession } from '../../../test/fixtures';
 import { fill, listRequestBodies, mockServer, press, renderApp } from '../../../test/renderApp';
-import { MESSAGE_POLL_INTERVAL_MS } from '../../hooks/queries/useConsultRoom';
+import { MESSAGE_POLL_INTERVAL_MS } from '../../hooks/queries/useConsultChat';
+import { signOut } from '../../hooks/queries/useSessionActions';
 
 const MESSAGES_URL = '/consults/consult-1/messages';
 
@@ -65,6 +66,13 @@ function storeMessage(state, { data }) {
 async function sendText(text) {
   await fill({ Message: text });
   await press('Send');
+}
+
+async function sendPhoto(text) {
+  await press('Attach a photo or document');
+  await press('Photo');
+  await screen.findByText('Add a message, or send it as it is');
+  await sendText(text);
 }
 
 test('opens My consults for a patient without a membership', async () => {
@@ -142,12 +150,73 @@ test('shows a message once when only its response was lost', async () => {
   expect(screen.getAllByText('Gatal, dok')).toHaveLength(1);
 });
 
-test('asks before an unsent message is left behind', async () => {
-  mockServer.onPost(MESSAGES_URL).networkError();
+test('asks before an unsent photo is left behind', async () => {
+  mockServer.onAny(/attachments/).networkError();
   await openRoom(mockRoom(buildConsult()));
-  await sendText('Gatal, dok');
+  await sendPhoto('Ini ruamnya');
   await press('Back');
   expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
+});
+
+describe('an unsent message', () => {
+  const listStoredMessages = ({ storage }) => [...storage.rows].filter(([key]) => key.startsWith('unsent-message:'));
+
+  async function failMessage(state, sendMessage = sendText) {
+    const adapters = createTestAdapters();
+    mockServer.onPost(MESSAGES_URL).networkErrorOnce();
+    await openRoom(state, adapters);
+    await sendMessage('Gatal, dok');
+    await screen.findByText('Not sent');
+    await waitFor(() => expect(listStoredMessages(adapters)).toHaveLength(1));
+    return adapters;
+  }
+
+  async function restartApp(adapters, session = null) {
+    screen.unmount();
+    await renderApp({ adapters, session, path: 'my-consults/consult-1' });
+  }
+
+  test('is sent with its first ID after a restart', async () => {
+    const state = mockRoom(buildConsult());
+    await restartApp(await failMessage(state));
+    mockServer.onPost(MESSAGES_URL).reply((request) => storeMessage(state, request));
+    await press('Retry');
+    const [firstAttempt] = listRequestBodies('post', MESSAGES_URL);
+    await waitFor(() => expect(state.messages).toMatchObject([{ id: firstAttempt.id, text: 'Gatal, dok' }]));
+  });
+
+  test('says after a restart that its photo was not kept', async () => {
+    mockServer.onAny(/attachments/).networkError();
+    await restartApp(await failMessage(mockRoom(buildConsult()), sendPhoto));
+    expect(await screen.findByText(/Attach the file again/)).toBeOnTheScreen();
+  });
+
+  test('is hidden from another account', async () => {
+    const adapters = await failMessage(mockRoom(buildConsult()));
+    await restartApp(adapters, { ...buildPatientSession(), user: { id: 'other-user', email: 'other@uji.example' } });
+    await screen.findByText('No messages yet');
+    expect(screen.queryByText('Gatal, dok')).toBeNull();
+  });
+
+  test('is erased once the poll shows that the server has it', async () => {
+    const state = mockRoom(buildConsult());
+    const adapters = await failMessage(state);
+    state.appendMessage(listRequestBodies('post', MESSAGES_URL)[0]);
+    await advancePollIntervals(1);
+    await waitFor(() => expect(listStoredMessages(adapters)).toEqual([]));
+  });
+
+  test.each([
+    ['a successful retry', () => press('Retry')],
+    ['Remove', () => press('Remove')],
+    ['sign-out', () => act(signOut)],
+  ])('is erased by %s', async (_, performAction) => {
+    const state = mockRoom(buildConsult());
+    const adapters = await failMessage(state);
+    mockServer.onPost(MESSAGES_URL).reply((request) => storeMessage(state, request));
+    await performAction();
+    await waitFor(() => expect(listStoredMessages(adapters)).toEqual([]));
+  });
 });
 
 test('refuses a document above 15 MB before the upload', async () => {
