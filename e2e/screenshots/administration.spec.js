@@ -20,7 +20,11 @@ test('new facility', async ({ app, capture, t }) => {
   await app.press(t('units.addUsual', { count: 7 }));
   await app.expectNoText(t('units.usualTitle'));
   await capture('admin-03-units');
+  await app.press(t('units.add'));
+  await capture('admin-17-add-unit');
+  await app.press(t('common.close'));
   await app.press(/^Rawat Inap/);
+  await capture('admin-16-no-beds');
   await app.press(t('units.addBeds'));
   await app.fill({ [t('units.bedNames')]: '1A-1D, VIP 1-2' });
   await capture('admin-04-add-beds');
@@ -80,7 +84,14 @@ test('registration desk', async ({ app, capture, t }) => {
   await capture('desk-03-unidentified');
   await app.press(t('common.close'));
   await app.press(t('registration.newPatient'));
-  await app.fill({ [t('patient.name')]: 'Budi Santso', [t('patient.birthDate')]: budi.birthDate });
+  await app.fill({ [t('patient.nationalId')]: '990101091271005' });
+  await app.press(t('registration.savePatient'));
+  await capture('desk-13-form-errors');
+  await app.fill({ [t('patient.nationalId')]: '' });
+  await app.fill({
+    [t('patient.name')]: 'Budi Santso',
+    [t('patient.birthDate')]: budi.birthDate.split('-').reverse().join('/'),
+  });
   await app.choose(t('sex.male'));
   await capture('desk-04-form');
   await app.press(t('registration.savePatient'));
@@ -89,6 +100,8 @@ test('registration desk', async ({ app, capture, t }) => {
   await app.press(t('duplicates.useRecord'));
   await app.expectText(t('registration.editDetails'));
   await capture('desk-06-patient');
+  await app.getText(t('visits.earlier')).evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await capture('desk-14-earlier-visits');
 
   await app.open(`/patients/${unidentified.id}/details`);
   await app.expectText(t('registration.unidentifiedNotice'));

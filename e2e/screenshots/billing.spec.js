@@ -31,6 +31,7 @@ test('bills', async ({ app, capture, t }) => {
   await app.open('about:blank');
   await app.page.setViewportSize({ width: 680, height: 960 });
   await app.page.setContent(await fs.readFile(await receipt.path(), 'utf8'));
+  await app.page.addStyleTag({ content: 'body { padding: 40px }' });
   await capture('billing-22-receipt');
 });
 
@@ -60,7 +61,7 @@ test('billing settings', async ({ app, capture, t }) => {
   await app.signInToDemo('admin', '/settings/payment');
   await capture('billing-15-payment-details');
   await app.open('/settings/insurance');
-  await app.press(t('insurance.settings.test'));
+  await app.press(t('connection.test'));
   await app.expectText(t('insurance.settings.connected'));
   await capture('billing-16-bpjs');
 });
@@ -93,4 +94,12 @@ test('a new facility, an outage and an invoice', async ({ app, capture, facility
   await capture('billing-20-pending');
   await app.open(`${serverUrl}${(await facility.cashier.get(billPath)).invoice.path}?lang=${locale.slice(0, 2)}`);
   await capture('billing-21-invoice-page');
+});
+
+test('before connecting to BPJS', async ({ app, capture, facility, t }) => {
+  await app.signIn(facility.admin.email, '/settings/insurance');
+  await app.expectText(t('insurance.settings.introduction'));
+  await capture('billing-23-bpjs-not-connected');
+  await app.press(t('connection.enter'));
+  await capture('billing-24-bpjs-credentials');
 });

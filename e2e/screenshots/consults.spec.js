@@ -36,8 +36,12 @@ test('patient', async ({ app, capture, t }) => {
   await app.press(t('consults.chat.send'));
   await app.press(t('consults.chat.attach'));
   await capture('consults-10-not-sent');
-  await app.press(t('common.remove'));
   await app.setOffline(false);
+  await app.open();
+  await app.press(new RegExp(t('consults.join')));
+  await app.expectText(t('consults.chat.kept'));
+  await capture('consults-18-kept');
+  await app.press(t('common.remove'));
   await app.press(t('common.back'));
   await app.choose(t('consults.period.past'));
   await app.press(new RegExp(t('consults.status.ended')));

@@ -18,6 +18,9 @@ test('dispensing', async ({ app, capture, t }) => {
   await capture('pharmacy-05-return');
   await app.press(t('common.close'));
   await app.press(t('common.back'));
+  await app.press(/Sri Wahyuni/);
+  await capture('pharmacy-09-ready');
+  await app.press(t('common.back'));
   await app.choose(t('pharmacy.queueFilter.dispensed'));
   await app.press(/Maria Wenda/);
   await capture('pharmacy-06-dispensed');

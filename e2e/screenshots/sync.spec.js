@@ -17,7 +17,7 @@ test('sync status', async ({ app, capture, t }) => {
 
 test('national platform', async ({ app, capture, t }) => {
   await app.signInToDemo('admin', '/setup/national');
-  await app.press(t('national.test'));
+  await app.press(t('connection.test'));
   await app.expectText(t('national.testPassed'));
   await capture('sync-6-settings');
   await app.press(/Lina Marpaung/);
@@ -28,7 +28,7 @@ test('before connecting', async ({ app, capture, facility, t }) => {
   await app.signIn(facility.admin.email, '/setup/national');
   await app.expectText(t('national.introduction'));
   await capture('sync-8-not-connected');
-  await app.press(t('national.enter'));
+  await app.press(t('connection.enter'));
   await capture('sync-9-credentials');
   await app.open('/sync');
   await app.expectText(t('sync.empty.failed.title'));

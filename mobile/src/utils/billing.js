@@ -1,23 +1,10 @@
 import { z } from 'zod';
 
-import { formatInteger, formatMoney } from './format';
+import { formatMoney } from './format';
 import { parseInteger } from './parse';
 import { buildFieldError } from './schemas';
 
-const MAX_UNIT_PRICE = 1_000_000_000;
-const MAX_QUANTITY = 10_000;
 const BANKNOTES = [10_000, 50_000, 100_000];
-
-function buildIntegerField(min, max, parseErrorCode) {
-  return z
-    .string()
-    .transform(parseInteger)
-    .refine(Number.isSafeInteger, { ...buildFieldError(parseErrorCode), abort: true })
-    .refine((value) => value >= min && value <= max, buildFieldError('range', { min, max: formatInteger(max) }));
-}
-
-export const unitPriceField = buildIntegerField(0, MAX_UNIT_PRICE, 'rupiahAmount');
-export const quantityField = buildIntegerField(1, MAX_QUANTITY, 'wholeNumber');
 
 /** Returns the schema of the payment form of `bill`. Its output has only the fields of the chosen method. */
 export function buildPaymentSchema(bill) {

@@ -8,7 +8,7 @@ const DAY_PART_HOURS = 6;
 const EARLY_START_MS = HOUR_MS;
 
 /** The parts of a day, from midnight. */
-export const DAY_PARTS = ['night', 'morning', 'afternoon', 'evening'];
+const DAY_PARTS = ['night', 'morning', 'afternoon', 'evening'];
 
 export function isConsultOpen({ status }) {
   return status === 'booked' || status === 'live';

@@ -10,7 +10,7 @@ function getUnitStem(unit) {
 }
 
 /** Returns how many of `unit` one dose takes (`2`, `1,5 tablet`, `1½`, `1/2 tab`), or NaN if `dose` is in another unit. */
-export function parseDoseCount(dose, unit) {
+function parseDoseCount(dose, unit) {
   const text = dose.replace(/[¼½¾]/, (character) => ` ${FRACTIONS[character]}`).trim();
   const match = text.match(/^(?:(?:(\d+)\s+)?(\d)\/([1-9])|([\d.,]+))\s*([a-z]*)\.?$/i);
   if (!match) return NaN;
@@ -24,7 +24,7 @@ export function parseDoseCount(dose, unit) {
 }
 
 /** Returns the doses a day in `3 times a day`, `twice daily`, `2 kali sehari`, `3x1` or `tiap 8 jam`, or NaN. */
-export function parseDailyCount(frequency) {
+function parseDailyCount(frequency) {
   const text = frequency
     .trim()
     .toLowerCase()

@@ -16,6 +16,11 @@ export function parseExpiry(text) {
   return new Date(Date.UTC(2000 + Number(match[2]), Number(match[1]), 0)).toISOString().slice(0, 10);
 }
 
+/** Adds the slashes that a number pad lacks: `03/2027`, and from the seventh digit `15/03/2027`. */
+export function insertExpirySlashes(text) {
+  return text.replace(/^(\d{2})(\d)$/, '$1/$2').replace(/^(\d{2}\/\d{2})(\d{3})$/, '$1/$2');
+}
+
 /** `Mar 2027` for the last day of a month, as packs print it, and `15 Mar 2027` otherwise. */
 export function formatExpiry(date) {
   return addDays(date, 1).endsWith('-01') ? formatDate(date, 'MMM yyyy') : formatDate(date);

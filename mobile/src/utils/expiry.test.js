@@ -1,4 +1,4 @@
-import { formatExpiry, parseExpiry } from './expiry';
+import { formatExpiry, insertExpirySlashes, parseExpiry } from './expiry';
 
 test.each([
   ['03/2027', '2027-03-31'],
@@ -14,6 +14,13 @@ test.each([
 
 test.each(['', '13/2027', '00/2027', '2027', '30/02/2027', '150327', 'soon'])('rejects the expiry "%s"', (text) => {
   expect(parseExpiry(text)).toBeNull();
+});
+
+test.each([
+  ['032027', '03/2027'],
+  ['15032027', '15/03/2027'],
+])('shows the keystrokes %s as %s', (digits, expected) => {
+  expect([...digits].reduce((text, digit) => insertExpirySlashes(text + digit), '')).toBe(expected);
 });
 
 test('shows the day of an expiry only if it is not the end of its month', () => {

@@ -20,13 +20,20 @@ import {
 import { getMembership, updateMembership } from '../../store/session';
 import { usePagedQuery, useScreenQuery } from './useScreenQuery';
 
+const administrationKeys = {
+  setup: ['facilitySetup'],
+  units: ['units'],
+  members: ['members'],
+  auditEntries: (filters) => ['auditEntries', filters],
+};
+
 const selectItems = (list) => list.items;
 
 /** Shows changed settings at once, instead of at Home's next poll. */
 const applyFacility = (facility) => updateMembership({ ...getMembership(), facility });
 
 export function useFacilitySetup() {
-  return useScreenQuery({ queryKey: ['facilitySetup'], queryFn: ({ signal }) => getFacilitySetup(signal) });
+  return useScreenQuery({ queryKey: administrationKeys.setup, queryFn: ({ signal }) => getFacilitySetup(signal) });
 }
 
 export function useUpdateFacility() {
@@ -44,7 +51,11 @@ export function useSetModuleEnabled() {
 
 /** Lists every unit, deactivated ones included. */
 export function useAllUnits() {
-  return useScreenQuery({ queryKey: ['units'], queryFn: ({ signal }) => listUnits(signal), select: selectItems });
+  return useScreenQuery({
+    queryKey: administrationKeys.units,
+    queryFn: ({ signal }) => listUnits(signal),
+    select: selectItems,
+  });
 }
 
 /** Takes an array of UnitInput. */
@@ -73,7 +84,11 @@ export function useDeleteBed(bedId) {
 }
 
 export function useMembers() {
-  return useScreenQuery({ queryKey: ['members'], queryFn: ({ signal }) => listMembers(signal), select: selectItems });
+  return useScreenQuery({
+    queryKey: administrationKeys.members,
+    queryFn: ({ signal }) => listMembers(signal),
+    select: selectItems,
+  });
 }
 
 export function useInviteMember() {
@@ -87,7 +102,7 @@ export function useUpdateMember(userId) {
 /** @param {{ mrn?: string, user?: string, from?: string, to?: string }} filters */
 export function useAuditEntries(filters) {
   return usePagedQuery({
-    queryKey: ['auditEntries', filters],
+    queryKey: administrationKeys.auditEntries(filters),
     fetchPage: (cursor, signal) => listAuditEntries({ ...filters, cursor }, signal),
     gcTime: 0,
   });

@@ -9,7 +9,7 @@ import {
 } from '../../services/national.service';
 import { useScreenQuery } from './useScreenQuery';
 
-export const nationalKeys = { settings: ['national', 'settings'] };
+const nationalKeys = { settings: ['national', 'settings'] };
 
 export function useNationalSettings() {
   return useScreenQuery({ queryKey: nationalKeys.settings, queryFn: ({ signal }) => getNationalSettings(signal) });

@@ -9,11 +9,13 @@ import {
 } from '../../services/priceList.service';
 import { useScreenQuery } from './useScreenQuery';
 
+const priceListKeys = { entries: ['priceList'] };
+
 const selectItems = (list) => list.items;
 
 export function usePriceList() {
   return useScreenQuery({
-    queryKey: ['priceList'],
+    queryKey: priceListKeys.entries,
     queryFn: ({ signal }) => listPriceListEntries(signal),
     select: selectItems,
     meta: { persist: true },

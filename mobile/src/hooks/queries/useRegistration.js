@@ -15,9 +15,14 @@ import { usePagedQuery, useScreenQuery } from './useScreenQuery';
 
 const VISIT_POLL_INTERVAL_MS = 30_000;
 
+const registrationKeys = {
+  patient: (patientId) => ['patients', 'registration', patientId],
+  visits: (filters) => ['visits', filters],
+};
+
 export function useRegistration(patientId) {
   return useScreenQuery({
-    queryKey: ['patients', 'registration', patientId],
+    queryKey: registrationKeys.patient(patientId),
     queryFn: ({ signal }) => getRegistration(patientId, signal),
   });
 }
@@ -25,7 +30,7 @@ export function useRegistration(patientId) {
 /** @param {{ date: string, status?: string }} filters */
 export function useVisitsOfDay(filters) {
   return usePagedQuery({
-    queryKey: ['visits', filters],
+    queryKey: registrationKeys.visits(filters),
     fetchPage: (cursor, signal) => listVisits({ ...filters, cursor }, signal),
     refetchInterval: VISIT_POLL_INTERVAL_MS,
     meta: { persist: true },

@@ -5,7 +5,7 @@ import { usePagedQuery } from './useScreenQuery';
 
 const POLL_INTERVAL_MS = 4000;
 
-export const syncKeys = {
+const syncKeys = {
   visits: (filters) => ['sync', 'visits', filters],
   jobs: (visitId) => ['sync', 'jobs', visitId],
 };

@@ -25,7 +25,7 @@ import { LANGUAGE_OPTIONS } from '../../locales';
 import { useOwnEntries } from '../../offline/uploads';
 import { savePreferences, usePreferencesStore } from '../../store/preferences';
 import { useMembership, useSession } from '../../store/session';
-import { PatientAccountRow } from '../consults/MyConsultsScreen';
+import { PatientAccountRow } from '../consults/PatientAccountRow';
 
 export function AccountScreen({ navigation }) {
   const { t } = useTranslation();

@@ -7,9 +7,10 @@ import { z } from 'zod';
 import { DateField, OptionSheet, Pill, PillRow, Row, Sheet, SubmitButton, TextField } from '../../components';
 import { useMembers } from '../../hooks/queries/useAdministration';
 import { useApiForm } from '../../hooks/useApiForm';
+import { dateRangeSchema } from '../../utils/dateRangeSchema';
 import { formatDate, getLocalDate } from '../../utils/format';
 import { stripSeparators, toDateInput } from '../../utils/parse';
-import { buildFieldError, calendarDate } from '../../utils/schemas';
+import { buildFieldError } from '../../utils/schemas';
 import { addDays } from '../../utils/time';
 
 const patientSchema = z.object({
@@ -19,10 +20,6 @@ const patientSchema = z.object({
     .refine((digits) => /^\d{1,6}$/.test(digits), buildFieldError('invalidMrn'))
     .transform((digits) => digits.padStart(6, '0')),
 });
-
-const datesSchema = z
-  .object({ from: calendarDate, to: calendarDate })
-  .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], ...buildFieldError('beforeStart') });
 
 function describeDates({ from, to }) {
   return from === to ? formatDate(from) : `${formatDate(from, 'd MMM')} – ${formatDate(to)}`;
@@ -119,7 +116,7 @@ function DateFilterSheet({ onApply, ...sheetProps }) {
   const { t } = useTranslation();
   const today = getLocalDate();
   const form = useApiForm({
-    schema: datesSchema,
+    schema: dateRangeSchema,
     defaultValues: { from: '', to: toDateInput(today) },
     onSubmit: onApply,
   });

@@ -32,7 +32,14 @@ export function FacilityDetailsScreen({ navigation }) {
 
   return (
     <FormScreen form={form} header={<Header title={t('setup.details.title')} />} submitLabel={t('common.save')}>
-      <TextField form={form} name="name" label={t('facilities.name')} autoCapitalize="words" next="address" />
+      <TextField
+        form={form}
+        name="name"
+        label={t('facilities.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        next="address"
+      />
       <TextField form={form} name="address" label={t('patient.address')} isOptional multiline />
       <FacilityTypeFields form={form} />
       <TextField

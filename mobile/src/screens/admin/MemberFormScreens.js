@@ -1,22 +1,17 @@
-import CheckIcon from 'lucide-react-native/icons/check';
 import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import {
-  Field,
   FormScreen,
   Header,
   NotAllowedState,
-  Pill,
   QueryScreen,
   requestConfirmation,
-  Row,
   Screen,
   showToast,
   SwitchField,
-  Text,
   TextField,
   View,
 } from '../../components';
@@ -26,8 +21,8 @@ import { useApiForm } from '../../hooks/useApiForm';
 import { createId } from '../../lib/adapters';
 import { useSession } from '../../store/session';
 import { buildFieldError, buildRequiredText, emailAddress } from '../../utils/schemas';
-
-const ROLES = ['doctor', 'nurse', 'clerk', 'pharmacist', 'labStaff', 'cashier', 'admin'];
+import { MultipleChoiceField } from './MultipleChoiceField';
+import { RolesField } from './RolesField';
 
 const grantSchema = z.object({
   displayName: buildRequiredText(120),
@@ -68,6 +63,7 @@ export function InviteMemberScreen({ navigation }) {
         label={t('signIn.email')}
         hint={t('members.emailHint')}
         inputMode="email"
+        autoComplete="off"
         autoCapitalize="none"
         autoCorrect={false}
         next="displayName"
@@ -144,7 +140,7 @@ function MemberForm({ member, onSaved }) {
 
 function GrantFields({ form }) {
   const { t } = useTranslation();
-  const [roles, unitIds] = useWatch({ control: form.control, name: ['roles', 'unitIds'] });
+  const unitIds = useWatch({ control: form.control, name: 'unitIds' });
   const units = (useAllUnits().data ?? []).filter(({ id, active }) => active || unitIds.includes(id));
   return (
     <>
@@ -156,22 +152,7 @@ function GrantFields({ form }) {
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <MultipleChoiceField
-        form={form}
-        name="roles"
-        label={t('members.roles')}
-        options={ROLES.map((value) => ({ value, label: t(`roles.${value}`) }))}
-      />
-      {roles.length > 0 && (
-        <View gap={6} marginTop={-4}>
-          {roles.map((role) => (
-            <Text key={role} variant="secondary">
-              <Text variant="secondaryStrong">{t(`roles.${role}`)}: </Text>
-              {t(`members.permissions.${role}`)}
-            </Text>
-          ))}
-        </View>
-      )}
+      <RolesField form={form} />
       {units.length > 0 && (
         <MultipleChoiceField
           form={form}
@@ -182,34 +163,5 @@ function GrantFields({ form }) {
         />
       )}
     </>
-  );
-}
-
-function MultipleChoiceField({ form, name, label, hint, options }) {
-  const { field, fieldState } = useController({ control: form.control, name });
-  function toggleValue(value) {
-    field.onChange(
-      field.value.includes(value) ? field.value.filter((other) => other !== value) : [...field.value, value],
-    );
-  }
-  return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <Row role="group" aria-label={label} flexWrap="wrap" gap={6}>
-        {options.map((option) => {
-          const isSelected = field.value.includes(option.value);
-          return (
-            <Pill
-              key={option.value}
-              role="checkbox"
-              isLarge
-              label={option.label}
-              icon={isSelected ? CheckIcon : undefined}
-              isSelected={isSelected}
-              onPress={() => toggleValue(option.value)}
-            />
-          );
-        })}
-      </Row>
-    </Field>
   );
 }

@@ -34,6 +34,12 @@ import { listMissingUsualUnits, UNIT_KINDS } from './unitKinds';
 
 const schema = z.object({ name: buildRequiredText(60), kind: requiredChoice });
 
+/** Active units first, then in the order of UNIT_KINDS. */
+function compareUnits(a, b) {
+  const kinds = Object.keys(UNIT_KINDS);
+  return b.active - a.active || kinds.indexOf(a.kind) - kinds.indexOf(b.kind);
+}
+
 export function UnitsScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useAllUnits();
@@ -42,9 +48,10 @@ export function UnitsScreen({ navigation }) {
   const [editedUnit, setEditedUnit] = useState(null);
   const enabledKinds = Object.keys(UNIT_KINDS).filter((kind) => isAllowed(UNIT_KINDS[kind]));
 
-  function describeUnit({ kind }) {
+  function describeUnit({ name, kind }) {
     const hint = enabledKinds.includes(kind) ? UNIT_KINDS[kind].hasBeds && t('units.manageBeds') : t('units.moduleOff');
-    return joinDetails(t(`unitKind.${kind}`), hint);
+    const kindName = t(`unitKind.${kind}`);
+    return joinDetails(kindName !== name && kindName, hint);
   }
 
   return (
@@ -58,22 +65,20 @@ export function UnitsScreen({ navigation }) {
                 <EmptyState icon={BedDoubleIcon} title={t('units.emptyTitle')} message={t('units.emptyMessage')} />
               ) : (
                 <View marginTop={-12}>
-                  {[...units]
-                    .sort((a, b) => b.active - a.active)
-                    .map((unit) => (
-                      <ListRow
-                        key={unit.id}
-                        icon={UNIT_KINDS[unit.kind].icon}
-                        title={unit.name}
-                        subtitle={describeUnit(unit)}
-                        trailing={unit.active ? undefined : <Chip tone="neutral" label={t('setup.deactivated')} />}
-                        onPress={() =>
-                          UNIT_KINDS[unit.kind].hasBeds
-                            ? navigation.navigate('Beds', { unitId: unit.id })
-                            : setEditedUnit(unit)
-                        }
-                      />
-                    ))}
+                  {[...units].sort(compareUnits).map((unit) => (
+                    <ListRow
+                      key={unit.id}
+                      icon={UNIT_KINDS[unit.kind].icon}
+                      title={unit.name}
+                      subtitle={describeUnit(unit)}
+                      trailing={unit.active ? undefined : <Chip tone="neutral" label={t('setup.deactivated')} />}
+                      onPress={() =>
+                        UNIT_KINDS[unit.kind].hasBeds
+                          ? navigation.navigate('Beds', { unitId: unit.id })
+                          : setEditedUnit(unit)
+                      }
+                    />
+                  ))}
                 </View>
               )}
               <UsualUnitsCard usualUnits={listMissingUsualUnits(enabledKinds, units)} />

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Header, QueryScreen, Screen, StaleDataNotice } from '../../components';
+import { PatientHeader, QueryScreen, Screen, StaleDataNotice } from '../../components';
 import { useBill } from '../../hooks/queries/useBilling';
 import { isUnsettled } from '../../utils/billing';
-import { formatDate, formatIdentity, joinDetails } from '../../utils/format';
+import { formatDate } from '../../utils/format';
 import { BillStatusChip } from './BillRow';
 import { SettledBill } from './SettledBill';
 import { UnsettledBill } from './UnsettledBill';
@@ -17,9 +17,9 @@ export function BillScreen({ route }) {
         const Content = isUnsettled(bill) ? UnsettledBill : SettledBill;
         return (
           <Screen>
-            <Header
-              title={bill.patient.name}
-              subtitle={joinDetails(formatIdentity(bill.patient), formatDate(bill.visit.openedAt, 'd MMM'))}
+            <PatientHeader
+              patient={bill.patient}
+              detail={formatDate(bill.visit.openedAt, 'd MMM')}
               trailing={<BillStatusChip status={bill.status} />}
             />
             <StaleDataNotice query={query} />

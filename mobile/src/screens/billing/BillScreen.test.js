@@ -24,6 +24,13 @@ function buildPendingBill(minutesUntilExpiry = 600) {
   });
 }
 
+test('asks before a typed transfer reference is discarded', async () => {
+  await openBill(buildPendingBill());
+  await fill({ 'Transfer reference': 'TRF-0091' });
+  await press('Back');
+  expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
+});
+
 test('shows the change for cash typed with grouping dots', async () => {
   await openBill();
   await fill({ 'Amount received': '100.000' });

@@ -63,6 +63,7 @@ function SettingsForm({ settings, onSaved }) {
           label={t('billing.settings.bankName')}
           maxLength={60}
           autoCapitalize="words"
+          autoCorrect={false}
           next="accountNo"
         />
         <TextField
@@ -79,6 +80,7 @@ function SettingsForm({ settings, onSaved }) {
           label={t('billing.settings.accountHolder')}
           maxLength={120}
           autoCapitalize="words"
+          autoCorrect={false}
         />
       </Section>
       <QrisSection attachmentId={settings.qrisAttachmentId} />

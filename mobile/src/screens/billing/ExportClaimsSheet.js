@@ -1,19 +1,15 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { ApiError } from '../../api/ApiError';
 import { DateField, FormSheet, Pill, Row, Text } from '../../components';
 import { useExportClaims } from '../../hooks/queries/useBilling';
 import { useApiForm } from '../../hooks/useApiForm';
 import { getAdapters } from '../../lib/adapters';
+import { dateRangeSchema } from '../../utils/dateRangeSchema';
 import { getLocalDate } from '../../utils/format';
 import { toDateInput } from '../../utils/parse';
-import { buildFieldError, calendarDate } from '../../utils/schemas';
 import { addDays } from '../../utils/time';
-
-const schema = z
-  .object({ from: calendarDate, to: calendarDate })
-  .refine(({ from, to }) => !from || !to || from <= to, { ...buildFieldError('beforeFromDate'), path: ['to'] });
 
 function buildMonthRange(lastDate) {
   return { from: toDateInput(`${lastDate.slice(0, 8)}01`), to: toDateInput(lastDate) };
@@ -38,12 +34,23 @@ export function ExportClaimsSheet({ onClose }) {
     await getAdapters().shareFile({ name: fileName, mimeType: 'text/csv', content: csv });
   }
 
-  const form = useApiForm({ schema, defaultValues: periods.thisMonth, onSubmit: shareExport, onSuccess: onClose });
+  const form = useApiForm({
+    schema: dateRangeSchema,
+    defaultValues: periods.thisMonth,
+    onSubmit: shareExport,
+    onSuccess: onClose,
+  });
+  const { from, to } = useWatch({ control: form.control });
   return (
     <FormSheet form={form} title={t('claims.exportTitle')} submitLabel={t('claims.exportFile')} onClose={onClose}>
       <Row flexWrap="wrap" gap={6}>
         {Object.entries(periods).map(([key, period]) => (
-          <Pill key={key} label={t(`claims.periods.${key}`)} onPress={() => form.reset(period)} />
+          <Pill
+            key={key}
+            label={t(`claims.periods.${key}`)}
+            isSelected={period.from === from && period.to === to}
+            onPress={() => form.reset(period)}
+          />
         ))}
       </Row>
       <Row alignItems="flex-start" gap={12}>

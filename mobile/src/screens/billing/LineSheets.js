@@ -2,27 +2,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, FormSheet, ReasonSheet, Row, Text, TextField } from '../../components';
+import { Button, FormSheet, ReasonSheet, Row, TextField } from '../../components';
 import { useAddBillLine, usePriceBillLine, useVoidBillLine } from '../../hooks/queries/useBilling';
 import { useApiForm } from '../../hooks/useApiForm';
 import { createId } from '../../lib/adapters';
-import { quantityField, unitPriceField } from '../../utils/billing';
 import { formatMoney, joinDetails } from '../../utils/format';
+import { buildQuantity, unitPriceText } from '../../utils/quantitySchemas';
 import { buildRequiredText } from '../../utils/schemas';
+import { RupiahField } from './RupiahField';
+
+const MAX_LINE_QUANTITY = 10_000;
 
 const lineSchema = z.object({
   desc: buildRequiredText(120),
-  quantity: quantityField,
-  unitPrice: unitPriceField,
+  quantity: buildQuantity(1, MAX_LINE_QUANTITY),
+  unitPrice: unitPriceText,
   reason: buildRequiredText(300),
 });
-const priceSchema = z.object({ unitPrice: unitPriceField });
-
-export function RupiahField(fieldProps) {
-  return (
-    <TextField inputMode="numeric" maxLength={20} leading={<Text color="$textSecondary">Rp</Text>} {...fieldProps} />
-  );
-}
+const priceSchema = z.object({ unitPrice: unitPriceText });
 
 export function AddLineSheet({ bill, onClose }) {
   const { t } = useTranslation();

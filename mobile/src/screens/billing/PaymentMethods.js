@@ -14,7 +14,7 @@ import { getClaimBlocker, listCashSuggestions } from '../../utils/billing';
 import { formatInteger, formatMoney } from '../../utils/format';
 import { parseInteger } from '../../utils/parse';
 import { InvoiceFields } from './InvoiceFields';
-import { RupiahField } from './LineSheets';
+import { RupiahField } from './RupiahField';
 
 export function PaymentMethods({ bill, form, method }) {
   const { t } = useTranslation();

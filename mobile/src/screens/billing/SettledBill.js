@@ -16,6 +16,7 @@ import {
   Notice,
   Row,
   ScrollContent,
+  Section,
   showError,
   Text,
   View,
@@ -34,11 +35,14 @@ export function SettledBill({ bill, onRefresh }) {
     <>
       <ScrollContent onRefresh={onRefresh}>
         {bill.payment ? <PaymentSeal bill={bill} /> : <Notice message={t('errors.billCancelled')} />}
-        <View>
-          <BillLines bill={bill} label={t('billing.total')} />
-          {bill.payment &&
-            listPaymentDetails(bill).map(([label, value]) => <DetailRow key={label} label={label} value={value} />)}
-        </View>
+        <BillLines bill={bill} label={t('billing.total')} />
+        {bill.payment && (
+          <Section title={t('billing.payment')} gap={0}>
+            {listPaymentDetails(bill).map(([label, value]) => (
+              <DetailRow key={label} label={label} value={value} />
+            ))}
+          </Section>
+        )}
         {bill.status === 'claimed' && <PayerRow visit={bill.visit} />}
       </ScrollContent>
       <Footer>
@@ -88,7 +92,8 @@ function PaymentSeal({ bill }) {
           <Text variant="rowTitle">
             {joinDetails(t(`billing.settledBy.${method}`), bill.visit.status === 'closed' && t('billing.visitClosed'))}
           </Text>
-          <Text variant="secondary">{joinDetails(cashierName, formatDateTime(at))}</Text>
+          <Text variant="secondary">{cashierName}</Text>
+          <Text variant="secondary">{formatDateTime(at)}</Text>
         </View>
       </Row>
       {change > 0 && (

@@ -6,6 +6,7 @@ import { Footer, requestConfirmation, ScrollContent, SubmitButton } from '../../
 import { useIssueInvoice, usePayBill } from '../../hooks/queries/useBilling';
 import { useAccess } from '../../hooks/useAccess';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { createId } from '../../lib/adapters';
 import { buildPaymentSchema, getClaimBlocker } from '../../utils/billing';
 import { formatMoney } from '../../utils/format';
@@ -57,7 +58,8 @@ export function UnsettledBill({ bill, onRefresh }) {
         ? issueInvoice.mutateAsync(bill.total)
         : payBill.mutateAsync({ id: paymentId, expectedTotal: bill.total, ...values }, { onError: warnIfSettled }),
   });
-  const method = useWatch({ control: form.control, name: 'method' });
+  const [method, reference] = useWatch({ control: form.control, name: ['method', 'reference'] });
+  useDiscardGuard(reference.trim() !== '');
   const blockerText = getBlockerText(t, bill, method);
 
   return (

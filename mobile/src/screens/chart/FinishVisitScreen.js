@@ -11,7 +11,7 @@ import { useApiForm } from '../../hooks/useApiForm';
 import { listDiagnoses } from '../../utils/chart';
 import { requiredChoice } from '../../utils/schemas';
 import { OutstandingOrdersNotice } from '../orders/OrderEntries';
-import { UnsentPrescriptionNotice } from '../prescriptions/PrescriptionEntries';
+import { UnsentPrescriptionNotice } from '../prescriptions/UnsentPrescriptionNotice';
 
 const OUTCOMES = ['home', 'referred', 'leftAgainstAdvice', 'died'];
 

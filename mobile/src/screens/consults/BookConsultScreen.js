@@ -13,7 +13,7 @@ import { createId } from '../../lib/adapters';
 import { formatSlot } from '../../utils/consult';
 import { getTimeZone } from '../../utils/format';
 import { requiredChoice } from '../../utils/schemas';
-import { AccountLinkForm } from './ConsultAccountScreen';
+import { AccountLinkForm } from './AccountLinkForm';
 import { SlotFields } from './SlotFields';
 
 const DEFAULT_DURATION_MINUTES = 15;
@@ -39,7 +39,9 @@ function SlotFormScreen({ form, patient, title, hint, submitLabel, movedConsultI
       submitLabel={submitLabel}
     >
       <View gap={2}>
-        <Text variant="heading">{title}</Text>
+        <Text variant="heading" role="heading">
+          {title}
+        </Text>
         <Text variant="secondary">{hint}</Text>
       </View>
       {children}

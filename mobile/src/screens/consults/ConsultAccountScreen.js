@@ -1,18 +1,13 @@
 import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import {
   Button,
   Card,
   Chip,
-  ChoiceField,
   DetailRow,
   ErrorNotice,
   Footer,
-  FormScreen,
-  Notice,
   PatientHeader,
   QueryScreen,
   requestConfirmation,
@@ -22,32 +17,13 @@ import {
   showToast,
   StaleDataNotice,
   Text,
-  TextField,
   View,
 } from '../../components';
-import { useCreateAccountLink, usePatientAccount, useRemoveAccountLink } from '../../hooks/queries/useConsults';
+import { usePatientAccount, useRemoveAccountLink } from '../../hooks/queries/useConsults';
 import { useAccess } from '../../hooks/useAccess';
-import { useApiForm } from '../../hooks/useApiForm';
-import { createId } from '../../lib/adapters';
 import { LANGUAGE_OPTIONS } from '../../locales';
 import { formatDateTime } from '../../utils/format';
-import { buildFieldError, emailAddress, requiredChoice } from '../../utils/schemas';
-
-const schema = z
-  .object({ email: emailAddress, emailConfirmation: emailAddress, language: requiredChoice })
-  .refine(({ email, emailConfirmation }) => email === emailConfirmation, {
-    path: ['emailConfirmation'],
-    ...buildFieldError('emailMismatch'),
-  });
-
-// The phone would suggest the staff member's own address.
-const emailInputProps = {
-  inputMode: 'email',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-  autoComplete: 'off',
-  maxLength: 254,
-};
+import { AccountLinkForm } from './AccountLinkForm';
 
 export function ConsultAccountScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -74,7 +50,9 @@ export function ConsultAccountScreen({ navigation, route }) {
             <PatientHeader patient={patient} />
             <StaleDataNotice query={query} />
             <ScrollContent gap={12} onRefresh={query.refetch}>
-              <Text variant="title">{t('consults.account.title')}</Text>
+              <Text variant="heading" role="heading">
+                {t('consults.account.title')}
+              </Text>
               <Card>
                 <Row>
                   <Text variant="rowTitle" flex={1}>
@@ -115,41 +93,5 @@ export function ConsultAccountScreen({ navigation, route }) {
         )
       }
     </QueryScreen>
-  );
-}
-
-export function AccountLinkForm({ patient }) {
-  const { t, i18n } = useTranslation();
-  const [linkId] = useState(createId);
-  const createLink = useCreateAccountLink(patient.id);
-  const form = useApiForm({
-    schema,
-    defaultValues: { email: '', emailConfirmation: '', language: i18n.language },
-    onSubmit: (values) => createLink.mutateAsync({ id: linkId, ...values }),
-    onSuccess: () => showToast(t('consults.account.saved')),
-  });
-  return (
-    <FormScreen form={form} header={<PatientHeader patient={patient} />} submitLabel={t('consults.account.link')}>
-      <View gap={4}>
-        <Text variant="title">{t('consults.account.linkTitle')}</Text>
-        <Text color="$textSecondary">{t('consults.account.linkHint')}</Text>
-      </View>
-      <TextField
-        form={form}
-        name="email"
-        label={t('consults.account.email')}
-        next="emailConfirmation"
-        {...emailInputProps}
-      />
-      <TextField
-        form={form}
-        name="emailConfirmation"
-        label={t('consults.account.emailAgain')}
-        contextMenuHidden
-        {...emailInputProps}
-      />
-      <ChoiceField form={form} name="language" label={t('consults.account.language')} options={LANGUAGE_OPTIONS} />
-      <Notice tone="caution" message={t('consults.account.warning')} />
-    </FormScreen>
   );
 }

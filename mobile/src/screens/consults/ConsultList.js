@@ -1,36 +1,11 @@
 import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChoicePills, EmptyState, PillRow, QueryList, Row, Text, Touchable, View } from '../../components';
+import { ChoicePills, EmptyState, PillRow, QueryList, Row, Text, Touchable, View } from '../../components';
 import { useConsults } from '../../hooks/queries/useConsults';
-import { useNow } from '../../hooks/useNow';
-import { formatConsultDay, formatSlotTimes, getSlotEnd } from '../../utils/consult';
+import { formatConsultDay, formatSlotTimes } from '../../utils/consult';
 import { formatDate, formatIdentity, joinDetails } from '../../utils/format';
-
-const STATUS_TONES = {
-  booked: 'info',
-  waiting: 'caution',
-  overdue: 'warning',
-  live: 'success',
-  ended: 'neutral',
-  noShow: 'warning',
-  cancelled: 'neutral',
-};
-
-function getDisplayStatus(consult, participant, now) {
-  if (consult.status !== 'booked' || participant !== 'doctor') return consult.status;
-  if (getSlotEnd(consult) < now) return 'overdue';
-  return consult.patientJoinedAt ? 'waiting' : 'booked';
-}
-
-/** The doctor also sees when the patient is waiting, and when a slot has passed without a start. */
-export function ConsultStatusChip({ consult, participant }) {
-  const { t } = useTranslation();
-  const status = getDisplayStatus(consult, participant, useNow());
-  return (
-    <Chip tone={STATUS_TONES[status]} label={`${status === 'live' ? '• ' : ''}${t(`consults.status.${status}`)}`} />
-  );
-}
+import { ConsultStatusChip } from './ConsultStatusChip';
 
 export function PeriodPills({ period, onChange }) {
   const { t } = useTranslation();

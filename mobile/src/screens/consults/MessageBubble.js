@@ -147,7 +147,7 @@ export function OutboxBubble({ consult, entry, onRetry, onRemove }) {
         {file && !isImageType(file.mimeType) && <DocumentCard disabled fileName={file.name} detail="PDF" />}
       </Bubble>
       {status === 'failed' && (
-        <Row gap={20} paddingVertical={10} paddingLeft={40} justifyContent="flex-end">
+        <Row gap={26} paddingVertical={13} paddingLeft={40} justifyContent="flex-end">
           <Text variant="secondary" role="alert" color="$danger" flexShrink={1} textAlign="right">
             {describeFailure(t, entry)}
           </Text>

@@ -9,7 +9,7 @@ import { useConsultChat } from '../../hooks/queries/useConsultChat';
 import { useConsultRoom } from '../../hooks/queries/useConsultRoom';
 import { formatSlot, isConsultOpen } from '../../utils/consult';
 import { joinDetails } from '../../utils/format';
-import { ConsultStatusChip } from './ConsultList';
+import { ConsultStatusChip } from './ConsultStatusChip';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
 import { MyPrescriptions } from './MyPrescriptions';

@@ -173,7 +173,8 @@ describe('an unsent message', () => {
 
   async function restartApp(adapters, session = null) {
     screen.unmount();
-    await renderApp({ adapters, session, path: 'my-consults/consult-1' });
+    await renderApp({ adapters, session });
+    await press(/dr. Arif Hidayat/);
   }
 
   test('is sent with its first ID after a restart', async () => {

@@ -1,11 +1,8 @@
 import CircleUserIcon from 'lucide-react-native/icons/circle-user';
-import HospitalIcon from 'lucide-react-native/icons/hospital';
-import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Footer, IconButton, ListRow, Screen, TitleHeader } from '../../components';
+import { Footer, IconButton, Screen, TitleHeader } from '../../components';
 import { useSessionRefresh } from '../../hooks/queries/useSessionActions';
 import { useSession } from '../../store/session';
 import { isPatientOnly } from '../../utils/consult';
@@ -41,28 +38,5 @@ export function MyConsultsScreen({ navigation }) {
       />
       <Footer hint={t('consults.emergencyHint')} />
     </Screen>
-  );
-}
-
-/** The Account row that leads a member to their own consults, or a patient to the staff side of the app. */
-export function PatientAccountRow() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const session = useSession();
-  useSessionRefresh();
-  if (!session.isPatient) return null;
-  return isPatientOnly(session) ? (
-    <ListRow
-      icon={HospitalIcon}
-      title={t('consults.staffAccess')}
-      onPress={() => navigation.navigate('FacilityPicker')}
-    />
-  ) : (
-    <ListRow
-      icon={MessagesSquareIcon}
-      title={t('consults.myTitle')}
-      subtitle={t('consults.asPatient')}
-      onPress={() => navigation.navigate('MyConsults')}
-    />
   );
 }

@@ -7,7 +7,7 @@ import { useSignEncounter } from '../../hooks/queries/useEncounters';
 import { vibrateSuccess } from '../../lib/haptics';
 import { formatIdentity, joinDetails } from '../../utils/format';
 import { isNoteEmpty } from '../../utils/note';
-import { UnsentPrescriptionNotice } from '../prescriptions/PrescriptionEntries';
+import { UnsentPrescriptionNotice } from '../prescriptions/UnsentPrescriptionNotice';
 import { useEncounterContext } from './EncounterContext';
 import { NoteContent } from './NoteContent';
 

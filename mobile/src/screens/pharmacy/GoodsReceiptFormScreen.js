@@ -12,6 +12,7 @@ import {
   Row,
   SelectField,
   showToast,
+  Text,
   TextField,
   View,
 } from '../../components';
@@ -19,15 +20,16 @@ import { SuggestionPills } from '../../components/prescriptions';
 import { useCreateGoodsReceipt, useGoodsReceipts, useStockLocations } from '../../hooks/queries/useStock';
 import { useApiForm } from '../../hooks/useApiForm';
 import { createId } from '../../lib/adapters';
-import { describeBatch, parseExpiry } from '../../utils/expiry';
+import { describeBatch, insertExpirySlashes, parseExpiry } from '../../utils/expiry';
 import { formatDate, formatDateTime, formatMoney, getLocalDate } from '../../utils/format';
 import { toDateInput } from '../../utils/parse';
-import { buildQuantity, MAX_STOCK_QTY, MAX_UNIT_PRICE } from '../../utils/quantitySchemas';
+import { buildQuantity, MAX_STOCK_QTY, unitPriceText } from '../../utils/quantitySchemas';
 import { buildFieldError, buildRequiredText, requiredChoice } from '../../utils/schemas';
+import { sumCost } from '../../utils/stock';
+import { RupiahField } from '../billing/RupiahField';
 import { ItemPicker } from './ItemPicker';
 import { LinesField, requiredLines } from './LinesField';
 import { PharmacyUnitGate } from './PharmacyUnitGate';
-import { sumCost } from './StockDocumentCard';
 
 const MAX_SUPPLIER_SUGGESTION_COUNT = 6;
 
@@ -46,7 +48,7 @@ const lineSchema = z.object({
     .refine((date) => date !== null, buildFieldError('invalidExpiry'))
     .refine((date) => !date || date >= getLocalDate(), buildFieldError('batchExpired')),
   qty: buildQuantity(1, MAX_STOCK_QTY),
-  unitCost: buildQuantity(0, MAX_UNIT_PRICE),
+  unitCost: unitPriceText,
 });
 
 export function GoodsReceiptFormScreen({ route }) {
@@ -177,6 +179,7 @@ function ReceiptLineSheet({ line, onSave, onSaved, onClose }) {
             : t('stock.expiryHint')
         }
         inputMode="numeric"
+        formatText={insertExpirySlashes}
         next="qty"
       />
       <Row alignItems="flex-start" gap={10}>
@@ -184,12 +187,12 @@ function ReceiptLineSheet({ line, onSave, onSaved, onClose }) {
           form={form}
           name="qty"
           label={t('prescription.quantity')}
-          note={unit}
+          trailing={<Text color="$textSecondary">{unit}</Text>}
           inputMode="numeric"
           flex={1}
           next="unitCost"
         />
-        <TextField form={form} name="unitCost" label={t('stock.unitCost')} note="Rp" inputMode="numeric" flex={1} />
+        <RupiahField form={form} name="unitCost" label={t('stock.unitCost')} flex={1} />
       </Row>
     </FormSheet>
   );

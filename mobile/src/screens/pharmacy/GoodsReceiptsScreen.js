@@ -3,10 +3,22 @@ import TruckIcon from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Footer, ListRow, QueryList, Screen, Sheet, Text, TitleHeader } from '../../components';
+import {
+  Button,
+  EmptyState,
+  Footer,
+  ListRow,
+  QueryList,
+  Screen,
+  Sheet,
+  Text,
+  TitleHeader,
+  View,
+} from '../../components';
 import { useGoodsReceipts } from '../../hooks/queries/useStock';
-import { formatDate, formatDateTime, formatMoney, joinDetails } from '../../utils/format';
-import { StockDocumentCard, sumCost } from './StockDocumentCard';
+import { formatDate, formatDateTime, formatMoney } from '../../utils/format';
+import { sumCost } from '../../utils/stock';
+import { StockDocumentCard } from './StockDocumentCard';
 
 export function GoodsReceiptsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -16,18 +28,7 @@ export function GoodsReceiptsScreen({ navigation }) {
       <TitleHeader title={t('tiles.goodsReceipts.title')} />
       <QueryList
         query={useGoodsReceipts()}
-        renderItem={(receipt) => (
-          <ListRow
-            title={receipt.supplier}
-            subtitle={receipt.invoiceNo}
-            trailing={<Text variant="secondaryStrong">{formatMoney(sumCost(receipt.lines))}</Text>}
-            onPress={() => setOpenReceipt(receipt)}
-          >
-            <Text variant="secondary">
-              {joinDetails(formatDate(receipt.receivedAt), t('stock.lineCount', { count: receipt.lines.length }))}
-            </Text>
-          </ListRow>
-        )}
+        renderItem={(receipt) => <ReceiptRow receipt={receipt} onPress={() => setOpenReceipt(receipt)} />}
         empty={<EmptyState icon={TruckIcon} title={t('stock.noReceipts')} message={t('stock.emptyMessage')} />}
       />
       <Footer>
@@ -41,12 +42,36 @@ export function GoodsReceiptsScreen({ navigation }) {
         <Sheet title={openReceipt.supplier} subtitle={openReceipt.invoiceNo} onClose={() => setOpenReceipt(null)}>
           <StockDocumentCard
             title={openReceipt.locationName}
-            subtitle={joinDetails(openReceipt.receivedByName, formatDateTime(openReceipt.receivedAt))}
+            subtitle={`${openReceipt.receivedByName}\n${formatDateTime(openReceipt.receivedAt)}`}
             trailing={<Text variant="strong">{formatMoney(sumCost(openReceipt.lines))}</Text>}
             lines={openReceipt.lines}
           />
         </Sheet>
       )}
     </Screen>
+  );
+}
+
+function ReceiptRow({ receipt: { supplier, invoiceNo, receivedAt, lines }, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      alignItems="flex-start"
+      leading={
+        <View minWidth={54}>
+          <Text fontFamily="$serifMedium">{formatDate(receivedAt, 'd MMM')}</Text>
+          <Text variant="caption">{formatDate(receivedAt, 'yyyy')}</Text>
+        </View>
+      }
+      title={supplier}
+      subtitle={invoiceNo}
+      trailing={
+        <View alignItems="flex-end" gap={1}>
+          <Text variant="strong">{formatMoney(sumCost(lines))}</Text>
+          <Text variant="secondary">{t('stock.lineCount', { count: lines.length })}</Text>
+        </View>
+      }
+      onPress={onPress}
+    />
   );
 }

@@ -8,8 +8,9 @@ import { useSaveItem } from '../../hooks/queries/useStock';
 import { useApiForm } from '../../hooks/useApiForm';
 import { createId } from '../../lib/adapters';
 import { formatInteger } from '../../utils/format';
-import { buildQuantity, MAX_STOCK_QTY, MAX_UNIT_PRICE } from '../../utils/quantitySchemas';
+import { buildQuantity, MAX_STOCK_QTY, unitPriceText } from '../../utils/quantitySchemas';
 import { buildOptionalText, buildRequiredText } from '../../utils/schemas';
+import { RupiahField } from '../billing/RupiahField';
 
 const FORMS = ['tablet', 'capsule', 'syrup', 'injection', 'infusion', 'ointment'];
 const UNITS = ['tablet', 'capsule', 'bottle', 'vial', 'ampoule', 'tube'];
@@ -20,7 +21,7 @@ const schema = z.object({
   form: buildRequiredText(40),
   unit: buildRequiredText(20),
   minStock: buildQuantity(0, MAX_STOCK_QTY),
-  price: buildQuantity(0, MAX_UNIT_PRICE),
+  price: unitPriceText,
   active: z.boolean(),
 });
 
@@ -82,7 +83,7 @@ export function ItemSheet({ item, initialName = '', onSaved, onClose }) {
       </View>
       <Row alignItems="flex-start" gap={10}>
         <TextField form={form} name="minStock" label={t('stock.minimum')} inputMode="numeric" flex={1} next="price" />
-        <TextField form={form} name="price" label={t('stock.price')} note="Rp" inputMode="numeric" flex={1} />
+        <RupiahField form={form} name="price" label={t('stock.price')} flex={1} />
       </Row>
       {item && <SwitchField form={form} name="active" label={t('stock.inUse')} hint={t('stock.inUseHint')} />}
     </FormSheet>

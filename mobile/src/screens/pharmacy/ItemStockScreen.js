@@ -163,7 +163,7 @@ function MoveRow({ move: { type, qty, balance, batch, note, refId, at, byName } 
     <ListRow
       alignItems="flex-start"
       leading={
-        <View width={58}>
+        <View minWidth={58}>
           <Text variant="heading" fontSize={15} lineHeight={21}>
             {formatDate(at, 'd MMM')}
           </Text>

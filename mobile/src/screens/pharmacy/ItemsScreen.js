@@ -4,10 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Button,
   Chip,
   EmptyState,
+  Footer,
   ListRow,
-  Pill,
   QueryList,
   Screen,
   SearchField,
@@ -23,10 +24,9 @@ export function ItemsScreen({ navigation }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [isCreating, setIsCreating] = useState(false);
-  const createAction = { label: t('stock.newItem'), icon: PlusIcon, onPress: () => setIsCreating(true) };
   return (
     <Screen>
-      <TitleHeader title={t('stock.items')} trailing={<Pill {...createAction} />}>
+      <TitleHeader title={t('stock.items')}>
         <SearchField placeholder={t('stock.searchPlaceholder')} onSearch={setSearch} />
       </TitleHeader>
       <QueryList
@@ -50,10 +50,12 @@ export function ItemsScreen({ navigation }) {
             icon={BoxesIcon}
             title={t(search ? 'stock.noMatches' : 'stock.noItems')}
             message={t('stock.noItemsHint')}
-            action={createAction}
           />
         }
       />
+      <Footer>
+        <Button icon={PlusIcon} label={t('stock.newItem')} onPress={() => setIsCreating(true)} />
+      </Footer>
       {isCreating && (
         <ItemSheet
           initialName={search}

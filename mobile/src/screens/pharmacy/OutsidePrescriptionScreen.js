@@ -30,24 +30,15 @@ import {
 } from '../../hooks/queries/useDispensing';
 import { useApiForm } from '../../hooks/useApiForm';
 import { createId } from '../../lib/adapters';
-import { formatDate, formatIdentity, getLocalDate, joinDetails } from '../../utils/format';
+import { formatDate, formatIdentity, joinDetails } from '../../utils/format';
 import { describeRegimen, toLineInput } from '../../utils/prescription';
-import {
-  buildFieldError,
-  buildOptionalText,
-  buildRequiredText,
-  calendarDate,
-  requiredChoice,
-} from '../../utils/schemas';
+import { buildOptionalText, buildRequiredText } from '../../utils/schemas';
+import { patientSchema } from '../registration/patientFields';
 import { ItemPicker } from './ItemPicker';
 import { LinesField, requiredLines } from './LinesField';
 import { PharmacyUnitGate } from './PharmacyUnitGate';
 
-const patientSchema = z.object({
-  name: buildRequiredText(120),
-  birthDate: calendarDate.refine((date) => !date || date <= getLocalDate(), buildFieldError('inFuture')),
-  sex: requiredChoice,
-});
+const newPatientSchema = patientSchema.pick({ name: true, birthDate: true, sex: true });
 
 const prescriptionSchema = z.object({
   prescriberName: buildRequiredText(120),
@@ -83,7 +74,10 @@ function PatientStep({ onSelect }) {
         renderItem={(patient) => (
           <ListRow
             title={patient.name}
-            subtitle={joinDetails(formatIdentity(patient), t('patient.born', { date: formatDate(patient.birthDate) }))}
+            subtitle={joinDetails(
+              formatIdentity(patient),
+              !patient.birthDateEstimated && t('patient.born', { date: formatDate(patient.birthDate) }),
+            )}
             onPress={() => onSelect(patient)}
           />
         )}
@@ -124,7 +118,7 @@ function NewPatientSheet({ initialName, onSaved, onClose }) {
     }
   }
   const form = useApiForm({
-    schema: patientSchema,
+    schema: newPatientSchema,
     defaultValues: { name: initialName, birthDate: '', sex: null },
     onSubmit: registerPatient,
     onSuccess: onSaved,
@@ -168,7 +162,9 @@ function OutsidePrescriptionForm({ patient }) {
       header={<PatientHeader isModal patient={patient} />}
       submitLabel={t('pharmacy.saveOutside')}
     >
-      <Text variant="heading">{t('visitChannel.outsidePrescription')}</Text>
+      <Text variant="heading" role="heading">
+        {t('visitChannel.outsidePrescription')}
+      </Text>
       <TextField
         form={form}
         name="prescriberName"

@@ -69,7 +69,7 @@ export function PrescriptionQueueScreen({ navigation }) {
           />
         }
       />
-      <Footer borderTopWidth={0} backgroundColor="$background">
+      <Footer>
         <Button
           variant="outline"
           icon={PlusIcon}
@@ -95,7 +95,7 @@ function QueueRow({ prescription, patient, unitName, unitKind, now, onPress }) {
       borderBottomWidth={1}
       borderColor="$border"
     >
-      <View width={62}>
+      <View minWidth={62}>
         <Text variant="heading" fontSize={17} lineHeight={22}>
           {formatTime(resolvedAt ?? writtenAt)}
         </Text>

@@ -1,13 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
 import { Card, Divider, Row, Text, View } from '../../components';
 import { describeBatch } from '../../utils/expiry';
+import { formatMoney } from '../../utils/format';
 import { formatQuantity } from '../../utils/prescription';
-
-export function sumCost(lines) {
-  return lines.reduce((total, { qty, unitCost }) => total + qty * unitCost, 0);
-}
 
 /** A goods receipt or a transfer with its batches. `children` go under them. */
 export function StockDocumentCard({ title, subtitle, trailing, lines, children }) {
+  const { t } = useTranslation();
   return (
     <Card gap={10} marginTop={10}>
       <Row alignItems="flex-start">
@@ -24,7 +24,12 @@ export function StockDocumentCard({ title, subtitle, trailing, lines, children }
             <Text fontFamily="$medium">{line.itemName}</Text>
             <Text variant="secondary">{describeBatch(line)}</Text>
           </View>
-          <Text variant="strong">{formatQuantity(line.qty, line.unit)}</Text>
+          <View alignItems="flex-end">
+            <Text variant="strong">{formatQuantity(line.qty, line.unit)}</Text>
+            {line.unitCost !== undefined && (
+              <Text variant="secondary">{t('stock.costEach', { amount: formatMoney(line.unitCost) })}</Text>
+            )}
+          </View>
         </Row>
       ))}
       {children}

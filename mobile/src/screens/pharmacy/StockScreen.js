@@ -92,9 +92,8 @@ function StockList({ initialLocationId }) {
         }
       />
       {!hasNoStock && (
-        <Footer borderTopWidth={0} backgroundColor="$background">
-          <Row>
-            <Button flex={1} icon={PlusIcon} label={t('stock.receiveGoods')} onPress={openReceiptForm} />
+        <Footer>
+          <Row alignItems="stretch">
             <Button
               flex={1}
               variant="outline"
@@ -102,6 +101,7 @@ function StockList({ initialLocationId }) {
               label={t('stock.transfer')}
               onPress={() => navigation.navigate('TransferForm', { fromUnitId: locationId })}
             />
+            <Button flex={1} icon={PlusIcon} label={t('stock.receiveGoods')} onPress={openReceiptForm} />
           </Row>
         </Footer>
       )}

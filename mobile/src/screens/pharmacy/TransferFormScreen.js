@@ -13,6 +13,7 @@ import {
   QueryScreen,
   SelectField,
   showToast,
+  Text,
   TextField,
 } from '../../components';
 import { PickerModal } from '../../components/prescriptions';
@@ -168,7 +169,14 @@ function TransferLineSheet({ line: { name, unit, source, qty = '' }, onSave, onS
       submitLabel={t(qty ? 'common.save' : 'stock.addToTransfer')}
       onClose={onClose}
     >
-      <TextField form={form} name="qty" label={t('prescription.quantity')} note={unit} inputMode="numeric" autoFocus />
+      <TextField
+        form={form}
+        name="qty"
+        label={t('prescription.quantity')}
+        trailing={<Text color="$textSecondary">{unit}</Text>}
+        inputMode="numeric"
+        autoFocus
+      />
     </FormSheet>
   );
 }

@@ -46,7 +46,7 @@ export function MedicinesTab() {
         }
       />
       {canPrescribe && (
-        <Footer borderTopWidth={0} backgroundColor="$background">
+        <Footer>
           <Button
             icon={PlusIcon}
             label={t('prescription.write')}

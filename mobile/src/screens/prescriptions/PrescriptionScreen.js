@@ -23,7 +23,7 @@ import { PrescriptionCard, PrescriptionExportButtons } from '../../components/pr
 import { useVisitRecord } from '../../hooks/queries/useChart';
 import { useCancelPrescription, usePrescriptionDraft } from '../../hooks/queries/usePrescriptions';
 import { useAccess } from '../../hooks/useAccess';
-import { formatDateTime, joinDetails } from '../../utils/format';
+import { formatDateTime } from '../../utils/format';
 import { appendRepeatedLines, isInEffect, joinMedicineNames } from '../../utils/prescription';
 
 const CANCEL_REASONS = ['changedTherapy', 'wrongDose', 'wrongPatient'];
@@ -81,7 +81,7 @@ function PrescriptionContent({ record, prescription, onRefresh }) {
           {resolvedAt && (
             <DetailRow
               label={t(`prescription.status.${status}`)}
-              value={joinDetails(resolvedByName, formatDateTime(resolvedAt))}
+              value={[resolvedByName, formatDateTime(resolvedAt)].filter(Boolean).join('\n')}
             />
           )}
           {status === 'cancelled' && <DetailRow label={t('form.reason')} value={reason} />}

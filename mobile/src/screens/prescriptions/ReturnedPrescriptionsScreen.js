@@ -1,7 +1,7 @@
 import Undo2Icon from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListRow, QueryList, Screen, Text, TitleHeader } from '../../components';
+import { EmptyState, ListRow, Notice, QueryList, Screen, Text, TitleHeader, View } from '../../components';
 import { useReturnedPrescriptions } from '../../hooks/queries/usePrescriptions';
 import { formatIdentity, formatRecentTime, joinDetails } from '../../utils/format';
 import { joinMedicineNames } from '../../utils/prescription';
@@ -36,13 +36,15 @@ function ReturnedRow({ prescription, patient, unitName }) {
       subtitle={joinDetails(formatIdentity(patient), unitName)}
       onPress={() => openPrescription(prescription)}
     >
-      <Text variant="secondary">{joinMedicineNames(prescription)}</Text>
-      <Text variant="secondaryStrong" color="$danger" marginTop={4}>
-        {prescription.reason}
+      <Text variant="secondary" color="$text">
+        {joinMedicineNames(prescription)}
       </Text>
-      <Text variant="caption">
-        {joinDetails(prescription.resolvedByName, formatRecentTime(prescription.resolvedAt))}
-      </Text>
+      <View gap={6} marginTop={6}>
+        <Notice tone="danger" icon={Undo2Icon} message={prescription.reason} />
+        <Text variant="caption">
+          {joinDetails(prescription.resolvedByName, formatRecentTime(prescription.resolvedAt))}
+        </Text>
+      </View>
     </ListRow>
   );
 }

@@ -41,6 +41,7 @@ export function AnalyteFields({ form }) {
                 label={t('results.analyteName')}
                 next={`${path}.unit`}
                 flex={3}
+                autoCorrect={false}
               />
               <TextField
                 form={form}

@@ -26,6 +26,7 @@ import { usePriceList, useRemovePriceListEntry, useSavePriceListEntry } from '..
 import { useAccess } from '../../hooks/useAccess';
 import { useApiForm } from '../../hooks/useApiForm';
 import { createId } from '../../lib/adapters';
+import { RupiahField } from '../billing/RupiahField';
 import { CodePicker } from '../encounter/CodePicker';
 import { AnalyteFields } from './AnalyteFields';
 import { buildEntrySchema, buildEntryValues } from './entrySchema';
@@ -53,6 +54,7 @@ function EntryForm({ kind, initialEntry }) {
   const orderKinds = Object.keys(ORDER_KIND_MODULES).filter(
     (value) => hasModule(ORDER_KIND_MODULES[value]) || value === entry?.orderKind,
   );
+  const units = useCareUnits().careUnits.filter((unit) => kind === 'consultation' || unit.kind === 'inpatient');
 
   function closeWithToast(message) {
     navigation.goBack();
@@ -60,11 +62,12 @@ function EntryForm({ kind, initialEntry }) {
   }
   const form = useApiForm({
     schema: buildEntrySchema(kind),
-    defaultValues: buildEntryValues(entry ?? { orderKind: orderKinds[0] }),
+    defaultValues: buildEntryValues(
+      entry ?? { orderKind: orderKinds[0], unitId: units.length === 1 ? units[0].id : null },
+    ),
     onSubmit: (values) => saveEntry.mutateAsync({ ...values, kind }),
     onSuccess: () => closeWithToast(t('priceList.savedToast')),
   });
-  const { isSavedRef } = form;
 
   async function confirmAndRemove() {
     const isConfirmed = await requestConfirmation({
@@ -77,7 +80,7 @@ function EntryForm({ kind, initialEntry }) {
     removeEntry.mutate(undefined, {
       onError: showError,
       onSuccess() {
-        isSavedRef.current = true;
+        form.setSaved(true);
         closeWithToast(t('priceList.removedToast'));
       },
     });
@@ -106,22 +109,24 @@ function EntryForm({ kind, initialEntry }) {
       }
     >
       {kind !== 'test' && <Text variant="secondary">{t(`priceList.kinds.${kind}.hint`)}</Text>}
-      {['consultation', 'bedDay'].includes(kind) && <UnitField form={form} kind={kind} />}
+      {['consultation', 'bedDay'].includes(kind) && (
+        <SelectField
+          form={form}
+          name="unitId"
+          label={t('priceList.unit')}
+          options={units.map((unit) => ({ value: unit.id, label: unit.name }))}
+          emptyMessage={t('priceList.noUnits')}
+        />
+      )}
       {kind === 'procedure' && <ProcedureCodeField form={form} />}
       <TextField
         form={form}
         name="name"
         label={t(kind === 'test' ? 'priceList.testName' : 'priceList.billName')}
+        autoCorrect={false}
         next="price"
       />
-      <TextField
-        form={form}
-        name="price"
-        label={t('priceList.price')}
-        hint={t('priceList.priceHint')}
-        inputMode="numeric"
-        leading={<Text color="$textSecondary">Rp</Text>}
-      />
+      <RupiahField form={form} name="price" label={t('priceList.price')} hint={t('priceList.priceHint')} />
       {kind === 'test' && (
         <>
           <ChoiceField
@@ -141,20 +146,6 @@ function EntryForm({ kind, initialEntry }) {
         </>
       )}
     </FormScreen>
-  );
-}
-
-function UnitField({ form, kind }) {
-  const { t } = useTranslation();
-  const units = useCareUnits().careUnits.filter((unit) => kind === 'consultation' || unit.kind === 'inpatient');
-  return (
-    <SelectField
-      form={form}
-      name="unitId"
-      label={t('priceList.unit')}
-      options={units.map((unit) => ({ value: unit.id, label: unit.name }))}
-      emptyMessage={t('priceList.noUnits')}
-    />
   );
 }
 

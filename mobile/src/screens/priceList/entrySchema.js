@@ -1,17 +1,15 @@
 import { z } from 'zod';
 
 import { formatInteger } from '../../utils/format';
-import { parseInteger } from '../../utils/parse';
-import { buildFieldError, buildOptionalText, buildRequiredText, requiredChoice } from '../../utils/schemas';
+import { unitPriceText } from '../../utils/quantitySchemas';
+import { buildOptionalText, buildRequiredText, requiredChoice } from '../../utils/schemas';
 import { rangeText, refineUniqueNames, unitText } from '../orders/resultSchema';
-
-const MAX_PRICE = 1_000_000_000;
 
 /** A blank price stays unset, which differs from a price of 0. */
 const priceText = z
   .string()
-  .transform((text) => (text.trim() ? parseInteger(text) : undefined))
-  .refine((price) => price === undefined || price <= MAX_PRICE, buildFieldError('invalidPrice'));
+  .transform((text) => text.trim() || undefined)
+  .pipe(unitPriceText.optional());
 
 const analyteSchema = z.object({ name: buildRequiredText(80), unit: unitText, range: rangeText, maleRange: rangeText });
 

@@ -37,11 +37,17 @@ export function AssignmentFields({ form, currentBedId, children }) {
   const unitId = useWatch({ control: form.control, name: 'unitId' });
   const unit = careUnits.find(({ id }) => id === unitId);
 
-  const { subscribe, setValue } = form;
+  const { subscribe, getValues, setValue } = form;
   useEffect(() => {
     const clearBed = ({ name }) => name === 'unitId' && setValue('bedId', null, { shouldDirty: true });
     return subscribe({ name: 'unitId', formState: { values: true }, callback: clearBed });
   }, [subscribe, setValue]);
+
+  const onlyDoctorId = doctorsQuery.data?.length === 1 ? doctorsQuery.data[0].id : undefined;
+  const needsDoctor = Boolean(unit) && unit.kind !== 'emergency';
+  useEffect(() => {
+    if (onlyDoctorId && needsDoctor && !getValues('doctorId')) setValue('doctorId', onlyDoctorId);
+  }, [onlyDoctorId, needsDoctor, getValues, setValue]);
 
   const isInUnit = ({ unitIds }) => !unit || unitIds.length === 0 || unitIds.includes(unitId);
   const doctorOptions = [...(doctorsQuery.data ?? [])]

@@ -4,11 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { formatLocation, formatRecentTime, joinDetails } from '../../utils/format';
 import { TimelineEntry } from '../chart/TimelineEntry';
 
-/** `Melati 3B · dr. Arif Hidayat` */
-export function describeAssignment(assignment) {
-  return joinDetails(formatLocation(assignment), assignment.doctorName);
-}
-
 /** The moves of a visit, on the chart's timeline. */
 export function MoveEntries({ record }) {
   const { t } = useTranslation();

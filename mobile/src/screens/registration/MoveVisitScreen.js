@@ -10,8 +10,8 @@ import { createId } from '../../lib/adapters';
 import { isVisitActive } from '../../utils/chart';
 import { formatLocation } from '../../utils/format';
 import { AssignmentFields, buildAssignmentSchema } from './AssignmentFields';
+import { describeAssignment } from './assignmentText';
 import { DeskHeader } from './DeskHeader';
-import { describeAssignment } from './MoveEntries';
 
 export function MoveVisitScreen({ navigation, route }) {
   const { t } = useTranslation();

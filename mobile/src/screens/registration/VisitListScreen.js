@@ -24,7 +24,7 @@ import { useVisitsOfDay } from '../../hooks/queries/useRegistration';
 import { useNow } from '../../hooks/useNow';
 import { formatDate, formatIdentity, formatTime, getLocalDate } from '../../utils/format';
 import { addDays } from '../../utils/time';
-import { describeAssignment } from './MoveEntries';
+import { describeAssignment } from './assignmentText';
 
 const STATUSES = ['registered', 'inCare', 'awaitingPayment', 'closed', 'cancelled'];
 

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowRightLeftIcon from 'lucide-react-native/icons/arrow-right-left';
-import XIcon from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Button,
   Card,
   ListRow,
-  Pill,
   ReasonSheet,
   Row,
   Section,
@@ -40,10 +38,11 @@ export function OpenVisits({ patient, visits }) {
 function OpenVisitCard({ patient, visit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { hasRole } = useAccess();
+  const { hasRole, hasModule } = useAccess();
   const [isCancelling, setIsCancelling] = useState(false);
   const cancelVisit = useCancelVisit(visit.id);
   const canMove = isVisitActive(visit) && visit.channel === 'inPerson';
+  const showsPayerRow = hasRole('clerk') && hasModule('insurance');
   const canCancel = canMove && hasRole('clerk');
 
   async function submitCancellation(reason) {
@@ -67,18 +66,31 @@ function OpenVisitCard({ patient, visit }) {
           )}
         </Text>
         <Text variant="secondary">
-          {joinDetails(t('visits.openedAt', { time: formatRecentTime(visit.openedAt) }), t(`payer.${visit.payer}`))}
+          {joinDetails(
+            t('visits.openedAt', { time: formatRecentTime(visit.openedAt) }),
+            !showsPayerRow && t(`payer.${visit.payer}`),
+          )}
         </Text>
       </View>
-      {hasRole('clerk') && <PayerRow visit={visit} {...(!canMove && { borderBottomWidth: 0, paddingBottom: 0 })} />}
+      {showsPayerRow && <PayerRow visit={visit} {...(!canMove && { borderBottomWidth: 0, paddingBottom: 0 })} />}
       {canMove && (
-        <Row flexWrap="wrap">
-          <Pill
-            icon={ArrowRightLeftIcon}
+        <Row alignItems="stretch">
+          {canCancel && (
+            <Button
+              variant="outline"
+              flex={1}
+              minHeight="$target"
+              label={t('visits.cancel')}
+              onPress={() => setIsCancelling(true)}
+            />
+          )}
+          <Button
+            variant="outline"
+            flex={1}
+            minHeight="$target"
             label={t('move.title')}
             onPress={() => navigation.navigate('MoveVisit', { patientId: patient.id, visitId: visit.id })}
           />
-          {canCancel && <Pill icon={XIcon} label={t('visits.cancel')} onPress={() => setIsCancelling(true)} />}
         </Row>
       )}
       {isCancelling && (

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { i18n } from '../../lib/i18n';
 import { formatDate, getLocalDate } from '../../utils/format';
+import { formatNationalId } from '../../utils/nationalId';
 import { toDateInput } from '../../utils/parse';
 import {
   buildFieldError,
@@ -68,6 +69,7 @@ export function describeField(patient, field) {
   const value = patient[field];
   if (value === undefined) return undefined;
   if (field === 'sex') return i18n.t(`sex.${value}`);
+  if (field === 'nationalId') return formatNationalId(value);
   if (field === 'birthDate') {
     return patient.birthDateEstimated
       ? i18n.t('registration.aboutYear', { year: value.slice(0, 4) })

@@ -139,6 +139,11 @@ describe('a new visit', () => {
     expect(screen.getByRole('radio', { name: '3C, Free' })).toBeEnabled();
   });
 
+  test("preselects the facility's only doctor", async () => {
+    await chooseWard(buildRegistration());
+    expect(await screen.findByRole('button', { name: 'Attending doctor: dr. Arif Hidayat' })).toBeOnTheScreen();
+  });
+
   test('needs a bed in a ward', async () => {
     await chooseWard(buildRegistration());
     await press('Open visit');

@@ -19,15 +19,11 @@ import {
 import { useNationalSettings, useSetClinicianNationalId } from '../../hooks/queries/useNational';
 import { useApiForm } from '../../hooks/useApiForm';
 import { joinDetails } from '../../utils/format';
+import { formatNationalId } from '../../utils/nationalId';
 import { buildOptionalDigits } from '../../utils/schemas';
 import { NationalConnectionCard } from './NationalConnectionCard';
 
 const schema = z.object({ nationalId: buildOptionalDigits(16) });
-
-/** `9901 0215 0380 0001` */
-function formatNationalId(nationalId = '') {
-  return nationalId.replace(/(\d{4})(?=\d)/g, '$1 ');
-}
 
 /** The route parameter `memberId` opens that clinician's national ID for editing. */
 export function NationalSettingsScreen({ route }) {

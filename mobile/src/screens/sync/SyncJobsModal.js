@@ -33,9 +33,10 @@ function SyncJobRow({ job }) {
     <ListRow
       alignItems="flex-start"
       title={t(`sync.resourceTypes.${job.resourceType}`)}
-      subtitle={joinDetails(t(`sync.targets.${job.target}`), describeProgress(job))}
+      subtitle={t(`sync.targets.${job.target}`)}
       trailing={<SyncStatusChip status={job.status} />}
     >
+      <Text variant="secondary">{describeProgress(job)}</Text>
       {job.lastError && <JobFailure key={job.id} job={job} />}
     </ListRow>
   );
@@ -50,7 +51,7 @@ function JobFailure({ job }) {
         {describeFailure('reasons', job)}
       </Text>
       {job.errorReference && (
-        <Text variant="secondary" selectable>
+        <Text variant="secondary" userSelect="text">
           {t('sync.reference', { reference: job.errorReference })}
         </Text>
       )}

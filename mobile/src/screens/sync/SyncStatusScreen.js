@@ -20,8 +20,9 @@ import {
 import { useSyncVisits } from '../../hooks/queries/useSync';
 import { useAccess } from '../../hooks/useAccess';
 import { formatInteger } from '../../utils/format';
+import { RetryButton } from './RetryButton';
 import { SyncJobsModal } from './SyncJobsModal';
-import { RetryButton, SyncVisitCard } from './SyncVisitCard';
+import { SyncVisitCard } from './SyncVisitCard';
 
 const EMPTY_ICONS = { failed: CircleCheckIcon, queued: ClockIcon, sent: SendIcon };
 const COUNT_KEYS = ['failed', 'queued', 'sentToday'];

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
-import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Icon, Notice, Row, showError, showToast, Text, Touchable, View } from '../../components';
-import { useRetryAllSyncJobs } from '../../hooks/queries/useSync';
+import { Card, Icon, Notice, Row, Text, Touchable, View } from '../../components';
 import { useAccess } from '../../hooks/useAccess';
 import { formatDate, formatIdentity, joinDetails } from '../../utils/format';
 import { describeFailure, describeProgress, getFix } from './failures';
+import { RetryButton } from './RetryButton';
 import { SyncStatusChip } from './SyncStatusChip';
 
 function getVisitStatus({ failedCount, queuedCount }) {
@@ -96,20 +95,4 @@ function Problem({ job, patientId, children }) {
       </Row>
     </View>
   );
-}
-
-/** Retries the failures that match `filter`. Other props go to the Button. */
-export function RetryButton({ filter, ...buttonProps }) {
-  const { t } = useTranslation();
-  const retry = useRetryAllSyncJobs();
-  async function retryJobs() {
-    // The refetch can unmount this button first, which would drop the callbacks of `mutate`.
-    try {
-      const { retriedCount } = await retry.mutateAsync(filter);
-      showToast(retriedCount > 0 ? t('sync.retried', { count: retriedCount }) : t('sync.nothingToRetry'));
-    } catch (error) {
-      showError(error);
-    }
-  }
-  return <Button icon={RotateCwIcon} isLoading={retry.isPending} onPress={retryJobs} {...buttonProps} />;
 }
