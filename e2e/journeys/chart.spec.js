@@ -49,6 +49,21 @@ test('a full set of vitals takes five taps from the list', async ({ app, facilit
   ]);
 });
 
+test('a toast stays above the actions of the chart', async ({ app, facility }) => {
+  await facility.createVisit();
+  await app.signIn(facility.nurse.email, '/patients');
+  await app.press(/Siti Rahmawati/);
+  await app.press('Record vitals');
+  await fillVitals(app, NORMAL_VITALS);
+  await app.press('Save vitals');
+
+  await expect(async () => {
+    const toastBox = await app.getText(/Saved for Siti Rahmawati/).boundingBox();
+    const buttonBox = await app.getButton('Record vitals').boundingBox();
+    expect(toastBox.y + toastBox.height).toBeLessThan(buttonBox.y);
+  }).toPass({ timeout: 20_000 });
+});
+
 test('a round goes from one patient to the next', async ({ app, facility }) => {
   await facility.createVisit({ name: 'Agus Salim' });
   await facility.createVisit({ name: 'Agus Halim' });

@@ -1,4 +1,4 @@
-const { test } = require('../support');
+const { expect, test } = require('../support');
 
 test('sign-in', async ({ app, capture, t }) => {
   await app.open();
@@ -68,6 +68,10 @@ test('chart', async ({ app, capture, t }) => {
   await app.choose(t('common.no'));
   await app.choose(t('vitals.levels.alert'));
   await capture('vitals-2-offline');
+  const clippedWidth = await app
+    .getField(t('vitals.field.sbp'))
+    .evaluate((input) => input.scrollWidth - input.clientWidth);
+  expect(clippedWidth).toBe(0);
   await app.press(t('vitals.save'));
   await app.expectText(t('vitals.understood'));
   await capture('vitals-3-nobody-alerted');

@@ -8,12 +8,10 @@ test('editor and signed note', async ({ app, capture, facility, t }) => {
   });
   const earlierNoteId = randomUUID();
   await facility.doctor.put(`/encounters/${earlierNoteId}`, {
-    ...{
-      visitId: (await facility.openVisit(patient, 'outpatient')).id,
-      editSessionId: randomUUID(),
-      baseVersion: 0,
-      version: 1,
-    },
+    visitId: (await facility.openVisit(patient, 'outpatient')).id,
+    editSessionId: randomUUID(),
+    baseVersion: 0,
+    version: 1,
     diagnoses: [
       { icd10: 'E11.9', text: 'Type 2 diabetes', primary: true },
       { icd10: 'I10', text: 'Hypertension', primary: false },

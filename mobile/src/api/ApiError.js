@@ -13,6 +13,11 @@ export class ApiError extends Error {
   }
 }
 
+/** Returns true if no response arrived. */
+export function isConnectionError(error) {
+  return ['offline', 'unreachable'].includes(error?.code);
+}
+
 /** Returns the text of a field error, by the locale's `fieldErrors.<code>`. */
 export function describeFieldError({ code }) {
   return i18n.t(i18n.exists(`fieldErrors.${code}`) ? `fieldErrors.${code}` : 'fieldErrors.invalid');

@@ -1,25 +1,13 @@
-import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
-import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
-import { useEffect, useId } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEffect, useId, useState } from 'react';
 
-import { useBackButton } from '../hooks/useBackButton';
 import { useAppLockStore } from '../store/appLock';
 import { useOverlayStore } from '../store/overlays';
 import { useSession } from '../store/session';
-import { Button } from './Button';
-import { Icon } from './Icon';
-import { overlayStyle, Row, View } from './layout';
+import { BottomBarHeightContext } from './BottomBar';
+import { Dialog } from './Dialog';
+import { View } from './layout';
 import { LockCover } from './LockCover';
-import { Text } from './Text';
-
-/** Above a footer's button. At the top, a toast would hide the patient's identity. */
-const TOAST_OFFSET = 80;
-const TOAST_DURATION_MS = 3000;
-const ERROR_TOAST_DURATION_MS = 7000;
+import { Toast } from './Toast';
 
 /**
  * Draws the toast, the dialog and the lock cover over `children`. A native modal covers the rest of the app,
@@ -31,6 +19,7 @@ export function OverlayHost({ children }) {
   const isSignedIn = Boolean(useSession());
   const isLocked = useAppLockStore((state) => state.isLocked) && isSignedIn;
   const isFrontmost = hostIds.at(-1) === hostId;
+  const [bottomBarHeight, setBottomBarHeight] = useState(0);
 
   useEffect(() => {
     useOverlayStore.setState((state) => ({ hostIds: [...state.hostIds, hostId] }));
@@ -40,64 +29,11 @@ export function OverlayHost({ children }) {
   return (
     <>
       <View flex={1} aria-hidden={isFrontmost && (isLocked || Boolean(dialog))}>
-        {children}
+        <BottomBarHeightContext value={setBottomBarHeight}>{children}</BottomBarHeightContext>
       </View>
-      {isFrontmost && toast && <Toast toast={toast} />}
+      {isFrontmost && toast && <Toast toast={toast} bottomBarHeight={bottomBarHeight} />}
       {isFrontmost && dialog && <Dialog {...dialog} />}
       {isFrontmost && isLocked && <LockCover />}
     </>
-  );
-}
-
-function Toast({ toast }) {
-  const { bottom } = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const durationMs = toast.isError ? ERROR_TOAST_DURATION_MS : TOAST_DURATION_MS;
-    const timer = setTimeout(() => useOverlayStore.setState({ toast: null }), durationMs);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
-  const color = toast.isError ? '$onCritical' : '$background';
-  return (
-    <View
-      position="absolute"
-      bottom={Math.max(bottom, keyboardHeight) + TOAST_OFFSET}
-      left={12}
-      right={12}
-      pointerEvents="none"
-    >
-      <Row gap={10} padding={14} borderRadius="$card" backgroundColor={toast.isError ? '$critical' : '$text'}>
-        <Icon icon={toast.isError ? CircleAlertIcon : CircleCheckIcon} color={color} />
-        <Text fontFamily="$medium" color={color} flex={1}>
-          {toast.message}
-        </Text>
-      </Row>
-    </View>
-  );
-}
-
-function Dialog({ title, message, confirmLabel, cancelLabel, isDestructive, close }) {
-  const { t } = useTranslation();
-  useBackButton(() => close(false));
-  return (
-    <View {...overlayStyle} justifyContent="center" padding={24} backgroundColor="$scrim">
-      <View role="alertdialog" aria-modal gap={8} padding={20} borderRadius="$sheet" backgroundColor="$surface">
-        <Text variant="heading" role="heading">
-          {title}
-        </Text>
-        {message && <Text color="$textSecondary">{message}</Text>}
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'accent' : 'primary'}
-          marginTop={12}
-          onPress={() => close(true)}
-        />
-        {cancelLabel !== null && (
-          <Button label={cancelLabel ?? t('common.cancel')} variant="outline" onPress={() => close(false)} />
-        )}
-      </View>
-    </View>
   );
 }

@@ -37,7 +37,7 @@ export function StaleDataNotice({ query }) {
 /** Renders `children(data)`, or the loading or error state. A failed refresh keeps the data, unless access was refused. */
 export function QueryView({ query, skeleton = <SkeletonRows />, children }) {
   if (query.error && (query.data === undefined || query.error.status === 403)) {
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
+    return <List items={[]} empty={<ErrorState error={query.error} onRetry={query.refetch} />} />;
   }
   if (query.data === undefined) return <View flex={1}>{skeleton}</View>;
   return (

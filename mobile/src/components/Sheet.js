@@ -51,7 +51,7 @@ export function Sheet({ icon, title, subtitle, trailing, footer, onClose, gap = 
         >
           {children}
         </ScrollView>
-        {footer && <Footer borderTopWidth={0}>{footer}</Footer>}
+        {footer && <Footer>{footer}</Footer>}
       </View>
     </ModalFrame>
   );

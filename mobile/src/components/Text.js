@@ -31,10 +31,10 @@ export const Text = styled(TamaguiText, {
   },
 });
 
-/** A display heading that ends in one italic word: "Good evening, *Dewi*." */
+/** A display heading that ends in one italic word: "Good evening, *Dewi*." It ignores the font scale, being large already. */
 export function Greeting({ start, emphasis }) {
   return (
-    <Text variant="display" role="heading">
+    <Text variant="display" role="heading" maxFontSizeMultiplier={1}>
       {start}
       {'\n'}
       <Text variant="display" fontFamily="$serifItalic" color="$accent">

@@ -3,38 +3,49 @@ import LockKeyholeIcon from 'lucide-react-native/icons/lock-keyhole';
 import ShieldOffIcon from 'lucide-react-native/icons/shield-off';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { describeError } from '../api/ApiError';
+import { describeError, isConnectionError } from '../api/ApiError';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Row, View } from './layout';
 import { Text } from './Text';
 
-/** Says what belongs here, and offers the one `action` (`{ label, icon, onPress }`) that fills it. */
-export function EmptyState({ icon, title, message, action, children }) {
+function ArchIcon({ icon }) {
   return (
-    <View flexGrow={1} alignItems="center" justifyContent="center" gap={8} paddingHorizontal={24} paddingVertical={48}>
-      <View
-        width={104}
-        height={118}
-        marginBottom={12}
-        alignItems="center"
-        justifyContent="center"
-        borderWidth={1}
-        borderColor="$accent"
-        borderTopLeftRadius={52}
-        borderTopRightRadius={52}
-        borderBottomLeftRadius={14}
-        borderBottomRightRadius={14}
-        backgroundColor="$surface"
-      >
-        <Icon icon={icon} size={42} color="$accent" />
-      </View>
-      <Text variant="heading" role="heading" textAlign="center">
+    <View
+      width={104}
+      height={118}
+      marginBottom={12}
+      alignItems="center"
+      justifyContent="center"
+      borderWidth={1}
+      borderColor="$accent"
+      borderTopLeftRadius={52}
+      borderTopRightRadius={52}
+      borderBottomLeftRadius={14}
+      borderBottomRightRadius={14}
+      backgroundColor="$surface"
+    >
+      <Icon icon={icon} size={42} color="$accent" />
+    </View>
+  );
+}
+
+/**
+ * Says what belongs here, and offers the one `action` (`{ label, icon, onPress }`) that fills it.
+ * The icon is omitted while the keyboard is open, so that the text and the action fit above it.
+ */
+export function EmptyState({ icon, title, message, action, children }) {
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  return (
+    <View flexGrow={1} alignItems="center" justifyContent="center" gap={8} paddingHorizontal={12} paddingVertical={24}>
+      {!isKeyboardVisible && <ArchIcon icon={icon} />}
+      <Text variant="heading" role="heading" textAlign="center" maxWidth={300}>
         {title}
       </Text>
       {message && (
-        <Text color="$textSecondary" textAlign="center">
+        <Text color="$textSecondary" textAlign="center" maxWidth={300}>
           {message}
         </Text>
       )}
@@ -61,12 +72,12 @@ export function ErrorState({ error, onRetry }) {
   if (error.code === 'forbidden') return <NotAllowedState />;
   if (error.code === 'moduleDisabled') return <ModuleDisabledState />;
 
-  const isConnectionError = ['offline', 'unreachable'].includes(error.code);
+  const isUnreachable = isConnectionError(error);
   return (
     <EmptyState
-      icon={isConnectionError ? WifiOffIcon : CircleAlertIcon}
-      title={t(isConnectionError ? 'errors.unreachable' : 'states.loadFailed')}
-      message={isConnectionError ? t('states.notCached') : describeError(error)}
+      icon={isUnreachable ? WifiOffIcon : CircleAlertIcon}
+      title={t(isUnreachable ? 'errors.unreachable' : 'states.loadFailed')}
+      message={isUnreachable ? t('states.notCached') : describeError(error)}
       action={{ label: t('common.retry'), variant: 'outline', onPress: () => onRetry() }}
     />
   );

@@ -65,7 +65,7 @@ export const tones = {
 };
 
 export const SCREEN_PADDING = 20;
-export const MIN_TARGET_SIZE = 44;
+const MIN_TARGET_SIZE = 44;
 
 export const tamaguiConfig = createTamagui({
   themes: palettes,

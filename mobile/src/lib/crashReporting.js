@@ -3,7 +3,7 @@ import * as Sentry from '@sentry/react-native';
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/gi;
 
 /** Keeps requests as a method, route pattern and status, and navigation as screen names. Drops everything else. */
-export function scrubBreadcrumb({ category, type, timestamp, data }) {
+function scrubBreadcrumb({ category, type, timestamp, data }) {
   if (category === 'xhr' || category === 'fetch') {
     const url = data.url
       .split('?')[0]
@@ -15,7 +15,7 @@ export function scrubBreadcrumb({ category, type, timestamp, data }) {
 }
 
 /** Keeps only fields that cannot hold user input. An error's message can quote input, so it is left out too. */
-export function scrubEvent(event) {
+function scrubEvent(event) {
   const { event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta } = event;
   return {
     ...{ event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta },

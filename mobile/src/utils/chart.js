@@ -7,7 +7,7 @@ export function isVisitActive(visit) {
   return visit.status === 'registered' || visit.status === 'inCare';
 }
 
-export function compareLatestFirst(a, b) {
+function compareLatestFirst(a, b) {
   return Date.parse(b.takenAt) - Date.parse(a.takenAt);
 }
 

@@ -70,7 +70,7 @@ export function formatValue(value) {
 }
 
 /** `High`, `Critical`, or an empty string. */
-export function formatFlagName(value) {
+function formatFlagName(value) {
   return isFlaggedValue(value) ? i18n.t(`results.flag.${value.critical ? 'critical' : value.flag}`) : '';
 }
 

@@ -9,8 +9,9 @@ import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-ha
 import Animated from 'react-native-reanimated';
 
 import { IconButton } from '../Button';
+import { Header } from '../Header';
 import { Row, View } from '../layout';
-import { Footer, Header } from '../Screen';
+import { Footer } from '../Screen';
 import { FullScreenModal } from '../Sheet';
 import { Text } from '../Text';
 import { AttachmentImage } from './AttachmentImage';

@@ -1,10 +1,11 @@
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { formatIdentity, formatLocation, joinDetails } from '../../utils/format';
 import { Chip } from '../Chip';
+import { Header } from '../Header';
 import { Row } from '../layout';
-import { Header } from '../Screen';
 import { Touchable } from '../Touchable';
 
 const STATUS_TONES = {
@@ -22,7 +23,7 @@ export function VisitStatusChip({ status }) {
 }
 
 /** An empty list never reads as "none": the status "not asked" has its own chip. */
-export function AllergyChip({ allergies }) {
+function AllergyChip({ allergies }) {
   const { t } = useTranslation();
   if (allergies.status === 'noneKnown') return <Chip tone="success" label={t('allergies.noneKnown')} />;
   if (allergies.status === 'notAsked') return <Chip tone="caution" label={t('allergies.notAsked')} />;
@@ -38,12 +39,18 @@ export function InsuranceChip({ visit }) {
 
 /**
  * The Header of every screen about one patient. Pass `allergies` only to roles that may read them.
- * The subtitle ends in `detail`, or else in the location of `visit`.
+ * The subtitle ends in `detail`, or else in the location of `visit`. It is shorter while the keyboard is open.
  */
 export function PatientHeader({ patient, visit, allergies, detail, onPressAllergies, ...headerProps }) {
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const subtitle = joinDetails(formatIdentity(patient), detail ?? (visit && formatLocation(visit)));
   return (
-    <Header title={patient.name} subtitle={subtitle} {...headerProps}>
+    <Header
+      title={patient.name}
+      maxTitleLineCount={isKeyboardVisible ? 1 : undefined}
+      subtitle={subtitle}
+      {...headerProps}
+    >
       {allergies && (
         <Row flexWrap="wrap" gap={6}>
           {onPressAllergies ? (
@@ -53,7 +60,7 @@ export function PatientHeader({ patient, visit, allergies, detail, onPressAllerg
           ) : (
             <AllergyChip allergies={allergies} />
           )}
-          {visit && <InsuranceChip visit={visit} />}
+          {visit && !isKeyboardVisible && <InsuranceChip visit={visit} />}
         </Row>
       )}
     </Header>

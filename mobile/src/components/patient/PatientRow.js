@@ -4,6 +4,7 @@ import { useOwnEntries } from '../../offline/uploads';
 import { addReadingToListItem, getDueTime } from '../../utils/chart';
 import { formatDate, formatElapsed, formatLocation, formatPatientAge, joinDetails } from '../../utils/format';
 import { describeDueTime, describeScore, describeTrend } from '../../utils/vitalsText';
+import { Avatar } from '../Avatar';
 import { Row, View } from '../layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -38,30 +39,6 @@ function VitalsLine({ visit, clinical, now }) {
   );
 }
 
-function Initials({ name }) {
-  const initials = name
-    .split(' ')
-    .slice(0, 2)
-    .map((word) => [...word][0].toUpperCase());
-  return (
-    <View
-      aria-hidden
-      width={54}
-      height={54}
-      alignItems="center"
-      justifyContent="center"
-      borderRadius={27}
-      borderWidth={1}
-      borderColor="$border"
-      backgroundColor="$surface"
-    >
-      <Text variant="heading" fontSize={18} color="$textSecondary">
-        {initials.join('')}
-      </Text>
-    </View>
-  );
-}
-
 /** A PatientListItem. `showsRecordDetails` adds the record number and birth date, which tell namesakes apart. */
 export function PatientRow({ item: { patient, visit, clinical }, now, showsRecordDetails, onPress }) {
   const { t } = useTranslation();
@@ -80,7 +57,7 @@ export function PatientRow({ item: { patient, visit, clinical }, now, showsRecor
       {clinical ? (
         <ScoreBadge reading={clinical.latestVitals} isOverdue={dueTime !== null && dueTime <= now} />
       ) : (
-        <Initials name={patient.name} />
+        <Avatar name={patient.name} />
       )}
       <View flex={1} gap={1}>
         <Row alignItems="flex-start">

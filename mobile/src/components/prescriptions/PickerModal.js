@@ -1,7 +1,7 @@
 import { SearchField } from '../form/Input';
 import { View } from '../layout';
 import { QueryList } from '../QueryView';
-import { Header } from '../Screen';
+import { Header } from '../Header';
 import { FullScreenModal } from '../Sheet';
 
 /** A full-screen search over `query`. `header` stays above the results, and `children` are sheets that open from it. */

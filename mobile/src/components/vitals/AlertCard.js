@@ -15,6 +15,11 @@ import { Row, View } from '../layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 
+const SUGGESTION_KEYS = {
+  vitals: ['reviewed', 'doctorCalled', 'oxygen', 'repeated'],
+  criticalResult: ['reviewed', 'doctorCalled', 'treated', 'retested'],
+};
+
 export function getAlertTitle(alert) {
   return i18n.t(`alerts.titles.${alert.vitalSign?.alertReason ?? alert.kind}`);
 }
@@ -37,7 +42,7 @@ export function RespondSheet({ alert, onClose }) {
       title={alert.patient.name}
       subtitle={joinDetails(formatIdentity(alert.patient), formatLocation(alert))}
       label={t('alerts.whatWasDone')}
-      suggestions={['reviewed', 'doctorCalled', 'oxygen', 'repeated'].map((key) => t(`alerts.suggestions.${key}`))}
+      suggestions={SUGGESTION_KEYS[alert.kind].map((key) => t(`alerts.suggestions.${key}`))}
       submitLabel={t('alerts.saveResponse')}
       onSubmit={saveResponse}
       onClose={onClose}

@@ -9,7 +9,7 @@ import { Text } from '../Text';
 const outlineStyle = { borderWidth: 1, borderStyle: 'dashed', borderColor: '$borderStrong' };
 
 /** Returns the tone of a reading's score. A score that is absent, incomplete or out of date is never green. */
-export function getScoreTone(reading, isOverdue) {
+function getScoreTone(reading, isOverdue) {
   if (reading?.alertReason) return 'critical';
   return isOverdue && reading?.ewsBand === 'low' ? undefined : BAND_TONES[reading?.ewsBand];
 }
@@ -34,12 +34,17 @@ export function ScoreBadge({ reading, isOverdue, isCompact }) {
       justifyContent="center"
       minWidth={isCompact ? 32 : 54}
       minHeight={isCompact ? 28 : 54}
-      paddingHorizontal={3}
+      paddingHorizontal={isCompact ? 3 : 6}
+      paddingVertical={isCompact ? 0 : 4}
       borderRadius={isCompact ? 9 : 13}
       backgroundColor={backgroundColor}
       {...(!tone && outlineStyle)}
     >
-      <Text variant="figure" color={color} {...(isCompact ? { fontSize: 16, lineHeight: 22 } : { lineHeight: 27 })}>
+      <Text
+        variant="figure"
+        color={color}
+        {...(isCompact ? { fontSize: 16, lineHeight: 22, maxFontSizeMultiplier: 1.3 } : { lineHeight: 27 })}
+      >
         {formatScore(reading)}
       </Text>
       {reading && !isCompact && (

@@ -6,7 +6,7 @@ import { usePagedQuery, useScreenQuery } from './useScreenQuery';
 
 const RECORD_MATCH_TIME_MS = 60_000;
 
-export const searchKeys = {
+const searchKeys = {
   codes: (params) => ['codes', params],
   record: (patientId, text) => ['recordMatches', patientId, text],
 };

@@ -3,7 +3,6 @@ import { AllergiesScreen } from '../../screens/chart/AllergiesScreen';
 import { ChartScreen } from '../../screens/chart/ChartScreen';
 import { FinishVisitScreen } from '../../screens/chart/FinishVisitScreen';
 import { VisitRecordScreen } from '../../screens/chart/VisitRecordScreen';
-import { VisitVitalsScreen } from '../../screens/chart/VitalsTab';
 import { DraftsScreen } from '../../screens/encounter/DraftsScreen';
 import { EncounterEditorScreen } from '../../screens/encounter/EncounterEditorScreen';
 import { NoteScreen } from '../../screens/encounter/NoteScreen';
@@ -11,6 +10,7 @@ import { AlertsScreen } from '../../screens/home/AlertsScreen';
 import { PatientListScreen } from '../../screens/patients/PatientListScreen';
 import { PatientSearchScreen } from '../../screens/patients/PatientSearchScreen';
 import { RecordVitalsScreen } from '../../screens/vitals/RecordVitalsScreen';
+import { VisitVitalsScreen } from '../../screens/vitals/VisitVitalsScreen';
 import { VitalsRoundScreen } from '../../screens/vitals/VitalsRoundScreen';
 
 const VISIT_PATH = 'patients/:patientId/visits/:visitId';

@@ -71,7 +71,7 @@ export function AiDraftSheet({ patient, visitId, note, onAccept, onClose }) {
     <Sheet
       icon={SparklesIcon}
       title={t('ai.draft')}
-      trailing={<Chip tone="caution" label={t('ai.notInNote')} />}
+      subtitle={patient.name}
       gap={12}
       onClose={requestClose}
       footer={
@@ -86,9 +86,10 @@ export function AiDraftSheet({ patient, visitId, note, onAccept, onClose }) {
         </Row>
       }
     >
-      <Text variant="secondary">
-        <Text variant="secondaryStrong">{patient.name}</Text> · {t('ai.draftHint')}
-      </Text>
+      <View gap={6} alignItems="flex-start">
+        <Chip tone="caution" label={t('ai.notInNote')} />
+        <Text variant="secondary">{t('ai.draftHint')}</Text>
+      </View>
       {sections.map((section) => (
         <DraftSection
           key={section.field}

@@ -16,6 +16,7 @@ import { ResultsTab } from '../orders/ResultsTab';
 import { MedicinesTab } from '../prescriptions/MedicinesTab';
 import { PatientDetailsScreen } from '../registration/PatientDetailsScreen';
 import { ChartContext } from './ChartContext';
+import { ChartSkeleton } from './ChartSkeleton';
 import { HistoryTab } from './HistoryTab';
 import { SummaryTab } from './SummaryTab';
 import { VitalsTab } from './VitalsTab';
@@ -48,7 +49,7 @@ function ClinicalChart({ patientId, visitId }) {
     query.data?.items.filter(({ visit }) => isVisitActive(visit) && visit.channel !== 'outsidePrescription') ?? [];
   const activeRecord = activeRecords.find(({ visit }) => visit.id === visitId) ?? activeRecords[0];
   return (
-    <QueryScreen query={query} title={t('chart.title')}>
+    <QueryScreen query={query} title={t('chart.title')} skeleton={<ChartSkeleton />}>
       {(chart) => (
         <Screen>
           <ChartHeader chart={chart} record={activeRecord} />

@@ -29,6 +29,17 @@ test('an empty allergy list does not read as none', async () => {
   expect(await screen.findByText('Allergies not asked')).toBeOnTheScreen();
 });
 
+test('the summary shows the full blood pressure', async () => {
+  await openChart(buildChartWithReadings([buildReading({ sbp: 120, dbp: 80 })]));
+  expect(await screen.findByText('BP 120/80 mmHg')).toBeOnTheScreen();
+});
+
+test('the summary shows the weight of an earlier reading with its time', async () => {
+  const earlierReading = buildReading({ id: 'earlier', takenAt: getMinutesAgo(90), weightKg: 14.5 });
+  await openChart(buildChartWithReadings([buildReading(), earlierReading]));
+  expect(await screen.findByText(/^Weight 14.5 kg \(.*\d\d:\d\d\)$/)).toBeOnTheScreen();
+});
+
 test('an overdue low score is marked as old', async () => {
   await openChart(buildChartWithReadings([buildReading({ takenAt: getMinutesAgo(800), dueAt: getMinutesAgo(80) })]));
   expect(await screen.findByText('Old')).toBeOnTheScreen();

@@ -48,6 +48,7 @@ export function FinishVisitScreen({ navigation, route }) {
               <Text variant="title">{t('finishVisit.title')}</Text>
               <Text color="$textSecondary">
                 {t(hasBilling ? 'finishVisit.nextWithBilling' : 'finishVisit.nextWithoutBilling')}
+                {record.visit.bed && ` ${t('finishVisit.bedFreed', { bed: record.visit.bed })}`}
               </Text>
             </View>
             {record.alerts.some(({ status }) => status === 'open') && (

@@ -23,8 +23,9 @@ import {
 } from '../../components';
 import { CARE_UNIT_KINDS } from '../../constants/roles';
 import { listDiagnoses, listProcedures } from '../../utils/chart';
-import { formatDate, joinDetails } from '../../utils/format';
+import { joinDetails } from '../../utils/format';
 import { useChartContext } from './ChartContext';
+import { DateColumn } from './DateColumn';
 import { VisitEntries } from './VisitEntries';
 
 const MAX_NOTE_COUNT = 3;
@@ -118,12 +119,7 @@ function VisitItem({ record, isExpanded, onToggle }) {
 
   return (
     <Row gap={0} alignItems="stretch">
-      <View width={66} alignItems="flex-end" paddingTop={10} paddingRight={10}>
-        <Text variant="heading" fontSize={16} lineHeight={22} textAlign="right">
-          {formatDate(visit.openedAt, 'd MMM')}
-        </Text>
-        <Text variant="caption">{formatDate(visit.openedAt, 'yyyy')}</Text>
-      </View>
+      <DateColumn instant={visit.openedAt} marginTop={10} marginRight={10} />
       <View flex={1} paddingLeft={14} paddingBottom={isExpanded ? 14 : 2} borderLeftWidth={1} borderColor="$border">
         <Touchable
           isExpanded={isExpanded}

@@ -25,8 +25,9 @@ import {
 } from '../../components';
 import { useOpenChart } from '../../hooks/queries/useChart';
 import { useRecordSearch } from '../../hooks/queries/useSearch';
-import { formatDate, joinDetails } from '../../utils/format';
+import { joinDetails } from '../../utils/format';
 import { markWords } from '../../utils/highlight';
+import { DateColumn } from './DateColumn';
 import { MarkedText } from './MarkedText';
 
 const MIN_SEARCH_LENGTH = 2;
@@ -99,12 +100,7 @@ function MatchRow({ match, searchText, onPress }) {
       borderBottomWidth={1}
       borderColor="$border"
     >
-      <View width={56} alignItems="flex-end">
-        <Text variant="heading" fontSize={16} lineHeight={22} textAlign="right">
-          {formatDate(at, 'd MMM')}
-        </Text>
-        <Text variant="caption">{formatDate(at, 'yyyy')}</Text>
-      </View>
+      <DateColumn instant={at} />
       <View flex={1} gap={2}>
         <Row gap={6} minHeight={22}>
           <Icon icon={KIND_ICONS[kind]} size={15} color="$textSecondary" />

@@ -24,7 +24,7 @@ function mockMatches(items) {
 async function searchRecord() {
   mockServer.onGet('/patients/patient-1/history').reply(200, buildChart());
   await renderApp({ path: 'patients/patient-1/search' });
-  await fill({ 'Word, medicine, test or code': 'warf' });
+  await fill({ 'Word, medicine or test': 'warf' });
 }
 
 test('a match opens its visit, also one that the chart has not loaded', async () => {

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Chip,
+  Footer,
   getAlertTitle,
   IconButton,
   ListRow,
@@ -171,7 +172,7 @@ function Actions({ chart, activeRecord }) {
     .map(({ labelKey, icon, route }) => ({ value: route, label: t(labelKey), icon }));
 
   return (
-    <Row paddingHorizontal="$screen" paddingVertical={10} alignItems="stretch">
+    <Footer isAboveTabBar flexDirection="row" gap={8}>
       {activeRecord ? (
         <>
           <Button
@@ -210,6 +211,6 @@ function Actions({ chart, activeRecord }) {
           onClose={() => setIsMenuOpen(false)}
         />
       )}
-    </Row>
+    </Footer>
   );
 }

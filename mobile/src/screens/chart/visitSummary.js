@@ -45,7 +45,7 @@ function buildNote(note) {
 }
 
 /** Returns the HTML of a visit's summary. It holds signed notes only. */
-export function buildVisitSummary({ patient, allergies, items: [record] }) {
+function buildVisitSummary({ patient, allergies, items: [record] }) {
   const { visit } = record;
   const isSigned = (note) => note.status === 'signed';
   const notes = record.encounters.filter((note) => isSigned(note) && !note.addendumToId).reverse();

@@ -6,6 +6,7 @@ import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isConnectionError } from '../../api/ApiError';
 import {
   Button,
   Chip,
@@ -16,7 +17,6 @@ import {
   Icon,
   List,
   ListRow,
-  Notice,
   QueryView,
   SearchField,
   Text,
@@ -82,7 +82,7 @@ function CodeMatches({ system, searchText, selectedCodes, onSelect }) {
   const { t } = useTranslation();
   const query = useCodeSearch(system, searchText);
 
-  if (!query.data && ['offline', 'unreachable'].includes(query.error?.code)) {
+  if (!query.data && isConnectionError(query.error)) {
     const empty = <EmptyState icon={WifiOffIcon} title={t('codes.offline')} message={t('codes.offlineHint')} />;
     return <List query={query} items={[]} empty={empty} />;
   }
@@ -102,7 +102,9 @@ function CodeMatches({ system, searchText, selectedCodes, onSelect }) {
           keyExtractor={({ code }) => code}
           header={
             <View gap={14} paddingTop={14}>
-              {!listImported && <Notice message={t('codes.notImported', { name: t(`codes.${system}.name`) })} />}
+              {!listImported && (
+                <Text variant="secondary">{t('codes.notImported', { name: t(`codes.${system}.name`) })}</Text>
+              )}
               {items.length > 0 && <Text variant="label">{t(getLabelKey(items))}</Text>}
             </View>
           }

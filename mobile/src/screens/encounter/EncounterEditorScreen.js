@@ -174,9 +174,7 @@ function EditorActions({ isAboveTabBar, isEmbedded }) {
   }
   if (isEmbedded) return null;
   return (
-    <Footer
-      {...(isAboveTabBar && { paddingTop: 10, paddingBottom: 10, borderTopWidth: 0, backgroundColor: '$background' })}
-    >
+    <Footer isAboveTabBar={isAboveTabBar}>
       <Row>
         <Button flex={1} label={t('encounter.reviewAndSign')} onPress={() => setIsReviewing(true)} />
         <IconButton

@@ -59,7 +59,7 @@ export function HomeScreen({ navigation }) {
         <View gap={12}>
           <Row justifyContent="space-between">
             <Text variant="label" flex={1}>
-              {formatDate(now, 'EEEE · d MMMM')}
+              {formatDate(now, 'EEEE · d MMM')}
             </Text>
             <View maxWidth="50%">
               <Pill

@@ -42,13 +42,17 @@ export function ResultEntryScreen({ route }) {
   );
 }
 
-/** Names the patient once more, and the rows that have no value. */
+/** Names the patient once more, the critical values, and the rows that have no value. */
 function confirmRelease({ order, patient }, rows) {
   const blankNames = rows.filter((row) => row.name.trim() && !row.value.trim()).map((row) => row.name);
+  const criticalValues = rows
+    .filter((row) => row.critical && row.value.trim())
+    .map((row) => `${row.name} ${row.value}`);
   return requestConfirmation({
     title: i18n.t('results.confirmTitle', { name: patient.name }),
     message: [
       joinDetails(order.test, formatIdentity(patient)),
+      criticalValues.length > 0 && i18n.t('results.confirmCritical', { values: criticalValues.join('; ') }),
       blankNames.length > 0 && i18n.t('results.confirmBlank', { names: blankNames.join(', ') }),
       i18n.t('results.confirmMessage'),
     ]

@@ -46,6 +46,16 @@ test('sends values as typed with the catalogue’s unit and range, and names the
   ]);
 });
 
+test('the confirmation repeats a critical value', async () => {
+  await renderEntry();
+  await fill({ Haemoglobin: '5,2' });
+  await press('Mark critical: Haemoglobin', 'checkbox');
+
+  await press('Release result');
+
+  expect(await screen.findByText(/Marked critical: Haemoglobin 5,2/)).toBeOnTheScreen();
+});
+
 test.each([
   [{}, 'Enter a value, write a report or attach an image'],
   [{ Platelets: '19.000' }, 'Thousands or decimals? Write it like 1250 or 1,25'],

@@ -24,7 +24,7 @@ const SPARKLINE_POINT_COUNT = 6;
  * Splits a chart's results into rows `{ order, entries? }`, critical values first. `newRows` has each analyte whose
  * latest value is new and flagged, then every other new order. `reviewedRows` has the other flagged latest values.
  */
-export function selectHighlights(chart) {
+function selectHighlights(chart) {
   const orders = collectOrders(chart);
   const flaggedRows = groupByAnalyte(orders)
     .filter(({ entries }) => isFlaggedValue(entries[0].value))

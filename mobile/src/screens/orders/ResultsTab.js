@@ -5,7 +5,7 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ChoicePills, EmptyState, ErrorNotice, List, Notice, PillRow, View } from '../../components';
+import { Button, ChoicePills, EmptyState, ErrorNotice, Footer, List, Notice, PillRow, View } from '../../components';
 import { usePatientOrders } from '../../hooks/queries/useOrders';
 import { formatRecentTime } from '../../utils/format';
 import { collectOrders } from '../../utils/results';
@@ -79,9 +79,9 @@ export function ResultsTab() {
         }
       />
       {orderAction && (
-        <View paddingHorizontal="$screen" paddingVertical={10}>
+        <Footer isAboveTabBar>
           <Button icon={PlusIcon} {...orderAction} />
-        </View>
+        </Footer>
       )}
     </View>
   );

@@ -1,4 +1,5 @@
 import UsersIcon from 'lucide-react-native/icons/users';
+import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +19,7 @@ import { CLINICIANS, MONITORED_UNIT_KINDS } from '../../constants/roles';
 import { useCareUnits, useHome } from '../../hooks/queries/useHome';
 import { usePatientList, usePatientSearch } from '../../hooks/queries/usePatients';
 import { useAccess } from '../../hooks/useAccess';
+import { useIsOffline } from '../../store/connection';
 import { joinDetails } from '../../utils/format';
 import { NoPatientsState } from './NoPatientsState';
 
@@ -51,6 +53,17 @@ function useUnitOptions(unitKind) {
   ];
 }
 
+/** Returns `query` with the items whose name, record number and bed contain every word of `searchText`. */
+function filterPatientList(query, searchText) {
+  if (!query.data || !searchText) return query;
+  const words = searchText.toLowerCase().split(/\s+/);
+  const items = query.data.items.filter(({ patient, visit }) => {
+    const text = joinDetails(patient.name, patient.mrn, visit?.bed).toLowerCase();
+    return words.every((word) => text.includes(word));
+  });
+  return { ...query, data: { ...query.data, items } };
+}
+
 function PatientList({ navigation, unitKind }) {
   const { t } = useTranslation();
   const isClinician = useAccess().hasRole(...CLINICIANS);
@@ -60,13 +73,16 @@ function PatientList({ navigation, unitKind }) {
   const [status, setStatus] = useState('open');
   const [isMine, setIsMine] = useState(false);
   const [searchText, setSearchText] = useState('');
+  const isOffline = useIsOffline();
+  // Offline, the text filters the stored list instead.
+  const isServerSearch = Boolean(searchText) && !isOffline;
 
   const unitOption = unitOptions.find(({ value }) => value === unitValue) ?? unitOptions[0];
   const listQuery = usePatientList(
     { unitIds: unitOption.units.map(({ id }) => id), status, isMine },
     { enabled: !searchText && !areUnitsPending },
   );
-  const searchQuery = usePatientSearch(searchText, { enabled: Boolean(searchText) });
+  const searchQuery = usePatientSearch(searchText, { enabled: isServerSearch });
 
   const isSickestFirst = isClinician && unitOption.units.some(({ kind }) => MONITORED_UNIT_KINDS.includes(kind));
   const sortOrder = status === 'closed' ? 'newestFirst' : isSickestFirst ? 'sickestFirst' : 'byArrival';
@@ -75,6 +91,11 @@ function PatientList({ navigation, unitKind }) {
     <EmptyState icon={UsersIcon} title={t('patients.noneInFilter')} message={t('patients.noneInFilterHint')} />
   ) : (
     <NoPatientsState />
+  );
+  const noMatchesState = isServerSearch ? (
+    <NoMatchesState />
+  ) : (
+    <EmptyState icon={WifiOffIcon} title={t('patients.noStoredMatches')} message={t('patients.noStoredMatchesHint')} />
   );
 
   return (
@@ -111,9 +132,9 @@ function PatientList({ navigation, unitKind }) {
         )}
       </TitleHeader>
       <PatientResults
-        query={searchText ? searchQuery : listQuery}
+        query={isServerSearch ? searchQuery : filterPatientList(listQuery, searchText)}
         showsRecordDetails={Boolean(searchText)}
-        empty={searchText ? <NoMatchesState /> : listEmptyState}
+        empty={searchText ? noMatchesState : listEmptyState}
         onSelect={({ patient, visit }) => navigation.navigate('Chart', { patientId: patient.id, visitId: visit?.id })}
       />
     </Screen>

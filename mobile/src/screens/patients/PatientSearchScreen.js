@@ -1,8 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NoMatchesState, PatientResults, Screen, SearchField, Text, TitleHeader } from '../../components';
+import {
+  Button,
+  Footer,
+  NoMatchesState,
+  PatientResults,
+  Screen,
+  SearchField,
+  Text,
+  TitleHeader,
+} from '../../components';
 import { usePatientSearch } from '../../hooks/queries/usePatients';
+import { useIsOffline } from '../../store/connection';
 import { NoPatientsState } from './NoPatientsState';
 
 const MAX_MATCH_COUNT = 20;
@@ -36,10 +46,17 @@ export function PatientSearch({ title, onSelect, noMatchesAction, children }) {
 
 export function PatientSearchScreen({ navigation }) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   return (
     <PatientSearch
       title={t('tabs.search')}
       onSelect={({ patient }) => navigation.navigate('Chart', { patientId: patient.id })}
-    />
+    >
+      {isOffline && (
+        <Footer isAboveTabBar>
+          <Button label={t('patients.searchStored')} onPress={() => navigation.navigate('Patients')} />
+        </Footer>
+      )}
+    </PatientSearch>
   );
 }

@@ -2,7 +2,7 @@ import CloudCheckIcon from 'lucide-react-native/icons/cloud-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeError } from '../../api/ApiError';
+import { describeError, isConnectionError } from '../../api/ApiError';
 import {
   Button,
   Card,
@@ -69,6 +69,11 @@ export function PendingUploadsScreen({ navigation }) {
   );
 }
 
+function getWaitCause(lastError) {
+  if (!lastError) return 'sending';
+  return isConnectionError(lastError) ? lastError.code : 'serverError';
+}
+
 function EntryCard({ entry, onOpen }) {
   const { t } = useTranslation();
   const lastError = useUploadStore((state) => state.lastError);
@@ -84,30 +89,27 @@ function EntryCard({ entry, onOpen }) {
     if (isConfirmed) await discardEntry(entry.id).catch(showError);
   }
 
-  const waitCause = ['offline', 'unreachable'].includes(lastError?.code)
-    ? lastError.code
-    : lastError
-      ? 'serverError'
-      : 'sending';
   return (
     <Card marginTop={8}>
       <Row gap={12} alignItems="flex-start">
         {kind === 'vitals' && <ScoreBadge reading={preview} />}
         <View flex={1} gap={2}>
           <Text variant="rowTitle">{patient.name}</Text>
-          <Text variant="secondary">
-            {joinDetails(t(`uploads.kinds.${kind}`), formatRecentTime(preview?.takenAt ?? entry.queuedAt))}
-          </Text>
+          <Row flexWrap="wrap" justifyContent="space-between" rowGap={4}>
+            <Text variant="secondary">
+              {joinDetails(t(`uploads.kinds.${kind}`), formatRecentTime(preview?.takenAt ?? entry.queuedAt))}
+            </Text>
+            <Chip
+              tone={rejection ? 'danger' : 'caution'}
+              label={t(rejection ? 'uploads.notAccepted' : 'uploads.notSent')}
+            />
+          </Row>
         </View>
-        <Chip
-          tone={rejection ? 'danger' : 'caution'}
-          label={t(rejection ? 'uploads.notAccepted' : 'uploads.notSent')}
-        />
       </Row>
       {kind === 'vitals' && <Text variant="secondary">{describeValues(preview)}</Text>}
       {preview?.alertReason && <Notice tone="danger" message={t('uploads.nobodyAlerted')} />}
       <Text variant="secondary" fontFamily="$medium" color={rejection ? '$danger' : '$text'}>
-        {rejection ? describeError(rejection) : t(`uploads.causes.${waitCause}`)}
+        {rejection ? describeError(rejection) : t(`uploads.causes.${getWaitCause(lastError)}`)}
       </Text>
       {rejection && (
         <Row gap={28} paddingTop={6} paddingBottom={2} flexWrap="wrap">

@@ -53,6 +53,7 @@ export function LatestVitals({ record }) {
           </Text>
         </VitalTile>
       </Row>
+      <UnscoredMeasurements record={record} />
       {(latest.incomplete || latest.unscoredReason) && (
         <Text variant="secondary">{joinDetails(describeScore(latest), latest.notMeasuredReason)}</Text>
       )}
@@ -63,6 +64,23 @@ export function LatestVitals({ record }) {
       )}
     </Section>
   );
+}
+
+/** The latest blood pressure in full, and the visit's latest weight, which may be from an earlier reading. */
+function UnscoredMeasurements({ record }) {
+  const { t } = useTranslation();
+  const readings = listValidReadings(record);
+  const [latest] = readings;
+  const weighedReading = readings.find((reading) => reading.weightKg !== undefined);
+  const text = joinDetails(
+    latest.dbp !== undefined && t('vitals.bloodPressure', { sbp: formatVital('sbp', latest), dbp: latest.dbp }),
+    weighedReading &&
+      t(weighedReading === latest ? 'vitals.weight' : 'vitals.earlierWeight', {
+        weight: formatVital('weightKg', weighedReading),
+        time: formatRecentTime(weighedReading.takenAt),
+      }),
+  );
+  return text ? <Text variant="secondaryStrong">{text}</Text> : null;
 }
 
 function ParameterSparkline({ parameter, readings }) {
@@ -81,15 +99,18 @@ function VitalTile({ parameter, reading, unit, children }) {
         <Text variant="secondary" numberOfLines={1}>
           {t(`vitals.short.${parameter}`)}
         </Text>
-        <Text
-          variant="figure"
-          fontSize={23}
-          color={getVitalColor(parameter, reading)}
-          {...(value.length > 5 && { fontSize: 14, lineHeight: 19, paddingVertical: 5 })}
-        >
-          {value}
-          {unit && reading[parameter] !== undefined && <Text variant="caption"> {unit}</Text>}
-        </Text>
+        <Row flexWrap="wrap" alignItems="baseline" columnGap={4} rowGap={0}>
+          <Text
+            variant="figure"
+            fontSize={23}
+            color={getVitalColor(parameter, reading)}
+            flexShrink={1}
+            {...(value.length > 5 && { fontSize: 14, lineHeight: 19, paddingVertical: 5 })}
+          >
+            {value}
+          </Text>
+          {unit && reading[parameter] !== undefined && <Text variant="caption">{unit}</Text>}
+        </Row>
         {children}
       </Card>
     </View>

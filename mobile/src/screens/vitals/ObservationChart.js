@@ -11,9 +11,11 @@ import { formatDate, formatRecentTime, formatTime, getLocalDate } from '../../ut
 import { describeScore, formatVital } from '../../utils/vitalsText';
 import { getSteps, NUMERIC_PARAMETERS } from '../../utils/warningScore';
 
-const MIN_COLUMN_WIDTH = 44;
-const HEADER_HEIGHT = 66;
-const TITLE_HEIGHT = 26;
+const MIN_COLUMN_WIDTH = 50;
+/** The fixed heights and widths hold text up to this scale. The table shows the same values. */
+const MAX_FONT_SCALE = 1.3;
+const HEADER_HEIGHT = 76;
+const TITLE_HEIGHT = 28;
 const GRAPH_HEIGHT = 70;
 const PANEL_HEIGHT = TITLE_HEIGHT + GRAPH_HEIGHT;
 /** Leaves room for a value's label above the highest point. */
@@ -65,8 +67,15 @@ export function ObservationChart({ readings, onSelect, onEndReached }) {
         )}
       />
       {NUMERIC_PARAMETERS.map((parameter, index) => (
-        <View key={parameter} position="absolute" top={HEADER_HEIGHT + index * PANEL_HEIGHT + 6} pointerEvents="none">
-          <Text variant="secondaryStrong" maxFontSizeMultiplier={1.1}>
+        <View
+          key={parameter}
+          position="absolute"
+          top={HEADER_HEIGHT + index * PANEL_HEIGHT}
+          height={TITLE_HEIGHT - 2}
+          justifyContent="flex-end"
+          pointerEvents="none"
+        >
+          <Text variant="secondaryStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t(`vitals.long.${parameter}`)}, {VITAL_PARAMETERS[parameter].unit}
           </Text>
         </View>
@@ -94,11 +103,11 @@ function ReadingColumn({ reading, earlier, later, scales, width, onPress }) {
           fontFamily="$semibold"
           color={reading.isQueued ? '$caution' : '$text'}
           numberOfLines={1}
-          maxFontSizeMultiplier={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {reading.isQueued ? t('uploads.notSentShort') : isFirstOfDay && formatDate(reading.takenAt, 'd MMM')}
         </Text>
-        <Text variant="caption" marginBottom={2} maxFontSizeMultiplier={1.1}>
+        <Text variant="caption" marginBottom={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {formatTime(reading.takenAt)}
         </Text>
         <ScoreBadge isCompact reading={reading} />

@@ -1,7 +1,7 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Field, Input, Text, View } from '../../components';
+import { Chip, Field, Input, Row, Text } from '../../components';
 import { fontFamilies } from '../../constants/fonts';
 import { POINT_TONES, VITAL_PARAMETERS } from '../../constants/vitals';
 import { formatVital } from '../../utils/vitalsText';
@@ -9,6 +9,9 @@ import { getPoints, NUMERIC_PARAMETERS } from '../../utils/warningScore';
 import { parseVital } from './vitalsForm';
 
 const FIGURE_STYLE = { fontFamily: fontFamilies.serifMedium, fontSize: 23, paddingVertical: 4 };
+const MAX_FONT_SCALE = 1.3;
+/** The width of one digit at MAX_FONT_SCALE. The unit and the points wrap before a value is cut off. */
+const DIGIT_WIDTH = 17;
 
 /** One numeric parameter, with its previous value and its live points. `spo2Scale` is absent for an unscored reading. */
 export function VitalInput({ form, name, next, previous, spo2Scale, autoFocus }) {
@@ -30,7 +33,7 @@ export function VitalInput({ form, name, next, previous, spo2Scale, autoFocus })
   return (
     <Field
       flex={1}
-      label={label}
+      label={t(`vitals.short.${name}`)}
       note={previous?.[name] !== undefined && t('vitals.was', { value: formatVital(name, previous) })}
       error={error}
     >
@@ -48,16 +51,21 @@ export function VitalInput({ form, name, next, previous, spo2Scale, autoFocus })
         returnKeyType={next ? 'next' : 'done'}
         submitBehavior={next ? 'submit' : 'blurAndSubmit'}
         onSubmitEditing={() => next && form.setFocus(next)}
-        style={text ? FIGURE_STYLE : undefined}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={text ? { ...FIGURE_STYLE, minWidth: Math.min(text.length, 4) * DIGIT_WIDTH } : undefined}
         trailing={
-          <>
-            {(text || !blankText) && <Text variant="secondary">{unit}</Text>}
-            {points > 0 && (
-              <View marginRight={-4} marginLeft={-2}>
-                <Chip tone={POINT_TONES[points]} label={`+${points}`} />
-              </View>
-            )}
-          </>
+          <Row
+            flexShrink={1}
+            flexWrap="wrap"
+            justifyContent="flex-end"
+            columnGap={4}
+            rowGap={0}
+            marginHorizontal={-5}
+            paddingVertical={3}
+          >
+            {(text || !blankText) && <Text variant="caption">{unit}</Text>}
+            {points > 0 && <Chip tone={POINT_TONES[points]} label={`+${points}`} />}
+          </Row>
         }
       />
     </Field>

@@ -29,7 +29,7 @@ function getGroup(dueTime, now) {
 }
 
 /** Returns the items in round order: the overdue, sickest first, and then the rest by due time. */
-export function sortRound(items, now) {
+function sortRound(items, now) {
   const getRank = ({ clinical, group }) =>
     group === 'overdue' ? (BAND_RANKS[clinical.latestVitals?.ewsBand] ?? 2) : 3;
   return items

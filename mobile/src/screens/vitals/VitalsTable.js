@@ -6,7 +6,9 @@ import { describeScore, describeValues, formatVital, getVitalColor } from '../..
 import { NUMERIC_PARAMETERS } from '../../utils/warningScore';
 
 const TIME_COLUMN_WIDTH = 52;
-const SCORE_COLUMN_WIDTH = 42;
+const SCORE_COLUMN_WIDTH = 38;
+/** Each column's share of the width, by the length of its values. */
+const COLUMN_FLEX = { rr: 3, spo2: 4, sbp: 4, hr: 4.3, tempC: 4.5 };
 
 /** Every reading as a row, latest first. A voided reading stays, struck through. */
 export function VitalsTable({ readings, onSelect, onEndReached }) {
@@ -23,7 +25,14 @@ export function VitalsTable({ readings, onSelect, onEndReached }) {
         borderColor="$border"
       >
         {NUMERIC_PARAMETERS.map((parameter) => (
-          <Text key={parameter} variant="caption" fontFamily="$semibold" flex={1} flexBasis={0} textAlign="right">
+          <Text
+            key={parameter}
+            variant="caption"
+            fontFamily="$semibold"
+            flex={COLUMN_FLEX[parameter]}
+            flexBasis={0}
+            textAlign="right"
+          >
             {t(`vitals.column.${parameter}`)}
           </Text>
         ))}
@@ -66,7 +75,7 @@ function ReadingRow({ reading, onPress }) {
         {NUMERIC_PARAMETERS.map((parameter) => (
           <Text
             key={parameter}
-            flex={1}
+            flex={COLUMN_FLEX[parameter]}
             flexBasis={0}
             textAlign="right"
             fontFamily="$medium"
