@@ -2,6 +2,7 @@
 package fake
 
 import (
+	"math"
 	"time"
 
 	"selasar.id/server/dev/fake/satusehat"
@@ -14,13 +15,10 @@ import (
 
 // Services holds one running stand-in for each outside system.
 type Services struct {
-	AI *AI
-
+	AI       *AI
+	BPJS     *BPJS
 	National *satusehat.Platform
-
-	BPJS *BPJS
-
-	Mailbox *Mailbox
+	Mailbox  *Mailbox
 }
 
 // StartServices starts every stand-in. onEmail is called for each email received.
@@ -44,14 +42,15 @@ func (s *Services) Close() {
 // BuildConfig returns a configuration that points the production clients at the stand-ins.
 func (s *Services) BuildConfig() app.Config {
 	return app.Config{
-		AI: s.AI.BuildConfig(),
-
-		BPJS: insurance.Config{VClaimURL: s.BPJS.VClaimURL, PCareURL: s.BPJS.PCareURL, Timeout: 8 * time.Second},
-
-		SecretKey: "development-only-secret-key-0123456789",
-		SMTP:      mail.Config{Host: "127.0.0.1", Port: s.Mailbox.Port, From: "Selasar <no-reply@selasar.example>", AllowPlaintext: true},
-
+		SecretKey:     "development-only-secret-key-0123456789",
 		EncryptionKey: "development-only-encryption-key-0123456789",
+		AI:            s.AI.BuildConfig(),
+		BPJS:          insurance.Config{VClaimURL: s.BPJS.VClaimURL, PCareURL: s.BPJS.PCareURL, Timeout: 8 * time.Second},
 		National:      national.Config{BaseURL: s.National.URL, RequestsPerSecond: 1000, RequestTimeout: 20 * time.Second},
+		SMTP: mail.Config{
+			Host: "127.0.0.1", Port: s.Mailbox.Port, From: "Selasar <no-reply@selasar.example>", AllowPlaintext: true,
+			// The benchmark sends every email from one address and one user.
+			HourlyLimits: mail.Limits{PerClient: math.MaxInt32, PerUser: math.MaxInt32, PerRecipient: math.MaxInt32},
+		},
 	}
 }

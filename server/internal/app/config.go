@@ -63,6 +63,9 @@ func (c Config) validate() error {
 	}
 	require(len(c.SecretKey) >= minSecretKeyLength, "SECRET_KEY must have at least 32 characters")
 	require(len(c.EncryptionKey) >= minSecretKeyLength, "ENCRYPTION_KEY must have at least 32 characters")
+	require(c.SMTP.HourlyLimits.PerClient > 0, "SMTP_HOURLY_LIMIT_PER_CLIENT must be greater than 0")
+	require(c.SMTP.HourlyLimits.PerUser > 0, "SMTP_HOURLY_LIMIT_PER_USER must be greater than 0")
+	require(c.SMTP.HourlyLimits.PerRecipient > 0, "SMTP_HOURLY_LIMIT_PER_RECIPIENT must be greater than 0")
 	require(isEmptyOrHTTPURL(c.BPJS.VClaimURL), "BPJS_VCLAIM_URL must be an http or https URL")
 	require(isEmptyOrHTTPURL(c.BPJS.PCareURL), "BPJS_PCARE_URL must be an http or https URL")
 	require(c.BPJS.Timeout > 0 && c.BPJS.Timeout < appRequestTimeout, "BPJS_TIMEOUT must be above 0s and below 15s")

@@ -49,6 +49,7 @@ func TestEveryInvalidVariableIsNamed(t *testing.T) {
 	invalidVariables := map[string]string{
 		"SECRET_KEY": "short-secret", "ENCRYPTION_KEY": "short-secret", "PORT": "70000", "DATABASE_POOL_SIZE": "1",
 		"BPJS_TIMEOUT": "30s", "BPJS_VCLAIM_URL": "vclaim.example", "BPJS_PCARE_URL": "ftp://pcare.example", "SATUSEHAT_BASE_URL": "https://",
+		"SMTP_HOURLY_LIMIT_PER_CLIENT": "0", "SMTP_HOURLY_LIMIT_PER_USER": "0", "SMTP_HOURLY_LIMIT_PER_RECIPIENT": "-1",
 	}
 
 	_, err := loadConfig(t, invalidVariables)

@@ -24,6 +24,9 @@ import (
 // Client sends requests to the router as one user.
 type Client struct {
 	fixture.Member
+	// ForwardedFor is sent as X-Forwarded-For unless it is empty.
+	ForwardedFor string
+
 	handler http.Handler
 }
 
@@ -65,6 +68,9 @@ func (c *Client) Send(t *testing.T, method, path string, body any) Response {
 	request.Header.Set("Content-Type", rawBody.ContentType)
 	if c.Token != "" {
 		request.Header.Set("Authorization", "Bearer "+c.Token)
+	}
+	if c.ForwardedFor != "" {
+		request.Header.Set("X-Forwarded-For", c.ForwardedFor)
 	}
 	recorder := httptest.NewRecorder()
 	c.handler.ServeHTTP(recorder, request)

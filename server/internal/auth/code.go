@@ -20,7 +20,7 @@ import (
 const (
 	codeLifetime    = 10 * time.Minute
 	maxCodeAttempts = 5
-	// The limits count unused codes per email, because a whole hospital may share one IP address.
+	// These limits count the unused codes of one email, and so bound the guesses at its codes.
 	maxCodesPer15Minutes = 5
 	maxCodesPerDay       = 20
 )
@@ -31,7 +31,7 @@ var (
 )
 
 // RequestCode emails a new code, which replaces every earlier code of that address.
-func (s *Service) RequestCode(ctx context.Context, input api.SignInCodeInput) error {
+func (s *Service) RequestCode(ctx context.Context, clientIP string, input api.SignInCodeInput) error {
 	email, err := normalize.Email("email", input.Email)
 	if err != nil {
 		return err
@@ -43,20 +43,20 @@ func (s *Service) RequestCode(ctx context.Context, input api.SignInCodeInput) er
 	code := fmt.Sprintf("%06d", number)
 
 	codeID, err := store.RunInTx(ctx, s.pool, func(tx pgx.Tx) (int64, error) {
-		return s.insertCode(ctx, store.New(tx), email, code)
+		return s.insertCode(ctx, store.New(tx), clientIP, email, code)
 	})
 	if err != nil {
 		return err
 	}
 	if err := s.mail.Send(ctx, buildCodeMessage(email, code, input.Language)); err != nil {
-		// An undelivered code must neither count against the limit nor replace a delivered one.
+		// An undelivered code must neither count as unused nor replace a delivered one.
 		// One that was attempted stays, because an SMTP outage would otherwise allow unlimited guesses.
 		return errors.Join(err, store.New(s.pool).DeleteUnattemptedSignInCode(ctx, codeID))
 	}
 	return nil
 }
 
-func (s *Service) insertCode(ctx context.Context, queries *store.Queries, email, code string) (int64, error) {
+func (s *Service) insertCode(ctx context.Context, queries *store.Queries, clientIP, email, code string) (int64, error) {
 	if err := queries.LockSignInEmail(ctx, email); err != nil {
 		return 0, fmt.Errorf("lock sign-in email: %w", err)
 	}
@@ -66,6 +66,9 @@ func (s *Service) insertCode(ctx context.Context, queries *store.Queries, email,
 	}
 	if counts.Last15Minutes >= maxCodesPer15Minutes || counts.LastDay >= maxCodesPerDay {
 		return 0, errTooManyCodes
+	}
+	if err := s.mail.CountSignInCode(ctx, queries, clientIP, email, s.now()); err != nil {
+		return 0, err
 	}
 	return queries.InsertSignInCode(ctx, store.InsertSignInCodeParams{Email: email, CodeHash: s.hashCode(email, code), CreatedAt: s.now()})
 }

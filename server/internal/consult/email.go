@@ -60,7 +60,7 @@ func (s *Service) notifyPatient(ctx context.Context, row store.ConsultDetail, te
 	if row.EmailSent || row.LinkRemovedAt != nil {
 		return convertConsult(row), nil
 	}
-	if err := s.services.Mail.Send(ctx, buildEmail(template, row)); err != nil {
+	if err := s.sendEmail(ctx, row, template); err != nil {
 		slog.WarnContext(ctx, "consult email was not sent", "consult_id", row.ID, "error", err)
 		return convertConsult(row), nil
 	}
@@ -70,6 +70,13 @@ func (s *Service) notifyPatient(ctx context.Context, row store.ConsultDetail, te
 	}
 	row.EmailSent = true
 	return convertConsult(row), nil
+}
+
+func (s *Service) sendEmail(ctx context.Context, row store.ConsultDetail, template emailTemplate) error {
+	if err := s.services.Mail.CountNotification(ctx, store.New(s.pool), row.DoctorID, row.PatientEmail, s.now()); err != nil {
+		return err
+	}
+	return s.services.Mail.Send(ctx, buildEmail(template, row))
 }
 
 // buildEmail names the facility and the time only. The patient, the doctor and the unit could reveal a condition.

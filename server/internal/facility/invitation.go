@@ -72,6 +72,9 @@ func (s *Service) sendInvitation(ctx context.Context, queries *store.Queries, ac
 	if err != nil {
 		return err
 	}
+	if err := s.mail.CountNotification(ctx, queries, actor.UserID, input.Email, s.now()); err != nil {
+		return err
+	}
 	return s.mail.Send(ctx, buildInvitationMessage(input, row.Name, admin.DisplayName))
 }
 

@@ -11,6 +11,7 @@ import (
 
 	"selasar.id/server/api"
 	"selasar.id/server/internal/apptest"
+	"selasar.id/server/internal/mail"
 	"selasar.id/server/internal/store"
 	"selasar.id/server/internal/visit"
 )
@@ -35,6 +36,17 @@ func TestPruningKeepsOnlyTheCodesOfTheLastDay(t *testing.T) {
 	server.Clock.Advance(23 * time.Hour)
 
 	require.Equal(t, []string{"recent@mail.example"}, listEmailsAfterPruning(t, server, "SELECT array_agg(email) FROM sign_in_codes"))
+}
+
+func TestPruningKeepsOnlyTheEmailCountsOfThePresentHour(t *testing.T) {
+	t.Parallel()
+	server := newEmailLimitedServer(t, mail.Limits{PerClient: 9, PerRecipient: 9})
+	sendCodeRequest(t, server, "old@mail.example").RequireSuccess(t)
+	server.Clock.Advance(time.Hour)
+	sendCodeRequest(t, server, "recent@mail.example").RequireSuccess(t)
+
+	require.Equal(t, []string{"code recent@mail.example"},
+		listEmailsAfterPruning(t, server, "SELECT array_agg(key) FROM email_counts WHERE key LIKE '%@%'"))
 }
 
 func TestPruningKeepsOnlyUnexpiredSessions(t *testing.T) {

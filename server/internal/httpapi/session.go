@@ -3,11 +3,14 @@ package httpapi
 import (
 	"context"
 
+	"github.com/gin-gonic/gin"
+
 	"selasar.id/server/api"
 )
 
 func (s *Server) RequestSignInCode(ctx context.Context, request api.RequestSignInCodeRequestObject) (api.RequestSignInCodeResponseObject, error) {
-	return api.RequestSignInCode204Response{}, s.Auth.RequestCode(ctx, *request.Body)
+	clientIP := ctx.Value(gin.ContextKey).(*gin.Context).ClientIP()
+	return api.RequestSignInCode204Response{}, s.Auth.RequestCode(ctx, clientIP, *request.Body)
 }
 
 func (s *Server) VerifySignInCode(ctx context.Context, request api.VerifySignInCodeRequestObject) (api.VerifySignInCodeResponseObject, error) {

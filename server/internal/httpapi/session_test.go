@@ -61,6 +61,15 @@ func createSecondClinic(t *testing.T, client *apptest.Client) api.Facility {
 	})
 }
 
+func sendFacilitySelection(t *testing.T, client *apptest.Client, facilityID uuid.UUID) apptest.Response {
+	return client.Send(t, http.MethodPost, "/auth/select-facility", api.FacilitySelectionInput{FacilityID: facilityID})
+}
+
+// selectFacility returns a client of the same session that is scoped to facilityID.
+func selectFacility(t *testing.T, server *apptest.Server, client *apptest.Client, facilityID uuid.UUID) *apptest.Client {
+	return server.NewClient(apptest.Decode[api.Session](t, sendFacilitySelection(t, client, facilityID)).Token)
+}
+
 func TestSignInWithOneMembershipGivesScopedToken(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
@@ -249,11 +258,11 @@ func TestSignOutRevokesEveryTokenOfThatSessionOnly(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
 	otherSession := signInWithCode(t, f.Server, f.Nurse.Email)
-	clinicSession := apptest.Post[api.Session](t, f.Nurse, "/auth/select-facility", api.FacilitySelectionInput{FacilityID: createSecondClinic(t, f.Nurse).ID})
+	clinicClient := selectFacility(t, f.Server, f.Nurse, createSecondClinic(t, f.Nurse).ID)
 
 	f.Nurse.Send(t, http.MethodPost, "/auth/sign-out", nil).RequireSuccess(t)
 
-	for _, token := range []string{f.Nurse.Token, clinicSession.Token} {
+	for _, token := range []string{f.Nurse.Token, clinicClient.Token} {
 		sendSessionRequest(t, f.Server, token).RequireError(t, http.StatusUnauthorized, "unauthenticated")
 	}
 	sendSessionRequest(t, f.Server, otherSession.Token).RequireSuccess(t)
@@ -284,15 +293,14 @@ func TestMemberOfSeveralFacilitiesSelectsOne(t *testing.T) {
 	client := f.Server.NewClient(session.Token)
 	client.Send(t, http.MethodGet, "/home", nil).RequireError(t, http.StatusForbidden, "noMembership")
 	for facilityID, expectedRole := range map[uuid.UUID]api.Role{f.ID: api.RoleNurse, clinic.ID: api.RoleAdmin} {
-		scoped := apptest.Post[api.Session](t, client, "/auth/select-facility", api.FacilitySelectionInput{FacilityID: facilityID})
-		require.Equal(t, []api.Role{expectedRole}, apptest.Get[api.Home](t, f.Server.NewClient(scoped.Token), "/home").Membership.Roles)
+		scopedClient := selectFacility(t, f.Server, client, facilityID)
+		require.Equal(t, []api.Role{expectedRole}, apptest.Get[api.Home](t, scopedClient, "/home").Membership.Roles)
 	}
 }
 
 func TestSelectingFacilityNeedsMembership(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
-	input := api.FacilitySelectionInput{FacilityID: f.Server.AddFacility(t).ID}
 
-	f.Nurse.Send(t, http.MethodPost, "/auth/select-facility", input).RequireError(t, http.StatusForbidden, "forbidden")
+	sendFacilitySelection(t, f.Nurse, f.Server.AddFacility(t).ID).RequireError(t, http.StatusForbidden, "forbidden")
 }

@@ -26,7 +26,7 @@ var messageHTML string
 
 var messageTemplate = htmltemplate.Must(htmltemplate.New("message").Parse(messageHTML))
 
-// Config locates the SMTP server.
+// Config locates the SMTP server and limits its use.
 type Config struct {
 	Host     string `env:"HOST,notEmpty"`
 	Port     int    `env:"PORT"           envDefault:"587"`
@@ -34,7 +34,8 @@ type Config struct {
 	Password string `env:"PASSWORD"`
 	From     string `env:"FROM,notEmpty"`
 	// AllowPlaintext disables TLS, for a relay on the same host.
-	AllowPlaintext bool `env:"ALLOW_PLAINTEXT"`
+	AllowPlaintext bool   `env:"ALLOW_PLAINTEXT"`
+	HourlyLimits   Limits `envPrefix:"HOURLY_LIMIT_"`
 }
 
 // Message is an email with a heading, paragraphs and an optional value shown large.
@@ -50,6 +51,7 @@ type Message struct {
 type Sender struct {
 	client *gomail.Client
 	from   string
+	limits Limits
 }
 
 // NewSender validates config and returns a Sender. It opens no connection.
@@ -74,10 +76,11 @@ func NewSender(config Config) (*Sender, error) {
 	if err := gomail.NewMsg().From(config.From); err != nil {
 		return nil, fmt.Errorf("parse SMTP_FROM: %w", err)
 	}
-	return &Sender{client: client, from: config.From}, nil
+	return &Sender{client: client, from: config.From, limits: config.HourlyLimits}, nil
 }
 
 // Send delivers message as plain text and HTML. It returns ErrUnavailable if the delivery fails.
+// The caller has counted it with CountSignInCode or CountNotification.
 func (s *Sender) Send(ctx context.Context, message Message) error {
 	email := gomail.NewMsg()
 	if err := email.From(s.from); err != nil {

@@ -12,6 +12,7 @@ import (
 
 	"selasar.id/server/internal/access"
 	"selasar.id/server/internal/attachment"
+	"selasar.id/server/internal/mail"
 	"selasar.id/server/internal/store"
 	"selasar.id/server/internal/visit"
 )
@@ -55,6 +56,9 @@ func (s *Service) Prune(ctx context.Context) error {
 	queries := store.New(s.pool)
 	if err := queries.DeleteOldSignInCodes(ctx, s.now().Add(-codeRetention)); err != nil {
 		return fmt.Errorf("delete old sign-in codes: %w", err)
+	}
+	if err := queries.DeleteOldEmailCounts(ctx, s.now().Add(-mail.LimitWindow)); err != nil {
+		return fmt.Errorf("delete old email counts: %w", err)
 	}
 	if err := queries.DeleteExpiredSessions(ctx, s.now()); err != nil {
 		return fmt.Errorf("delete expired sessions: %w", err)

@@ -1,6 +1,9 @@
 -- name: DeleteOldSignInCodes :exec
 DELETE FROM sign_in_codes WHERE created_at < @created_before;
 
+-- name: DeleteOldEmailCounts :exec
+DELETE FROM email_counts WHERE window_start < @started_before;
+
 -- name: DeleteExpiredSessions :exec
 DELETE FROM sessions WHERE expires_at < @now;
 
