@@ -67,6 +67,9 @@ func (s *Service) GetSession(ctx context.Context, actor access.Actor) (api.Sessi
 	if err != nil {
 		return api.Session{}, fmt.Errorf("get session %s: %w", actor.SessionID, err)
 	}
+	if slices.Contains(row.RevokedFacilityIds, actor.FacilityID) {
+		return api.Session{}, apperr.ErrUnauthenticated
+	}
 	memberships, err := facility.ListMemberships(ctx, queries, actor.UserID)
 	if err != nil {
 		return api.Session{}, err

@@ -66,9 +66,11 @@ func (s *Service) UpdateMemberWithCallback(ctx context.Context, actor access.Act
 		if !hasAdmin {
 			return errLastAdmin
 		}
-		// A member may have been deactivated because their phone was lost, so its token must not work again.
+		// A member may have been deactivated because their phone was lost, so its token must not work here again.
+		// Other facilities are not affected, because anyone can create a facility and add any email to it.
 		if !previous.Active && updated.Active {
-			if err := queries.RevokeUserSessions(ctx, store.RevokeUserSessionsParams{UserID: userID, Now: s.now()}); err != nil {
+			err := queries.RevokeUserSessionsInFacility(ctx, store.RevokeUserSessionsInFacilityParams{FacilityID: actor.FacilityID, UserID: userID})
+			if err != nil {
 				return fmt.Errorf("revoke sessions of user %s: %w", userID, err)
 			}
 		}

@@ -108,12 +108,39 @@ func TestTokenOfDeactivatedMemberIsRefusedAtOnce(t *testing.T) {
 func TestReactivatedMemberMustSignInAgain(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
-	sendMemberUpdate(t, f.Admin, f.Nurse.ID, buildMemberInput(false, api.RoleNurse)).RequireSuccess(t)
 
-	sendMemberUpdate(t, f.Admin, f.Nurse.ID, buildMemberInput(true, api.RoleNurse)).RequireSuccess(t)
+	deactivateAndReactivateNurse(t, f.Admin, f.Nurse.ID)
 
 	f.Nurse.Send(t, http.MethodGet, "/patients", nil).RequireError(t, http.StatusUnauthorized, "unauthenticated")
 	f.Server.SignIn(t, f.Nurse.Email).Send(t, http.MethodGet, "/patients", nil).RequireSuccess(t)
+}
+
+func deactivateAndReactivateNurse(t *testing.T, admin *apptest.Client, userID uuid.UUID) {
+	t.Helper()
+	for _, isActive := range []bool{false, true} {
+		sendMemberUpdate(t, admin, userID, buildMemberInput(isActive, api.RoleNurse)).RequireSuccess(t)
+	}
+}
+
+func TestEarlierSessionCannotSelectTheFacilityAfterReactivation(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	clinicClient := selectFacility(t, f.Server, f.Nurse, createSecondClinic(t, f.Nurse).ID)
+
+	deactivateAndReactivateNurse(t, f.Admin, f.Nurse.ID)
+
+	sendFacilitySelection(t, clinicClient, f.ID).RequireError(t, http.StatusUnauthorized, "unauthenticated")
+}
+
+func TestReactivationEndsNoSessionInAnotherFacility(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	otherAdmin := f.Server.AddFacility(t).Admin
+	sendInvitation(t, otherAdmin, f.Nurse.Email).RequireSuccess(t)
+
+	deactivateAndReactivateNurse(t, otherAdmin, f.Nurse.ID)
+
+	f.Nurse.Send(t, http.MethodGet, "/patients", nil).RequireSuccess(t)
 }
 
 func TestLastAdminCannotBeRemoved(t *testing.T) {

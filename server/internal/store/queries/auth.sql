@@ -30,15 +30,16 @@ INSERT INTO sessions (user_id, expires_at) VALUES ($1, $2) RETURNING id;
 -- name: RevokeSession :exec
 UPDATE sessions SET revoked_at = @now::timestamptz WHERE id = @id;
 
--- name: RevokeUserSessions :exec
-UPDATE sessions SET revoked_at = @now::timestamptz WHERE user_id = @user_id AND revoked_at IS NULL;
+-- name: RevokeUserSessionsInFacility :exec
+UPDATE sessions SET revoked_facility_ids = revoked_facility_ids || sqlc.arg(facility_id)::uuid
+WHERE user_id = @user_id AND sqlc.arg(facility_id)::uuid <> ALL (revoked_facility_ids);
 
 -- name: GetSessionUser :one
-SELECT sqlc.embed(u), s.expires_at FROM sessions s JOIN users u ON u.id = s.user_id WHERE s.id = $1;
+SELECT sqlc.embed(u), s.expires_at, s.revoked_facility_ids FROM sessions s JOIN users u ON u.id = s.user_id WHERE s.id = $1;
 
 -- name: AuthenticateSession :one
 SELECT s.user_id, m.roles, m.unit_ids, f.enabled_modules, f.time_zone
 FROM sessions s
 LEFT JOIN members m ON m.user_id = s.user_id AND m.facility_id = @facility_id AND m.active
 LEFT JOIN facilities f ON f.id = m.facility_id
-WHERE s.id = @id AND s.revoked_at IS NULL;
+WHERE s.id = @id AND s.revoked_at IS NULL AND @facility_id <> ALL (s.revoked_facility_ids);
