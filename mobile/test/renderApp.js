@@ -13,6 +13,12 @@ import { buildSession, units } from './fixtures';
 /** Declare a test's responses before `renderApp`. An undeclared request gets 404 without a body. */
 export const mockServer = new MockAdapter(httpClient);
 
+// These tests run the whole app on real timers, with which TanStack Query, the lists and the tab navigator set state
+// between a test's steps. React would warn about each of those updates. `render`, `press` and `fill` still use act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(() => {
   cleanup();
   mockServer.reset();

@@ -43,6 +43,8 @@ function VitalsLine({ visit, clinical, now }) {
 export function PatientRow({ item: { patient, visit, clinical }, now, showsRecordDetails, onPress }) {
   const { t } = useTranslation();
   const dueTime = clinical ? getDueTime(visit, clinical.latestVitals) : null;
+  // A finished visit's bed may already hold another patient.
+  const location = visit && (visit.finishedAt ? visit.unitName : formatLocation(visit));
   const sexAndAge = `${t(`sexShort.${patient.sex}`)} ${formatPatientAge(patient)}`;
   return (
     <Touchable
@@ -67,7 +69,7 @@ export function PatientRow({ item: { patient, visit, clinical }, now, showsRecor
           {visit && <VisitStatusChip status={visit.status} />}
         </Row>
         <Text variant="secondary" numberOfLines={2}>
-          {joinDetails(visit && formatLocation(visit), sexAndAge, clinical ? clinical.diagnosis : visit?.doctorName)}
+          {joinDetails(location, sexAndAge, clinical ? clinical.diagnosis : visit?.doctorName)}
         </Text>
         {(showsRecordDetails || !clinical) && (
           <Text variant="secondary">

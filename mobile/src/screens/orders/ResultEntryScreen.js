@@ -23,7 +23,9 @@ import { useOrderRecord, useRecordResult } from '../../hooks/queries/useOrders';
 import { useApiForm } from '../../hooks/useApiForm';
 import { createId } from '../../lib/adapters';
 import { i18n } from '../../lib/i18n';
+import { interpretLabValue } from '../../lib/labValue';
 import { formatIdentity, formatLocation, getLocalDate, joinDetails } from '../../utils/format';
+import { describeValue, isFlaggedValue } from '../../utils/results';
 import { getAge } from '../../utils/time';
 import { UrgentChip } from './chips';
 import { listResultImages } from './ResultContent';
@@ -42,17 +44,18 @@ export function ResultEntryScreen({ route }) {
   );
 }
 
-/** Names the patient once more, the critical values, and the rows that have no value. */
+/** Names the patient once more, the flagged values, and the rows that have no value. */
 function confirmRelease({ order, patient }, rows) {
   const blankNames = rows.filter((row) => row.name.trim() && !row.value.trim()).map((row) => row.name);
-  const criticalValues = rows
-    .filter((row) => row.critical && row.value.trim())
-    .map((row) => `${row.name} ${row.value}`);
+  const flaggedValues = rows
+    .filter((row) => row.value.trim())
+    .map((row) => ({ ...row, flag: interpretLabValue(row.value, row.range).flag }))
+    .filter(isFlaggedValue);
   return requestConfirmation({
     title: i18n.t('results.confirmTitle', { name: patient.name }),
     message: [
       joinDetails(order.test, formatIdentity(patient)),
-      criticalValues.length > 0 && i18n.t('results.confirmCritical', { values: criticalValues.join('; ') }),
+      flaggedValues.map((value) => `${value.name}: ${describeValue(value)}`).join('\n'),
       blankNames.length > 0 && i18n.t('results.confirmBlank', { names: blankNames.join(', ') }),
       i18n.t('results.confirmMessage'),
     ]

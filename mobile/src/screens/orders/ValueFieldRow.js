@@ -10,6 +10,7 @@ import { interpretLabValue } from '../../lib/labValue';
 import { formatRange } from '../../utils/results';
 import { FlagChip } from './chips';
 import { PreviousValue } from './ResultContent';
+import { describeUnitError } from './resultSchema';
 
 /** A number pad lacks the "<", "/" and letters that values and ranges need. These keyboards put digits first and have them. */
 export const labKeyboardProps = {
@@ -32,7 +33,9 @@ export function ValueFieldRow({ form, index, isLast, previousOrder }) {
   const { field: criticalField } = useController({ control: form.control, name: `${path}.critical` });
   const [isOpened, setIsOpened] = useState(!row.name);
   const isEditing = isOpened || Boolean(rowErrors?.name || rowErrors?.unit || rowErrors?.range);
-  const { flag } = interpretLabValue(value, row.range);
+  const unitError = describeUnitError({ ...row, value });
+  const flag = unitError ? undefined : interpretLabValue(value, row.range).flag;
+  const valueError = unitError ?? rowErrors?.value?.message;
   const name = row.name || t('results.value');
 
   return (
@@ -62,7 +65,7 @@ export function ValueFieldRow({ form, index, isLast, previousOrder }) {
             value={value}
             onChangeText={onChange}
             onBlur={onBlur}
-            hasError={Boolean(rowErrors?.value)}
+            hasError={Boolean(valueError)}
             style={{ textAlign: 'right' }}
             {...(/\d/.test(row.range) ? labKeyboardProps : { autoCapitalize: 'none' })}
             {...(!isLast && {
@@ -73,7 +76,7 @@ export function ValueFieldRow({ form, index, isLast, previousOrder }) {
           />
         </View>
       </Row>
-      <FieldMessage error={rowErrors?.value?.message} />
+      <FieldMessage error={valueError} />
       {value.trim() !== '' && (flag || row.critical || isEditing || !row.range) && (
         <Row justifyContent="flex-end">
           <FlagChip value={{ flag }} />

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
 import { describeFieldError } from '../../api/ApiError';
+import { i18n } from '../../lib/i18n';
 import { interpretLabValue } from '../../lib/labValue';
+import { convertUnscaledCount } from '../../utils/cellCount';
+import { formatDecimal } from '../../utils/format';
 import { buildOptionalText, buildRequiredText } from '../../utils/schemas';
 
 export const MAX_ROW_COUNT = 60;
@@ -25,6 +28,12 @@ export function refineUniqueNames(rows, context) {
   );
 }
 
+/** Returns the error of a count that is not in its row's unit, and undefined otherwise. */
+export function describeUnitError(row) {
+  const count = convertUnscaledCount(row);
+  return count && i18n.t('results.wrongUnit', { unit: row.unit, value: row.value.trim(), count: formatDecimal(count) });
+}
+
 const rowSchema = z
   .object({
     name: buildOptionalText(80),
@@ -33,11 +42,13 @@ const rowSchema = z
     range: rangeText,
     critical: z.boolean(),
   })
-  .superRefine(({ name, value, range }, context) => {
+  .superRefine(({ name, value, unit, range }, context) => {
     if (!value) return;
     const { error } = interpretLabValue(value, range ?? '');
     if (!name) addIssue(context, ['name'], 'required');
-    if (error && error !== 'invalidRange') addIssue(context, ['value'], error);
+    const unitError = describeUnitError({ value, unit, range });
+    if (unitError) context.addIssue({ code: 'custom', path: ['value'], message: unitError });
+    else if (error && error !== 'invalidRange') addIssue(context, ['value'], error);
   });
 
 /** Rows without a value are left out of the parsed `values`. */

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPatient, buildVisit } from '../../../test/fixtures';
+import { buildPatient, buildVisit, getMinutesAgo } from '../../../test/fixtures';
 import { fill, mockServer, renderApp } from '../../../test/renderApp';
 
 const items = [
@@ -19,6 +19,15 @@ async function searchOffline(searchText) {
   await act(async () => adapters.setConnected(false));
   await fill({ 'Name, record no. or ID': searchText });
 }
+
+test('a finished visit does not show its freed bed', async () => {
+  const visit = buildVisit({ status: 'awaitingPayment', finishedAt: getMinutesAgo(5) });
+  mockServer
+    .onGet('/patients')
+    .reply(200, { items: [{ ...items[0], visit }], nextCursor: null, facilityHasPatients: true });
+  await renderApp({ path: 'patients' });
+  expect(await screen.findByText(/^Melati · F/)).toBeOnTheScreen();
+});
 
 test.each(['wira made', '000052', '1a'])('an offline search for "%s" filters the stored list', async (searchText) => {
   await searchOffline(searchText);
