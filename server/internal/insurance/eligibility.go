@@ -39,9 +39,9 @@ func (s *Service) getLookupNumber(ctx context.Context, actor access.Actor, input
 		}
 		return getPatientNumber(row), nil
 	}
-	number, err := normalize.Identifier("insuranceNo", input.InsuranceNo, 13)
+	number, err := normalize.InsuranceNo(input.InsuranceNo)
 	if number == nil && err == nil {
-		number, err = normalize.Identifier("nationalId", input.NationalID, 16)
+		number, err = normalize.NationalID(input.NationalID)
 	}
 	return *cmp.Or(number, new("")), err
 }

@@ -22,11 +22,8 @@ import (
 	"selasar.id/server/internal/syncjob"
 )
 
-const (
-	nationalIDDigitCount = 16
-	// connectionTestTimeout is shorter than the app's request timeout.
-	connectionTestTimeout = 12 * time.Second
-)
+// connectionTestTimeout is shorter than the app's request timeout.
+const connectionTestTimeout = 12 * time.Second
 
 // organizationIDPattern is the syntax of a FHIR id.
 var organizationIDPattern = regexp.MustCompile(`^[A-Za-z0-9.-]{1,64}$`)
@@ -80,7 +77,7 @@ func (s *Service) DeleteCredentials(ctx context.Context, actor access.Actor) err
 
 // SetClinicianNationalID sets the national ID of the member userID, or removes it if text is blank.
 func (s *Service) SetClinicianNationalID(ctx context.Context, actor access.Actor, userID uuid.UUID, text string) error {
-	nationalID, err := normalize.Identifier("nationalId", &text, nationalIDDigitCount)
+	nationalID, err := normalize.NationalID(&text)
 	if err != nil {
 		return err
 	}
@@ -91,8 +88,28 @@ func (s *Service) SetClinicianNationalID(ctx context.Context, actor access.Actor
 		if nationalID == nil {
 			return queries.DeleteMemberNationalID(ctx, store.DeleteMemberNationalIDParams{FacilityID: actor.FacilityID, UserID: userID})
 		}
+		if err := checkNationalIDUnused(ctx, queries, actor, userID, *nationalID); err != nil {
+			return err
+		}
 		return queries.UpsertMemberNationalID(ctx, store.UpsertMemberNationalIDParams{FacilityID: actor.FacilityID, UserID: userID, NationalID: *nationalID})
 	})
+}
+
+// checkNationalIDUnused refuses another active member's national ID, under which userID's notes would be sent.
+func checkNationalIDUnused(ctx context.Context, queries *store.Queries, actor access.Actor, userID uuid.UUID, nationalID string) error {
+	if _, err := queries.LockFacility(ctx, actor.FacilityID); err != nil {
+		return err
+	}
+	clinicians, err := queries.ListClinicianNationalIDs(ctx, actor.FacilityID)
+	if err != nil {
+		return err
+	}
+	for _, other := range clinicians {
+		if other.UserID != userID && other.Active && other.NationalID != nil && *other.NationalID == nationalID {
+			return apperr.NewInvalidField("nationalId", "duplicate", "already belongs to another active member")
+		}
+	}
+	return nil
 }
 
 func (s *Service) runAudited(ctx context.Context, actor access.Actor, action string, resourceID uuid.UUID, write func(*store.Queries) error) error {

@@ -133,3 +133,21 @@ func TestClinicianNationalIDMustHave16Digits(t *testing.T) {
 
 	setClinicianNationalID(t, f, f.Doctor, "990102150380001").RequireFieldError(t, "nationalId", "digits16")
 }
+
+func TestNationalIDOfAnotherActiveMemberIsRefused(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	setClinicianNationalID(t, f, f.Doctor, "9901021503800001").RequireSuccess(t)
+
+	setClinicianNationalID(t, f, f.Nurse, "9901021503800001").RequireFieldError(t, "nationalId", "duplicate")
+	setClinicianNationalID(t, f, f.Doctor, "9901021503800001").RequireSuccess(t)
+}
+
+func TestNationalIDOfADeactivatedMemberCanBeReused(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	setClinicianNationalID(t, f, f.Nurse, "9901021503800001").RequireSuccess(t)
+	apptest.Put[api.Member](t, f.Admin, "/members/"+f.Nurse.ID.String(), api.MemberInput{DisplayName: "Dewi", Roles: f.Nurse.Roles, UnitIds: f.Nurse.UnitIDs})
+
+	setClinicianNationalID(t, f, f.AddClient(t, api.RoleNurse), "9901021503800001").RequireSuccess(t)
+}

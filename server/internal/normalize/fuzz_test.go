@@ -21,7 +21,7 @@ func FuzzWordsHoldOnlyLettersAndDigits(f *testing.F) {
 func FuzzIdentifierIsExactlyItsDigits(f *testing.F) {
 	f.Add("0001 234-567.890")
 	f.Fuzz(func(t *testing.T, text string) {
-		if digits, _ := normalize.Identifier("insuranceNo", &text, 13); digits != nil {
+		if digits, _ := normalize.InsuranceNo(&text); digits != nil {
 			require.Regexp(t, `^[0-9]{13}$`, *digits)
 		}
 	})

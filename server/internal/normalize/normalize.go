@@ -46,8 +46,17 @@ func Digits(text string) (digits string, isNumber bool) {
 	return digits, digits != "" && strings.Trim(digits, "0123456789") == ""
 }
 
-// Identifier returns the digitCount digits in text, nil if text is nil or blank, or a validation error for field.
-func Identifier(field string, text *string, digitCount int) (*string, error) {
+// NationalID returns the 16 digits in text, nil if text is nil or blank, or a validation error for nationalId.
+func NationalID(text *string) (*string, error) {
+	return parseIdentifier("nationalId", text, 16)
+}
+
+// InsuranceNo returns the 13 digits in text, nil if text is nil or blank, or a validation error for insuranceNo.
+func InsuranceNo(text *string) (*string, error) {
+	return parseIdentifier("insuranceNo", text, 13)
+}
+
+func parseIdentifier(field string, text *string, digitCount int) (*string, error) {
 	if Optional(text) == nil {
 		return nil, nil
 	}

@@ -21,10 +21,8 @@ import (
 )
 
 const (
-	nationalIDDigitCount  = 16
-	insuranceNoDigitCount = 13
-	maxAgeYears           = 130
-	nationalIDIndex       = "patients_national_id"
+	maxAgeYears     = 130
+	nationalIDIndex = "patients_national_id"
 )
 
 var errNationalIDTaken = apperr.NewConflict("nationalIdTaken", "nationalId already belongs to another patient")
@@ -129,10 +127,10 @@ func normalizeInput(input api.PatientInput, today time.Time) (api.PatientInput, 
 		return input, apperr.NewInvalidField("birthDate", "outOfRange", fmt.Sprintf("must be within the last %d years", maxAgeYears))
 	}
 	var err error
-	if input.NationalID, err = normalize.Identifier("nationalId", input.NationalID, nationalIDDigitCount); err != nil {
+	if input.NationalID, err = normalize.NationalID(input.NationalID); err != nil {
 		return input, err
 	}
-	if input.InsuranceNo, err = normalize.Identifier("insuranceNo", input.InsuranceNo, insuranceNoDigitCount); err != nil {
+	if input.InsuranceNo, err = normalize.InsuranceNo(input.InsuranceNo); err != nil {
 		return input, err
 	}
 	input.Phone = normalize.Optional(input.Phone)
