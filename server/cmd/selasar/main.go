@@ -10,6 +10,8 @@ import (
 	"os/signal"
 	"syscall"
 
+	"github.com/jackc/pgerrcode"
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"selasar.id/server/internal/store"
@@ -45,11 +47,18 @@ func runCommand(arguments []string) error {
 	usage := "expected a command:"
 	for _, command := range commands {
 		if len(arguments) > 0 && arguments[0] == command.name {
-			return command.run(ctx, arguments[1:])
+			return explainMissingTable(command.run(ctx, arguments[1:]))
 		}
 		usage += fmt.Sprintf("\n  %-44s %s", command.name+" "+command.arguments, command.description)
 	}
 	return errors.New(usage)
+}
+
+func explainMissingTable(err error) error {
+	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok && pgError.Code == pgerrcode.UndefinedTable {
+		return fmt.Errorf(`%w; run "selasar migrate"`, err)
+	}
+	return err
 }
 
 // openDatabase connects to DATABASE_URL, the only setting that the administration commands need.
