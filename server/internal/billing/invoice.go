@@ -20,6 +20,7 @@ import (
 	"selasar.id/server/api"
 	"selasar.id/server/internal/access"
 	"selasar.id/server/internal/apperr"
+	"selasar.id/server/internal/localtime"
 	"selasar.id/server/internal/store"
 )
 
@@ -81,7 +82,11 @@ func (s *Service) IssueInvoice(ctx context.Context, actor access.Actor, billID u
 
 // RenderInvoicePage returns the HTML of the invoice with token.
 func (s *Service) RenderInvoicePage(ctx context.Context, token string, isEnglish bool) (*bytes.Buffer, error) {
-	page, err := s.getInvoicePage(ctx, token)
+	pageLanguage := api.LanguageID
+	if isEnglish {
+		pageLanguage = api.LanguageEn
+	}
+	page, err := s.getInvoicePage(ctx, token, pageLanguage)
 	if err != nil {
 		return nil, err
 	}
@@ -90,7 +95,7 @@ func (s *Service) RenderInvoicePage(ctx context.Context, token string, isEnglish
 	return &content, invoiceTemplate.Execute(&content, page)
 }
 
-func (s *Service) getInvoicePage(ctx context.Context, token string) (invoicePage, error) {
+func (s *Service) getInvoicePage(ctx context.Context, token string, pageLanguage api.Language) (invoicePage, error) {
 	queries := store.New(s.pool)
 	row, err := queries.GetInvoice(ctx, store.GetInvoiceParams{Token: token, Now: s.now()})
 	if errors.Is(err, pgx.ErrNoRows) {
@@ -104,7 +109,7 @@ func (s *Service) getInvoicePage(ctx context.Context, token string) (invoicePage
 		FacilityName: row.FacilityName,
 		Number:       *formatNumber(row.Number),
 		Total:        message.NewPrinter(language.Indonesian).Sprintf("Rp %d", row.Total),
-		ExpiresAt:    row.InvoiceExpiresAt.In(access.GetLocation(api.TimeZone(row.TimeZone))).Format("02/01/2006 15:04 MST"),
+		ExpiresAt:    localtime.Format(*row.InvoiceExpiresAt, api.TimeZone(row.TimeZone), pageLanguage),
 	}
 	if page.Status != api.BillStatusPending {
 		return page, nil

@@ -10,6 +10,7 @@ import (
 
 	"selasar.id/server/api"
 	"selasar.id/server/internal/access"
+	"selasar.id/server/internal/localtime"
 	"selasar.id/server/internal/mail"
 	"selasar.id/server/internal/store"
 )
@@ -40,11 +41,6 @@ var (
 		api.LanguageID: {"Konsultasi Anda dibatalkan", "%s telah membatalkan konsultasi daring Anda pada waktu ini.", "Hubungi mereka untuk membuat jadwal baru."},
 	}
 )
-
-var monthAbbreviations = map[api.Language][12]string{
-	api.LanguageEn: {"Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"},
-	api.LanguageID: {"Jan", "Feb", "Mar", "Apr", "Mei", "Jun", "Jul", "Agu", "Sep", "Okt", "Nov", "Des"},
-}
 
 // changeAndNotify commits change, then emails the patient unless an email about the consult's present state was sent.
 // A failed delivery does not undo the change: the result has EmailSent false, and repeating the request sends again.
@@ -83,12 +79,11 @@ func (s *Service) sendEmail(ctx context.Context, row store.ConsultDetail, templa
 func buildEmail(template emailTemplate, row store.ConsultDetail) mail.Message {
 	language := api.Language(row.Language)
 	text := template[language]
-	slotAt := row.SlotAt.In(access.GetLocation(api.TimeZone(row.TimeZone)))
 	return mail.Message{
 		To:         row.PatientEmail,
 		Subject:    text.heading,
 		Heading:    text.heading,
-		Highlight:  fmt.Sprintf("%d %s %s", slotAt.Day(), monthAbbreviations[language][slotAt.Month()-1], slotAt.Format("2006, 15:04 MST")),
+		Highlight:  localtime.Format(row.SlotAt, api.TimeZone(row.TimeZone), language),
 		Paragraphs: []string{fmt.Sprintf(text.body, row.FacilityName), text.instruction},
 	}
 }

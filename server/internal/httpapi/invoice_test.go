@@ -45,6 +45,17 @@ func TestInvoicePageShowsTheAmountAndPaymentDetails(t *testing.T) {
 	}
 }
 
+func TestInvoicePageShowsItsExpiryInTheFacilitysTime(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	f.Server.Clock.Set(time.Date(2020, time.May, 1, 20, 30, 0, 0, time.UTC))
+
+	path := issueInvoice(t, f, f.CreateDueBill(t)).Invoice.Path
+
+	require.Regexp(t, `5 Mei 2020, 03:\d\d WIB`, getInvoicePage(t, f, path))
+	require.Regexp(t, `5 May 2020, 03:\d\d WIB`, getInvoicePage(t, f, path+"?lang=en"))
+}
+
 func TestInvoicePageHasNoPatientOrClinicalDetail(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
