@@ -27,7 +27,7 @@ const (
 var errConflictOnRepeat = errors.New("status 409 on a repeated request")
 
 // client stands in for the app and the load balancer: it spreads requests over the servers, and repeats a request
-// that got no definite answer.
+// without a definite response.
 type client struct {
 	serverURLs []string
 

@@ -3,7 +3,6 @@ package access
 
 import (
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -56,21 +55,4 @@ var unitModules = map[api.UnitKind]api.Module{
 func (a Actor) IsUnitKindEnabled(kind api.UnitKind) bool {
 	module, isGated := unitModules[kind]
 	return !isGated || a.HasModule(module)
-}
-
-// LocalDate returns the facility's calendar date at instant, as midnight UTC, the form in which dates are stored.
-func (a Actor) LocalDate(instant time.Time) time.Time {
-	year, month, day := instant.In(GetLocation(a.TimeZone)).Date()
-	return time.Date(year, month, day, 0, 0, 0, 0, time.UTC)
-}
-
-var locations = map[api.TimeZone]*time.Location{
-	api.TimeZoneWIB:  time.FixedZone("WIB", 7*60*60),
-	api.TimeZoneWITA: time.FixedZone("WITA", 8*60*60),
-	api.TimeZoneWIT:  time.FixedZone("WIT", 9*60*60),
-}
-
-// GetLocation returns the fixed offset of timeZone. Indonesia has no daylight saving time.
-func GetLocation(timeZone api.TimeZone) *time.Location {
-	return locations[timeZone]
 }

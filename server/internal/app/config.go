@@ -25,23 +25,20 @@ const (
 
 // Config holds the operator's settings. docs/operations.md describes each variable.
 type Config struct {
-	DatabaseURL      string      `env:"DATABASE_URL,notEmpty"`
-	DatabasePoolSize int32       `env:"DATABASE_POOL_SIZE" envDefault:"16"`
-	Host             string      `env:"LISTEN_HOST"`
-	Port             int         `env:"PORT"                  envDefault:"8080"`
-	SecretKey        string      `env:"SECRET_KEY,notEmpty"`
-	TrustedProxies   []string    `env:"TRUSTED_PROXIES"`
-	SMTP             mail.Config `envPrefix:"SMTP_"`
+	DatabaseURL         string   `env:"DATABASE_URL,notEmpty"`
+	DatabasePoolSize    int32    `env:"DATABASE_POOL_SIZE" envDefault:"16"`
+	Host                string   `env:"LISTEN_HOST"`
+	Port                int      `env:"PORT" envDefault:"8080"`
+	TrustedProxies      []string `env:"TRUSTED_PROXIES"`
+	SecretKey           string   `env:"SECRET_KEY,notEmpty"`
+	EncryptionKey       string   `env:"ENCRYPTION_KEY,notEmpty"`
+	AttachmentDirectory string   `env:"ATTACHMENT_DIRECTORY,notEmpty"`
 
-	AI ai.Config `envPrefix:"AI_"`
-
-	AttachmentDirectory string `env:"ATTACHMENT_DIRECTORY,notEmpty"`
-
-	BPJS insurance.Config `envPrefix:"BPJS_"`
-
-	EncryptionKey string `env:"ENCRYPTION_KEY,notEmpty"`
-	SyncJobs      syncjob.Config
-	National      national.Config `envPrefix:"SATUSEHAT_"`
+	SMTP     mail.Config      `envPrefix:"SMTP_"`
+	BPJS     insurance.Config `envPrefix:"BPJS_"`
+	National national.Config  `envPrefix:"SATUSEHAT_"`
+	AI       ai.Config        `envPrefix:"AI_"`
+	SyncJobs syncjob.Config
 }
 
 // LoadConfig reads and checks the configuration in the environment.

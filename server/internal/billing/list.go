@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"strconv"
 	"strings"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -38,7 +37,7 @@ func (s *Service) ListBills(ctx context.Context, actor access.Actor, params api.
 	}
 	list.Items = store.ConvertRows(rows, convertSummary)
 
-	dayStart := getDayStart(actor, actor.LocalDate(s.now()))
+	dayStart := actor.StartOfDay(actor.LocalDate(s.now()))
 	totals, err := queries.SumPaymentsByMethod(ctx, store.SumPaymentsByMethodParams{
 		FacilityID: actor.FacilityID, FromTime: dayStart, ToTime: dayStart.AddDate(0, 0, 1),
 	})
@@ -49,11 +48,6 @@ func (s *Service) ListBills(ctx context.Context, actor access.Actor, params api.
 		return api.PaymentTotal{Method: api.PaymentMethod(row.Method), BillCount: row.BillCount, Total: row.Total}
 	})
 	return list, nil
-}
-
-// getDayStart returns the instant at which the calendar date begins in the facility's time zone.
-func getDayStart(actor access.Actor, date time.Time) time.Time {
-	return time.Date(date.Year(), date.Month(), date.Day(), 0, 0, 0, 0, access.GetLocation(actor.TimeZone))
 }
 
 func listBillIDs(ctx context.Context, queries *store.Queries, actor access.Actor, params api.ListBillsParams) ([]uuid.UUID, *string, error) {

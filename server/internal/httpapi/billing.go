@@ -8,11 +8,6 @@ import (
 	"selasar.id/server/internal/billing"
 )
 
-var (
-	billingCashiers = allowRoles(api.RoleCashier).requireModule(api.ModuleBilling)
-	billingAdmins   = allowRoles(api.RoleAdmin).requireModule(api.ModuleBilling)
-)
-
 func (s *Server) ListBills(ctx context.Context, request api.ListBillsRequestObject) (api.ListBillsResponseObject, error) {
 	list, err := s.Billing.ListBills(ctx, getActor(ctx), request.Params)
 	return api.ListBills200JSONResponse(list), err

@@ -6,12 +6,6 @@ import (
 	"selasar.id/server/api"
 )
 
-var (
-	insuranceStaff    = allowRoles(api.RoleClerk, api.RoleCashier).requireModule(api.ModuleInsurance)
-	insuranceCashiers = allowRoles(api.RoleCashier).requireModule(api.ModuleInsurance)
-	insuranceAdmins   = allowRoles(api.RoleAdmin).requireModule(api.ModuleInsurance)
-)
-
 func (s *Server) CheckEligibility(ctx context.Context, request api.CheckEligibilityRequestObject) (api.CheckEligibilityResponseObject, error) {
 	eligibility, err := s.Insurance.CheckEligibility(ctx, getActor(ctx), *request.Body)
 	return api.CheckEligibility200JSONResponse(eligibility), err

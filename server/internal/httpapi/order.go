@@ -7,12 +7,6 @@ import (
 	"selasar.id/server/internal/attachment"
 )
 
-var (
-	orderModules    = []api.Module{api.ModuleLaboratory, api.ModuleRadiology}
-	orderReaders    = allowRoles(api.RoleDoctor, api.RoleNurse, api.RoleLabStaff)
-	orderPerformers = allowRoles(api.RoleLabStaff).requireModule(orderModules...)
-)
-
 func (s *Server) CreateOrders(ctx context.Context, request api.CreateOrdersRequestObject) (api.CreateOrdersResponseObject, error) {
 	orders, err := s.Orders.CreateOrders(ctx, getActor(ctx), *request.Body)
 	return api.CreateOrders201JSONResponse{Items: orders}, err

@@ -30,15 +30,32 @@ var (
 	public   = policy{level: levelPublic}
 	signedIn = policy{level: levelSignedIn}
 
-	pharmacists       = allowRoles(api.RolePharmacist).requireModule(api.ModulePharmacy)
-	transferReceivers = allowRoles(api.RolePharmacist, api.RoleNurse).requireModule(api.ModulePharmacy)
-
 	allMembers          = allowRoles(api.RoleDoctor, api.RoleNurse, api.RoleClerk, api.RolePharmacist, api.RoleLabStaff, api.RoleCashier, api.RoleAdmin)
 	clinicians          = allowRoles(api.RoleDoctor, api.RoleNurse)
 	cliniciansAndClerks = allowRoles(api.RoleDoctor, api.RoleNurse, api.RoleClerk)
 	doctors             = allowRoles(api.RoleDoctor)
 	clerks              = allowRoles(api.RoleClerk)
 	admins              = allowRoles(api.RoleAdmin)
+
+	orderModules    = []api.Module{api.ModuleLaboratory, api.ModuleRadiology}
+	orderReaders    = allowRoles(api.RoleDoctor, api.RoleNurse, api.RoleLabStaff)
+	orderPerformers = allowRoles(api.RoleLabStaff).requireModule(orderModules...)
+
+	pharmacists       = allowRoles(api.RolePharmacist).requireModule(api.ModulePharmacy)
+	transferReceivers = allowRoles(api.RolePharmacist, api.RoleNurse).requireModule(api.ModulePharmacy)
+
+	billingCashiers = allowRoles(api.RoleCashier).requireModule(api.ModuleBilling)
+	billingAdmins   = admins.requireModule(api.ModuleBilling)
+
+	insuranceStaff    = allowRoles(api.RoleClerk, api.RoleCashier).requireModule(api.ModuleInsurance)
+	insuranceCashiers = allowRoles(api.RoleCashier).requireModule(api.ModuleInsurance)
+	insuranceAdmins   = admins.requireModule(api.ModuleInsurance)
+
+	syncStaff      = allowRoles(api.RoleAdmin, api.RoleClerk).requireModule(api.ModuleNationalSync, api.ModuleInsurance)
+	nationalAdmins = admins.requireModule(api.ModuleNationalSync)
+
+	accountLinkers = allowRoles(api.RoleDoctor, api.RoleClerk).requireModule(api.ModuleTelemedicine)
+	consultDoctors = doctors.requireModule(api.ModuleTelemedicine)
 )
 
 // policies maps every operationId of openapi.yaml to who may call it.
@@ -92,10 +109,10 @@ var policies = map[string]policy{
 	"searchPatientRecord": clinicians,
 
 	// Price list, orders and results
-	"listPriceListEntries": allowRoles(api.RoleAdmin),
-	"savePriceListEntry":   allowRoles(api.RoleAdmin),
-	"removePriceListEntry": allowRoles(api.RoleAdmin),
-	"loadStarterTests":     allowRoles(api.RoleAdmin).requireModule(orderModules...),
+	"listPriceListEntries": admins,
+	"savePriceListEntry":   admins,
+	"removePriceListEntry": admins,
+	"loadStarterTests":     admins.requireModule(orderModules...),
 	"listOrderableTests":   doctors.requireModule(orderModules...),
 	"createOrders":         doctors.requireModule(orderModules...),
 	"listOrders":           orderReaders.requireModule(orderModules...),
@@ -109,8 +126,6 @@ var policies = map[string]policy{
 	"listPatientOrders": clinicians,
 	"cancelOrder":       doctors,
 	"reviewResults":     doctors,
-
-	// Attachments
 
 	// Administration
 	"getFacilitySetup": admins,
@@ -193,28 +208,28 @@ var policies = map[string]policy{
 	"changePayer":              insuranceStaff,
 
 	// National platform and sync jobs
-	"listSyncJobs":              allowRoles(api.RoleAdmin, api.RoleClerk).requireModule(api.ModuleNationalSync, api.ModuleInsurance),
-	"listSyncVisits":            allowRoles(api.RoleAdmin, api.RoleClerk).requireModule(api.ModuleNationalSync, api.ModuleInsurance),
-	"retrySyncJob":              allowRoles(api.RoleAdmin, api.RoleClerk).requireModule(api.ModuleNationalSync, api.ModuleInsurance),
-	"retryAllSyncJobs":          allowRoles(api.RoleAdmin, api.RoleClerk).requireModule(api.ModuleNationalSync, api.ModuleInsurance),
-	"getNationalSettings":       allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
-	"saveNationalCredentials":   allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
-	"deleteNationalCredentials": allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
-	"testNationalConnection":    allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
-	"setClinicianNationalId":    allowRoles(api.RoleAdmin).requireModule(api.ModuleNationalSync),
+	"listSyncJobs":              syncStaff,
+	"listSyncVisits":            syncStaff,
+	"retrySyncJob":              syncStaff,
+	"retryAllSyncJobs":          syncStaff,
+	"getNationalSettings":       nationalAdmins,
+	"saveNationalCredentials":   nationalAdmins,
+	"deleteNationalCredentials": nationalAdmins,
+	"testNationalConnection":    nationalAdmins,
+	"setClinicianNationalId":    nationalAdmins,
 
 	// Teleconsultation
-	"getPatientAccount":       allowRoles(api.RoleDoctor, api.RoleClerk).requireModule(api.ModuleTelemedicine),
-	"createAccountLink":       allowRoles(api.RoleDoctor, api.RoleClerk).requireModule(api.ModuleTelemedicine),
-	"removeAccountLink":       allowRoles(api.RoleDoctor, api.RoleClerk).requireModule(api.ModuleTelemedicine),
-	"listConsults":            doctors.requireModule(api.ModuleTelemedicine),
-	"listBookedSlots":         doctors.requireModule(api.ModuleTelemedicine),
-	"bookConsult":             doctors.requireModule(api.ModuleTelemedicine),
-	"moveConsult":             doctors.requireModule(api.ModuleTelemedicine),
-	"cancelConsult":           doctors.requireModule(api.ModuleTelemedicine),
-	"markConsultNoShow":       doctors.requireModule(api.ModuleTelemedicine),
-	"startConsult":            doctors.requireModule(api.ModuleTelemedicine),
-	"endConsult":              doctors.requireModule(api.ModuleTelemedicine),
+	"getPatientAccount":       accountLinkers,
+	"createAccountLink":       accountLinkers,
+	"removeAccountLink":       accountLinkers,
+	"listConsults":            consultDoctors,
+	"listBookedSlots":         consultDoctors,
+	"bookConsult":             consultDoctors,
+	"moveConsult":             consultDoctors,
+	"cancelConsult":           consultDoctors,
+	"markConsultNoShow":       consultDoctors,
+	"startConsult":            consultDoctors,
+	"endConsult":              consultDoctors,
 	"listMyConsults":          signedIn,
 	"getConsultRoom":          signedIn,
 	"listConsultMessages":     signedIn,

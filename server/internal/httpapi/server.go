@@ -36,39 +36,33 @@ import (
 
 // Server implements the generated interface. The generated code ignores a handler's response if its error is not nil.
 type Server struct {
-	AuditLog     *audit.Service
-	Registration *registration.Service
+	Pool *pgxpool.Pool
 
-	Attachments *attachment.Store
-	Orders      *order.Service
-	PriceList   *pricelist.Service
-
-	Billing   *billing.Service
-	Insurance *insurance.Service
-
-	SyncJobs *syncjob.Service
-	National *national.Service
-
-	Pool       *pgxpool.Pool
-	Auth       *auth.Service
-	Facilities *facility.Service
-	Home       *home.Service
-	Patients   *patient.Service
-
-	Prescriptions *prescription.Service
+	Alerts        *alert.Service
+	Assistant     *assistant.Service
+	Attachments   *attachment.Store
+	AuditLog      *audit.Service
+	Auth          *auth.Service
+	Billing       *billing.Service
+	Charts        *chart.Service
+	CodeLists     *codelist.Service
+	Consults      *consult.Service
+	Encounters    *encounter.Service
+	Facilities    *facility.Service
+	Home          *home.Service
+	Insurance     *insurance.Service
+	National      *national.Service
+	Orders        *order.Service
+	Patients      *patient.Service
 	Pharmacy      *pharmacy.Service
+	Prescriptions *prescription.Service
+	PriceList     *pricelist.Service
+	Registration  *registration.Service
 	Stock         *stock.Service
-
-	Worklist   *worklist.Service
-	Visits     *visit.Service
-	Charts     *chart.Service
-	CodeLists  *codelist.Service
-	Vitals     *vitals.Service
-	Alerts     *alert.Service
-	Assistant  *assistant.Service
-	Encounters *encounter.Service
-
-	Consults *consult.Service
+	SyncJobs      *syncjob.Service
+	Visits        *visit.Service
+	Vitals        *vitals.Service
+	Worklist      *worklist.Service
 }
 
 var _ api.StrictServerInterface = (*Server)(nil)

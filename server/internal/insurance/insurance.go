@@ -47,13 +47,16 @@ type Service struct {
 	now         func() time.Time
 }
 
-// NewService returns a Service, and registers its job handlers with jobs.
-func NewService(pool *pgxpool.Pool, config Config, credentials *credential.Store, visits *visit.Service, jobs *syncjob.Service, now func() time.Time) *Service {
-	s := &Service{pool: pool, config: config, credentials: credentials, visits: visits, now: now}
+// NewService returns a Service.
+func NewService(pool *pgxpool.Pool, config Config, credentials *credential.Store, visits *visit.Service, now func() time.Time) *Service {
+	return &Service{pool: pool, config: config, credentials: credentials, visits: visits, now: now}
+}
+
+// RegisterHandlers registers the handler of every insurance resource type with jobs.
+func (s *Service) RegisterHandlers(jobs *syncjob.Service) {
 	jobs.RegisterHandler(api.SyncResourceTypeEligibilityCheck, wrapJobHandler(s.runEligibilityCheck))
 	jobs.RegisterHandler(api.SyncResourceTypeSepVerification, wrapJobHandler(s.runSepVerification))
 	jobs.RegisterHandler(api.SyncResourceTypeDischargeUpdate, wrapJobHandler(s.runDischargeUpdate))
-	return s
 }
 
 // UsesSep reports whether a facility of facilityType uses VClaim, and thus SEPs. Every other type uses PCare.

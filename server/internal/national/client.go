@@ -60,7 +60,7 @@ func (c *client) exchangeResource(ctx context.Context, method, resourceType, id 
 		path += "/" + url.PathEscape(id)
 	}
 	var stored storedResource
-	if err := c.call(ctx, method, path, content, &stored); err != nil {
+	if err := c.callAPI(ctx, method, path, content, &stored); err != nil {
 		return "", err
 	}
 	if stored.ResourceType != resourceType || stored.ID == "" {
@@ -74,7 +74,7 @@ func (c *client) searchResources(ctx context.Context, resourceType string, query
 	var matches []storedResource
 	for pageQuery := query.Encode(); pageQuery != ""; {
 		var bundle searchBundle
-		if err := c.call(ctx, http.MethodGet, resourceType+"?"+pageQuery, nil, &bundle); err != nil {
+		if err := c.callAPI(ctx, http.MethodGet, resourceType+"?"+pageQuery, nil, &bundle); err != nil {
 			return nil, err
 		}
 		if bundle.ResourceType != "Bundle" {
@@ -100,8 +100,8 @@ func (b searchBundle) getNextPageQuery() string {
 	return ""
 }
 
-// call sends one FHIR request and decodes a successful response into result. After a 401 it renews the token once.
-func (c *client) call(ctx context.Context, method, path string, content object, result any) error {
+// callAPI sends one FHIR request and decodes a successful response into result. After a 401 it renews the token once.
+func (c *client) callAPI(ctx context.Context, method, path string, content object, result any) error {
 	token, err := c.getToken(ctx, "")
 	if err != nil {
 		return err
@@ -137,10 +137,10 @@ func (c *client) sendAuthorized(ctx context.Context, method, path string, conten
 	if err := c.limiter.Wait(ctx); err != nil {
 		return response{}, &syncjob.Failure{Reason: api.SyncFailureReasonRateLimited}
 	}
-	return c.execute(request)
+	return c.sendRequest(request)
 }
 
-func (c *client) execute(request *http.Request) (response, error) {
+func (c *client) sendRequest(request *http.Request) (response, error) {
 	answer, err := c.httpClient.Do(request)
 	if err != nil {
 		return response{}, errUnreachable

@@ -53,7 +53,7 @@ func (c *client) requestToken(ctx context.Context) (accessToken string, lifetime
 		return "", 0, fmt.Errorf("build token request: %w", err)
 	}
 	request.Header.Set("Content-Type", "application/x-www-form-urlencoded")
-	result, err := c.execute(request)
+	result, err := c.sendRequest(request)
 	switch {
 	case err != nil:
 		return "", 0, err

@@ -16,22 +16,7 @@ import (
 	"selasar.id/server/internal/store"
 )
 
-var (
-	errAllergiesListed = apperr.NewConflict("allergiesListed", "the patient has recorded allergies")
-	errPatientMerged   = apperr.NewConflict("patientMerged", "the patient record was merged into another record")
-)
-
-// Lock takes the row lock that serializes changes to a patient's allergies and visits. It refuses a merged record.
-func Lock(ctx context.Context, queries *store.Queries, actor access.Actor, patientID uuid.UUID) (store.Patient, error) {
-	row, err := queries.LockPatient(ctx, store.LockPatientParams{FacilityID: actor.FacilityID, ID: patientID})
-	if err != nil {
-		return row, fmt.Errorf("lock patient %s: %w", patientID, err)
-	}
-	if row.MergedIntoID != nil {
-		return row, errPatientMerged
-	}
-	return row, nil
-}
+var errAllergiesListed = apperr.NewConflict("allergiesListed", "the patient has recorded allergies")
 
 // AddAllergy records an allergy, which ends the status "none known".
 func (s *Service) AddAllergy(ctx context.Context, actor access.Actor, patientID uuid.UUID, input api.AllergyInput) (api.Allergies, error) {

@@ -25,7 +25,10 @@ const (
 	nationalIDIndex = "patients_national_id"
 )
 
-var errNationalIDTaken = apperr.NewConflict("nationalIdTaken", "nationalId already belongs to another patient")
+var (
+	errNationalIDTaken = apperr.NewConflict("nationalIdTaken", "nationalId already belongs to another patient")
+	errPatientMerged   = apperr.NewConflict("patientMerged", "the patient record was merged into another record")
+)
 
 // Service manages patient records.
 type Service struct {
@@ -150,6 +153,18 @@ func (s *Service) GetPatient(ctx context.Context, actor access.Actor, patientID 
 		return api.Patient{}, fmt.Errorf("get patient %s: %w", patientID, err)
 	}
 	return Convert(row), audit.Record(ctx, queries, actor, audit.Entry{Action: "patient.open", ResourceID: row.ID, PatientID: &row.ID, At: s.now()})
+}
+
+// Lock takes the row lock that serializes changes to a patient's allergies and visits. It refuses a merged record.
+func Lock(ctx context.Context, queries *store.Queries, actor access.Actor, patientID uuid.UUID) (store.Patient, error) {
+	row, err := queries.LockPatient(ctx, store.LockPatientParams{FacilityID: actor.FacilityID, ID: patientID})
+	if err != nil {
+		return row, fmt.Errorf("lock patient %s: %w", patientID, err)
+	}
+	if row.MergedIntoID != nil {
+		return row, errPatientMerged
+	}
+	return row, nil
 }
 
 // GetIdentities returns the identity of each of patientIDs.

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"math"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -114,8 +113,7 @@ func (s *Service) ListVisits(ctx context.Context, actor access.Actor, params api
 
 func (s *Service) countJobs(ctx context.Context, actor access.Actor, targets []string) (api.SyncCounts, error) {
 	now := s.now()
-	year, month, day := actor.LocalDate(now).Date()
-	midnight := time.Date(year, month, day, 0, 0, 0, 0, access.GetLocation(actor.TimeZone))
+	midnight := actor.StartOfDay(actor.LocalDate(now))
 	counts, err := store.New(s.pool).CountSyncJobs(ctx, store.CountSyncJobsParams{FacilityID: actor.FacilityID, Targets: targets, Midnight: midnight, Now: now})
 	if err != nil {
 		return api.SyncCounts{}, fmt.Errorf("count jobs: %w", err)

@@ -28,7 +28,7 @@ func (s *Service) MoveVisit(ctx context.Context, actor access.Actor, visitID uui
 		if err != nil {
 			return api.Visit{}, err
 		}
-		err = replay.RunOnce(ctx, queries, actor, input.ID, []any{visitID, input}, func() error { return s.move(ctx, queries, actor, row, input) })
+		err = replay.RunOnce(ctx, queries, actor, input.ID, []any{visitID, input}, func() error { return s.applyMove(ctx, queries, actor, row, input) })
 		if err != nil {
 			return api.Visit{}, err
 		}
@@ -36,7 +36,7 @@ func (s *Service) MoveVisit(ctx context.Context, actor access.Actor, visitID uui
 	})
 }
 
-func (s *Service) move(ctx context.Context, queries *store.Queries, actor access.Actor, row store.Visit, input api.VisitMoveInput) error {
+func (s *Service) applyMove(ctx context.Context, queries *store.Queries, actor access.Actor, row store.Visit, input api.VisitMoveInput) error {
 	switch {
 	case row.Status == string(api.VisitStatusCancelled):
 		return ErrCancelled

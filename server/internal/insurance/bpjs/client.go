@@ -70,8 +70,8 @@ type envelope struct {
 	Response json.RawMessage `json:"response"`
 }
 
-// call sends body, if it is not nil, as JSON, and decodes the decrypted response into result, if it is not nil.
-func (c Client) call(ctx context.Context, method, path string, body, result any) error {
+// callAPI sends body, if it is not nil, as JSON, and decodes the decrypted response into result, if it is not nil.
+func (c Client) callAPI(ctx context.Context, method, path string, body, result any) error {
 	timestamp := strconv.FormatInt(time.Now().Unix(), 10)
 	status, content, err := c.sendRequest(ctx, method, path, timestamp, body)
 	if err != nil {

@@ -55,7 +55,7 @@ func (c Client) GetParticipant(ctx context.Context, number string, serviceDate t
 		} `json:"peserta"`
 	}
 	path := "/Peserta/" + buildLookupPath("nokartu", number) + "/tglSEP/" + serviceDate.Format(time.DateOnly)
-	if err := c.call(ctx, http.MethodGet, path, nil, &result); err != nil {
+	if err := c.callAPI(ctx, http.MethodGet, path, nil, &result); err != nil {
 		return Participant{}, err
 	}
 	found := result.Participant
@@ -77,7 +77,7 @@ func (c Client) getPCareParticipant(ctx context.Context, number string) (Partici
 		Class         codedValue `json:"jnsKelas"`
 		PrimaryClinic provider   `json:"kdProviderPst"`
 	}
-	if err := c.call(ctx, http.MethodGet, "/peserta/"+buildLookupPath("noka", number), nil, &found); err != nil {
+	if err := c.callAPI(ctx, http.MethodGet, "/peserta/"+buildLookupPath("noka", number), nil, &found); err != nil {
 		return Participant{}, err
 	}
 	if found.StatusText == "" {

@@ -22,7 +22,7 @@ func (c Client) GetSEP(ctx context.Context, sepNo string) (SEP, error) {
 			CardNo string `json:"noKartu"`
 		} `json:"peserta"`
 	}
-	if err := c.call(ctx, http.MethodGet, "/SEP/"+url.PathEscape(sepNo), nil, &found); err != nil {
+	if err := c.callAPI(ctx, http.MethodGet, "/SEP/"+url.PathEscape(sepNo), nil, &found); err != nil {
 		return SEP{}, err
 	}
 	date := parseDate(time.DateOnly, found.Date)
@@ -67,5 +67,5 @@ func (c Client) ReportDischarge(ctx context.Context, discharge Discharge) error 
 	if discharge.Status == DischargeDied {
 		fields["noSuratMeninggal"], fields["tglMeninggal"] = discharge.DeathCertificateNo, fields["tglPulang"]
 	}
-	return c.call(ctx, http.MethodPut, "/SEP/2.0/updtglplg", map[string]any{"request": map[string]any{"t_sep": fields}}, nil)
+	return c.callAPI(ctx, http.MethodPut, "/SEP/2.0/updtglplg", map[string]any{"request": map[string]any{"t_sep": fields}}, nil)
 }
