@@ -12,7 +12,10 @@ export function parseExpiry(text) {
   const match =
     monthFirstText.match(/^(0?[1-9]|1[0-2])[/.\-, ](?:20)?(\d{2})$/) ??
     monthFirstText.match(/^(0[1-9]|1[0-2])(?:20)?(\d{2})$/);
-  if (!match) return parseDate(text);
+  if (!match)
+    return parseDate(
+      text.trim().replace(/^(\d{1,2}[/.-]\d{1,2}[/.-])(\d{2})$/, (_, dayAndMonth, year) => `${dayAndMonth}20${year}`),
+    );
   return new Date(Date.UTC(2000 + Number(match[2]), Number(match[1]), 0)).toISOString().slice(0, 10);
 }
 

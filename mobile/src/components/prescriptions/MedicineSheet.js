@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useApiForm } from '../../hooks/useApiForm';
-import { suggestQuantity } from '../../utils/dosage';
+import { suggestDoses, suggestQuantity } from '../../utils/dosage';
 import { parseInteger } from '../../utils/parse';
 import { buildQuantity } from '../../utils/quantitySchemas';
 import { buildOptionalText, buildRequiredText } from '../../utils/schemas';
@@ -14,7 +14,6 @@ import { Row, View } from '../layout';
 import { AllergyWarningNotice } from './PrescriptionCard';
 import { SuggestionPills } from './SuggestionPills';
 
-const DOSE_COUNTS = ['½', '1', '2'];
 const DAILY_COUNTS = [1, 2, 3, 4];
 
 const schema = z.object({
@@ -68,11 +67,7 @@ export function MedicineSheet({ line, subtitle, onSave, onSaved, onClose }) {
           autoCorrect={false}
           next="frequency"
         />
-        <SuggestionPills
-          form={form}
-          name="dose"
-          suggestions={unit ? DOSE_COUNTS.map((count) => `${count} ${unit}`) : []}
-        />
+        <SuggestionPills form={form} name="dose" suggestions={suggestDoses(line)} />
       </View>
       <View gap={4}>
         <TextField form={form} name="frequency" label={t('prescription.frequency')} autoCapitalize="none" next="days" />

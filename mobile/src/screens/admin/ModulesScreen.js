@@ -56,7 +56,7 @@ function ModuleSwitch({ module, isSubscribed }) {
       enabled ||
       (await requestConfirmation({
         title: t('setup.modules.disableTitle', { name }),
-        message: t('setup.modules.disableMessage'),
+        message: t(module === 'billing' ? 'setup.modules.disableBillingMessage' : 'setup.modules.disableMessage'),
         confirmLabel: t('setup.modules.disable'),
         isDestructive: true,
       }));

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleIcon from 'lucide-react-native/icons/circle';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
+import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Icon, ListRow, Row, Text, View } from '../../components';
@@ -15,6 +16,10 @@ const STEP_DESTINATIONS = {
   tests: ['PriceList', { kind: 'test' }],
 };
 
+function getHintKey(step, facility) {
+  return `setup.checklist.${step}.${step === 'members' && facility.type === 'pharmacy' ? 'pharmacyHint' : 'hint'}`;
+}
+
 /** Shown on an admin's Home until every step is done. */
 export function SetupChecklist() {
   return useAccess().hasRole('admin') ? <ChecklistCard /> : null;
@@ -23,7 +28,7 @@ export function SetupChecklist() {
 function ChecklistCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const checklist = useFacilitySetup().data?.checklist ?? [];
+  const { checklist = [], facility } = useFacilitySetup().data ?? {};
   const doneCount = checklist.filter(({ done }) => done).length;
   if (doneCount === checklist.length) return null;
 
@@ -46,19 +51,26 @@ function ChecklistCard() {
           />
         ))}
       </Row>
-      {checklist.map(({ step, done }, index) => (
+      {checklist.map(({ step, done }) => (
         <ListRow
           key={step}
           leading={
             <Icon icon={done ? CircleCheckIcon : CircleIcon} size={22} color={done ? '$success' : '$borderStrong'} />
           }
           title={t(`setup.checklist.${step}.title`)}
-          subtitle={t(done ? 'setup.checklist.done' : `setup.checklist.${step}.hint`)}
+          subtitle={t(done ? 'setup.checklist.done' : getHintKey(step, facility))}
           paddingVertical={10}
-          borderBottomWidth={index < checklist.length - 1 ? 1 : 0}
           onPress={() => navigation.navigate(...STEP_DESTINATIONS[step])}
         />
       ))}
+      <ListRow
+        leading={<Icon icon={LayoutGridIcon} size={22} color="$textSecondary" />}
+        title={t('setup.checklist.modules.title')}
+        subtitle={t('setup.checklist.modules.hint')}
+        paddingVertical={10}
+        borderBottomWidth={0}
+        onPress={() => navigation.navigate('Modules')}
+      />
     </Card>
   );
 }

@@ -17,7 +17,7 @@ export function BillLines({ bill, label }) {
         <Text variant="label" flexShrink={1}>
           {joinDetails(label, bill.supplementary && t('billing.supplementary'))}
         </Text>
-        {bill.status === 'open' && <TextButton label={t('billing.addLine')} onPress={() => setIsAdding(true)} />}
+        {isUnsettled(bill) && <TextButton label={t('billing.addLine')} onPress={() => setIsAdding(true)} />}
       </Row>
       <Text variant="display" marginTop={2}>
         {formatMoney(bill.total)}

@@ -24,6 +24,15 @@ function buildPendingBill(minutesUntilExpiry = 600) {
   });
 }
 
+test('adds a line to an invoiced bill', async () => {
+  mockServer.onPost('/bills/bill-1/lines').reply(201, buildPendingBill());
+  await openBill(buildPendingBill());
+  await press('Add a line');
+  await fill({ Description: 'Jahit luka', 'Unit price': '75.000', Reason: 'Corrected price' });
+  await press('Add to bill');
+  expect(listRequestBodies('post', '/bills/bill-1/lines')).toMatchObject([{ desc: 'Jahit luka', unitPrice: 75000 }]);
+});
+
 test('asks before a typed transfer reference is discarded', async () => {
   await openBill(buildPendingBill());
   await fill({ 'Transfer reference': 'TRF-0091' });

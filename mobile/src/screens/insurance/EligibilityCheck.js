@@ -13,6 +13,7 @@ const UNDECIDED_CODES = ['insurerUnreachable', 'insurerNotConnected', 'insurerCr
 
 /** Checks the numbers typed into a patient form with the fields insuranceNo, nationalId and birthDate. */
 export function PatientFormEligibility({ form }) {
+  const { t } = useTranslation();
   const [insuranceNo, nationalId, birthDate] = useWatch({
     control: form.control,
     name: ['insuranceNo', 'nationalId', 'birthDate'],
@@ -23,6 +24,16 @@ export function PatientFormEligibility({ form }) {
       key={`${insuranceNo}/${nationalId}`}
       input={{ insuranceNo, nationalId }}
       birthDate={parseDate(birthDate)}
+      renderAction={({ participant }) =>
+        participant?.insuranceNo &&
+        !insuranceNo.trim() && (
+          <Button
+            variant="outline"
+            label={t('insurance.useCardNumber')}
+            onPress={() => form.setValue('insuranceNo', participant.insuranceNo, { shouldDirty: true })}
+          />
+        )
+      }
     />
   );
 }
@@ -35,14 +46,20 @@ export function VisitFormEligibility({ form, patient }) {
     <EligibilityCheck
       input={{ patientId: patient.id }}
       birthDate={patient.birthDate}
-      inactiveAction={
-        <Button variant="outline" label={t('insurance.useGeneral')} onPress={() => form.setValue('payer', 'general')} />
+      renderAction={({ status }) =>
+        status === 'inactive' && (
+          <Button
+            variant="outline"
+            label={t('insurance.useGeneral')}
+            onPress={() => form.setValue('payer', 'general')}
+          />
+        )
       }
     />
   );
 }
 
-function EligibilityCheck({ input, birthDate, inactiveAction }) {
+function EligibilityCheck({ input, birthDate, renderAction }) {
   const { t } = useTranslation();
   const { mutate, data, error, isPending } = useCheckEligibility();
   if (!useAccess().hasModule('insurance')) return null;
@@ -67,7 +84,7 @@ function EligibilityCheck({ input, birthDate, inactiveAction }) {
       )}
       {data && (
         <EligibilityCard eligibility={data} birthDate={birthDate}>
-          {data.status === 'inactive' && inactiveAction}
+          {renderAction(data)}
         </EligibilityCard>
       )}
     </View>

@@ -53,3 +53,12 @@ test('discards the answer when the typed number changes', async () => {
   await fill({ 'Insurance number (BPJS)': '0009990000012' });
   expect(screen.queryByText('SITI RAHMAWATI')).toBeNull();
 });
+
+test('offers the card number that was found by national ID', async () => {
+  mockEligibility('active', 'AKTIF');
+  await renderApp({ roles: ['clerk'], path: 'registration/new' });
+  await fill({ 'National ID (NIK)': '9901010101900001' });
+  await press('Check eligibility');
+  await press('Use this card number');
+  expect(screen.getByLabelText('Insurance number (BPJS)')).toHaveDisplayValue('0009990000011');
+});

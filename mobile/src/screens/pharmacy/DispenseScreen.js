@@ -28,7 +28,7 @@ import { useStockLocations } from '../../hooks/queries/useStock';
 import { useNow } from '../../hooks/useNow';
 import { vibrateSuccess } from '../../lib/haptics';
 import { formatDate, formatDecimal, formatDuration, formatRecentTime, joinDetails } from '../../utils/format';
-import { listOpenWarnings } from '../../utils/prescription';
+import { getKnownAllergies, listOpenWarnings } from '../../utils/prescription';
 import { DispensingCard } from './DispensingCard';
 
 const RETURN_REASONS = ['outOfStock', 'checkDose', 'allergy', 'notCollected'];
@@ -90,13 +90,6 @@ function Dispensing({ prescriptionId }) {
       }}
     </QueryScreen>
   );
-}
-
-/** Returns the chart's allergies with the one that the patient reported, so that the header never contradicts it. */
-function getKnownAllergies({ allergies, prescription: { reportedAllergy } }) {
-  return reportedAllergy
-    ? { status: 'listed', items: [...allergies.items, { substance: reportedAllergy }] }
-    : allergies;
 }
 
 function WaitingSummary({ dispensing: { detail, locationId }, onChangeLocation }) {

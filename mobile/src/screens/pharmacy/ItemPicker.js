@@ -14,7 +14,7 @@ export function ItemPicker({ onSelect, onClose, children }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [isCreating, setIsCreating] = useState(false);
-  const selectItem = ({ id, name, unit }) => onSelect({ itemId: id, name, unit });
+  const selectItem = ({ id, name, form, unit, price }) => onSelect({ itemId: id, name, form, unit, price });
   return (
     <PickerModal
       title={t('stock.addLine')}

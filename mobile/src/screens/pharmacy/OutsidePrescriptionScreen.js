@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import UserSearchIcon from 'lucide-react-native/icons/user-search';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -22,7 +23,7 @@ import {
   TextField,
   View,
 } from '../../components';
-import { MedicineSheet } from '../../components/prescriptions';
+import { MedicineSheet, SuggestionPills } from '../../components/prescriptions';
 import {
   useCreatePharmacyPatient,
   usePharmacyPatientSearch,
@@ -30,7 +31,7 @@ import {
 } from '../../hooks/queries/useDispensing';
 import { useApiForm } from '../../hooks/useApiForm';
 import { createId } from '../../lib/adapters';
-import { formatDate, formatIdentity, joinDetails } from '../../utils/format';
+import { formatDate, formatIdentity, formatMoney, joinDetails } from '../../utils/format';
 import { describeRegimen, toLineInput } from '../../utils/prescription';
 import { buildOptionalText, buildRequiredText } from '../../utils/schemas';
 import { patientSchema } from '../registration/patientFields';
@@ -156,6 +157,8 @@ function OutsidePrescriptionForm({ patient }) {
       recordPrescription.mutateAsync({ id, patientId: patient.id, ...values, items: values.items.map(toLineInput) }),
     onSuccess: () => navigation.replace('Dispense', { prescriptionId: id }),
   });
+  const lines = useWatch({ control: form.control, name: 'items' });
+  const totalPrice = lines.reduce((total, { qty, price }) => total + qty * price, 0);
   return (
     <FormScreen
       form={form}
@@ -173,18 +176,22 @@ function OutsidePrescriptionForm({ patient }) {
         autoCorrect={false}
         next="reportedAllergy"
       />
-      <TextField
-        form={form}
-        name="reportedAllergy"
-        label={t('pharmacy.reportedAllergy')}
-        hint={t('pharmacy.reportedAllergyHint')}
-        isOptional
-        autoCorrect={false}
-      />
+      <View gap={4}>
+        <TextField
+          form={form}
+          name="reportedAllergy"
+          label={t('pharmacy.reportedAllergy')}
+          hint={t('pharmacy.reportedAllergyHint')}
+          isOptional
+          autoCorrect={false}
+        />
+        <SuggestionPills form={form} name="reportedAllergy" suggestions={[t('pharmacy.noAllergy')]} />
+      </View>
       <LinesField
         form={form}
         name="items"
-        describeLine={describeRegimen}
+        trailing={totalPrice > 0 ? t('stock.total', { amount: formatMoney(totalPrice) }) : undefined}
+        describeLine={(line) => `${describeRegimen(line)}\n${formatMoney(line.qty * line.price)}`}
         Picker={ItemPicker}
         LineSheet={MedicineSheet}
       />

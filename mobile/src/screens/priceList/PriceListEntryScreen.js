@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import SearchIcon from 'lucide-react-native/icons/search';
 import TrashIcon from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -30,6 +30,8 @@ import { RupiahField } from '../billing/RupiahField';
 import { CodePicker } from '../encounter/CodePicker';
 import { AnalyteFields } from './AnalyteFields';
 import { buildEntrySchema, buildEntryValues } from './entrySchema';
+
+const UNIT_PRICED_KINDS = ['consultation', 'bedDay'];
 
 /** Adds an entry of `kind`, or edits the entry `entryId`. */
 export function PriceListEntryScreen({ route }) {
@@ -68,6 +70,15 @@ function EntryForm({ kind, initialEntry }) {
     onSubmit: (values) => saveEntry.mutateAsync({ ...values, kind }),
     onSuccess: () => closeWithToast(t('priceList.savedToast')),
   });
+
+  const unitId = useWatch({ control: form.control, name: 'unitId' });
+  const unitName = units.find(({ id }) => id === unitId)?.name;
+  const suggestedName =
+    !entry && UNIT_PRICED_KINDS.includes(kind) && unitName && t(`priceList.kinds.${kind}.suggestedName`, { unitName });
+  const { getFieldState, resetField } = form;
+  useEffect(() => {
+    if (suggestedName && !getFieldState('name').isDirty) resetField('name', { defaultValue: suggestedName });
+  }, [suggestedName, getFieldState, resetField]);
 
   async function confirmAndRemove() {
     const isConfirmed = await requestConfirmation({
@@ -109,7 +120,7 @@ function EntryForm({ kind, initialEntry }) {
       }
     >
       {kind !== 'test' && <Text variant="secondary">{t(`priceList.kinds.${kind}.hint`)}</Text>}
-      {['consultation', 'bedDay'].includes(kind) && (
+      {UNIT_PRICED_KINDS.includes(kind) && (
         <SelectField
           form={form}
           name="unitId"

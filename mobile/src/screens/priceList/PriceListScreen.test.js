@@ -51,6 +51,19 @@ test('saves a grouped price and keeps the test’s analytes', async () => {
   expect(await saveAndGetBody()).toEqual({ ...fields, price: 85000 });
 });
 
+test.each([
+  ['', 'Consultation, Poli Umum'],
+  ['Periksa dokter', 'Periksa dokter'],
+])('names a fee with the typed name "%s" as "%s" once its unit is chosen', async (typedName, expected) => {
+  await renderPriceList({ path: 'price-list/consultation' });
+  await fill({ 'Name on the bill': typedName });
+
+  await press('Unit');
+  await press('Poli Umum', 'radio');
+
+  expect(screen.getByLabelText('Name on the bill')).toHaveDisplayValue(expected);
+});
+
 test('saves a consultation fee with only the fields of its kind', async () => {
   await renderPriceList({ path: 'price-list/consultation' });
 

@@ -35,10 +35,11 @@ function VisitForm({ patient, visits, navigation }) {
   const [visitId] = useState(createId);
   const { careUnits } = useCareUnits();
   const payers = useAccess().hasModule('insurance') ? ['general', 'insurance'] : ['general'];
+  const defaultPayer = payers.includes(visits[0]?.payer) ? visits[0].payer : 'general';
   const createVisit = useCreateVisit();
   const form = useApiForm({
     schema: buildAssignmentSchema(careUnits, { payer: requiredChoice }),
-    defaultValues: { unitId: getDefaultUnitId(careUnits, patient), doctorId: null, bedId: null, payer: 'general' },
+    defaultValues: { unitId: getDefaultUnitId(careUnits, patient), doctorId: null, bedId: null, payer: defaultPayer },
     onSubmit: (values) => createVisit.mutateAsync({ id: visitId, patientId: patient.id, ...values }),
     onSuccess(visit) {
       showToast(t('registration.visitOpened', { name: patient.name, location: formatLocation(visit) }));

@@ -144,6 +144,11 @@ describe('a new visit', () => {
     expect(await screen.findByRole('button', { name: 'Attending doctor: dr. Arif Hidayat' })).toBeOnTheScreen();
   });
 
+  test("starts with the payer of the patient's latest visit", async () => {
+    await chooseWard(buildRegistration({ visits: [buildVisit({ status: 'closed', payer: 'insurance' })] }));
+    expect(screen.getByRole('radio', { name: 'Insurance' })).toBeChecked();
+  });
+
   test('needs a bed in a ward', async () => {
     await chooseWard(buildRegistration());
     await press('Open visit');

@@ -10,6 +10,7 @@ import {
   FigureRow,
   Footer,
   List,
+  Notice,
   PillRow,
   QueryView,
   Screen,
@@ -65,13 +66,22 @@ export function SyncStatusScreen() {
             items={items}
             keyExtractor={(visit) => visit.visitId}
             header={
-              <View paddingTop={8} paddingBottom={16}>
+              <View gap={12} paddingTop={8} paddingBottom={16}>
                 <FigureRow
                   figures={COUNT_KEYS.map((key) => ({
                     value: formatInteger(counts[key]),
                     label: t(`sync.counts.${key}`),
                   }))}
                 />
+                {status === 'failed' && counts.failed === 0 && counts.queued > 0 && (
+                  <Notice
+                    tone="caution"
+                    icon={ClockIcon}
+                    message={t('sync.notSentYet')}
+                    actionLabel={t('common.view')}
+                    onPress={() => setStatus('queued')}
+                  />
+                )}
               </View>
             }
             renderItem={(visit) => <SyncVisitCard visit={visit} target={target} onOpen={() => setOpenVisit(visit)} />}

@@ -128,3 +128,11 @@ test('is not available without either module', async () => {
   await openScreen({ modules: ['outpatient'] });
   expect(await screen.findByText('Not available at this facility')).toBeOnTheScreen();
 });
+
+test('points to the waiting submissions while none has failed', async () => {
+  const counts = { failed: 0, queued: 7, sentToday: 0 };
+  mockServer.onGet('/sync-visits').reply(200, { items: [], nextCursor: null, counts });
+  await renderApp({ path: 'sync', roles: ['admin'] });
+  await press(/have not been sent yet/);
+  expect(screen.getByRole('radio', { name: 'Waiting' })).toBeChecked();
+});
