@@ -80,7 +80,7 @@ test('stock', async ({ app, capture, t }) => {
   await app.press(t('common.back'));
   await app.press(new RegExp(`^${t('tiles.goodsReceipts.title')}`));
   await capture('stock-10-receipts');
-  await app.press(/^PT Nusa Medika/);
+  await app.press(/PT Nusa Medika/);
   await capture('stock-11-receipt-detail');
 });
 

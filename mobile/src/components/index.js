@@ -2,6 +2,7 @@ export { requestConfirmation, showError, showToast } from '../store/overlays';
 export { Avatar } from './Avatar';
 export { Button, IconButton, TextButton } from './Button';
 export { Chip } from './Chip';
+export { DateColumn } from './DateColumn';
 export { ErrorBoundary } from './ErrorBoundary';
 export { FigureRow } from './FigureRow';
 export {

@@ -18,7 +18,7 @@ const STATUS_TONES = {
   cancelled: 'neutral',
 };
 
-export function PrescriptionStatusChip({ prescription }) {
+function PrescriptionStatusChip({ prescription }) {
   const { t } = useTranslation();
   const status = getDisplayStatus(prescription);
   return <Chip tone={STATUS_TONES[status]} label={t(`prescription.status.${status}`)} />;
@@ -51,16 +51,22 @@ export function QuantityFigure({ qty, unit, color = '$text' }) {
   );
 }
 
-/** States why a medicine matches an allergy, and who acknowledged that. */
-export function AllergyWarningNotice({ warning }) {
+/** States why a medicine matches an allergy, and who acknowledged that. `allergies` adds its severity and reaction. */
+export function AllergyWarningNotice({ warning, allergies }) {
   const { t } = useTranslation();
   const { match, substance, acknowledgedByName } = warning;
+  const allergy = allergies?.items.find(({ id }) => id === warning.allergyId);
+  const reaction =
+    allergy &&
+    joinDetails(allergy.severity !== 'unknown' && t(`allergies.severities.${allergy.severity}`), allergy.reaction);
   const acknowledgement = acknowledgedByName && t('prescription.acknowledgedBy', { name: acknowledgedByName });
   return (
     <Notice
       tone={match === 'crossReactivity' ? 'warning' : 'danger'}
       icon={TriangleAlertIcon}
-      message={[t(`prescription.match.${match}`, { substance }), acknowledgement].filter(Boolean).join(' ')}
+      message={[t(`prescription.match.${match}`, { substance }), reaction && `${reaction}.`, acknowledgement]
+        .filter(Boolean)
+        .join(' ')}
     />
   );
 }

@@ -106,6 +106,7 @@ export function PrescriptionPanel({ chart, record, submitPlacement = 'footer' })
               <DraftLineCard
                 key={index}
                 line={line}
+                allergies={chart.allergies}
                 patientLabel={patientLabel}
                 disabled={isBusy}
                 onChange={(changes) => changeLine(index, changes)}
@@ -175,7 +176,7 @@ function listRepeatOptions(chart) {
     .slice(0, MAX_REPEAT_OPTION_COUNT);
 }
 
-function DraftLineCard({ line, patientLabel, disabled, onChange, onRemove }) {
+function DraftLineCard({ line, allergies, patientLabel, disabled, onChange, onRemove }) {
   const { t } = useTranslation();
   const hasPharmacy = useAccess().hasModule('pharmacy');
   const [isEditing, setIsEditing] = useState(false);
@@ -198,7 +199,7 @@ function DraftLineCard({ line, patientLabel, disabled, onChange, onRemove }) {
       </Row>
       {hasPharmacy && !line.itemId && <Text variant="caption">{t('prescription.freeTextHint')}</Text>}
       {line.allergyWarnings.map(({ allergyId, match, substance }) => (
-        <AllergyWarningNotice key={allergyId} warning={{ match, substance }} />
+        <AllergyWarningNotice key={allergyId} warning={{ allergyId, match, substance }} allergies={allergies} />
       ))}
       {allergyIds.length > 0 && (
         <SwitchRow

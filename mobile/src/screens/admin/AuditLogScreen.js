@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  DateColumn,
   DetailRow,
   EmptyState,
   QueryList,
@@ -69,15 +70,13 @@ function EntryRow({ entry, showsDate, onPress }) {
       )}
       <Touchable
         flexDirection="row"
-        gap={10}
+        gap={6}
         paddingVertical={11}
         borderBottomWidth={1}
         borderColor="$border"
         onPress={onPress}
       >
-        <Text fontFamily="$serifMedium" minWidth={48}>
-          {formatTime(entry.at)}
-        </Text>
+        <DateColumn label={formatTime(entry.at)} />
         <View flex={1} gap={1}>
           <Text fontFamily="$medium">{describeAction(entry)}</Text>
           {subject ? (

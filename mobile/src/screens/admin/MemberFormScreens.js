@@ -94,6 +94,11 @@ export function MemberScreen({ navigation, route }) {
   );
 }
 
+function describeDeactivation(t, { roles }) {
+  const message = t('members.deactivateMessage');
+  return roles.includes('doctor') ? `${message}\n\n${t('members.deactivateDoctorMessage')}` : message;
+}
+
 function MemberForm({ member, onSaved }) {
   const { t } = useTranslation();
   const { displayName, roles, unitIds, active } = member;
@@ -105,7 +110,7 @@ function MemberForm({ member, onSaved }) {
     if (!isLosingAdmin && (values.active || !active)) return true;
     return requestConfirmation({
       title: isLosingAdmin ? t('members.resignTitle') : t('members.deactivateTitle', { name: displayName }),
-      message: t(isLosingAdmin ? 'members.resignMessage' : 'members.deactivateMessage'),
+      message: isLosingAdmin ? t('members.resignMessage') : describeDeactivation(t, member),
       confirmLabel: t(isLosingAdmin ? 'members.resign' : 'members.deactivate'),
       isDestructive: true,
     });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Avatar,
   Button,
   Chip,
   Footer,
@@ -13,7 +14,6 @@ import {
   SearchField,
   Text,
   TitleHeader,
-  View,
 } from '../../components';
 import { useMembers } from '../../hooks/queries/useAdministration';
 import { useSession } from '../../store/session';
@@ -83,23 +83,7 @@ function MemberRow({ member, roleNames, onPress }) {
 
   return (
     <ListRow
-      leading={
-        <View
-          aria-hidden
-          width={44}
-          height={44}
-          alignItems="center"
-          justifyContent="center"
-          borderRadius={22}
-          borderWidth={1}
-          borderColor="$border"
-          backgroundColor="$surface"
-        >
-          <Text variant="heading" fontSize={18} color="$textSecondary">
-            {[...getGivenName(member.displayName)][0]?.toUpperCase()}
-          </Text>
-        </View>
-      }
+      leading={<Avatar name={getGivenName(member.displayName)} size={44} />}
       title={member.displayName}
       subtitle={roleNames}
       trailing={renderStatus()}

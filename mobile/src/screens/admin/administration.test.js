@@ -148,6 +148,13 @@ test('the last admin is told why they cannot be deactivated', async () => {
   expect(await screen.findByText(/needs at least one active administrator/)).toBeOnTheScreen();
 });
 
+test("deactivating a doctor first warns about the doctor's open work", async () => {
+  await openAsAdmin('users/user-2', { members: [{ ...nurse, roles: ['doctor'] }] });
+  await press('Has access', 'switch');
+  await press('Save');
+  expect(await screen.findByText(/patients given to another doctor/)).toBeOnTheScreen();
+});
+
 test("an audit entry filters the log by the entry's patient", async () => {
   const entry = {
     id: 1,

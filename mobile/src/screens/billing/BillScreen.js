@@ -19,7 +19,7 @@ export function BillScreen({ route }) {
           <Screen>
             <PatientHeader
               patient={bill.patient}
-              detail={formatDate(bill.visit.openedAt, 'd MMM')}
+              detail={formatDate(bill.visit.openedAt, 'd\u00a0MMM')}
               trailing={<BillStatusChip status={bill.status} />}
             />
             <StaleDataNotice query={query} />

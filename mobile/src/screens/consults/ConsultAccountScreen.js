@@ -54,8 +54,8 @@ export function ConsultAccountScreen({ navigation, route }) {
                 {t('consults.account.title')}
               </Text>
               <Card>
-                <Row>
-                  <Text variant="rowTitle" flex={1}>
+                <Row justifyContent="space-between" flexWrap="wrap">
+                  <Text variant="rowTitle" maxWidth="100%">
                     {link.email}
                   </Text>
                   <Chip tone="success" label={t('consults.account.linked')} />

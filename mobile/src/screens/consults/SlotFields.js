@@ -133,16 +133,16 @@ export function SlotFields({ form, movedConsultId }) {
         <DayStrip today={today} selectedDate={date} onSelect={selectDate} />
       </Field>
       <Field label={t('consults.book.length')}>
-        <PillRow>
+        <Row flexWrap="wrap" gap={6} rowGap={8} paddingVertical={4}>
           <ChoicePills
             options={DURATIONS.map((value) => ({ value, label: t('time.minutes', { count: value }) }))}
             value={durationField.value}
             onChange={selectDuration}
           />
-        </PillRow>
+        </Row>
       </Field>
       <Field label={t('consults.book.time')} note={timeZone} error={fieldState.error?.message}>
-        <PillRow>
+        <Row flexWrap="wrap" gap={6} rowGap={8} paddingVertical={4}>
           <ChoicePills
             options={['morning', 'afternoon', 'evening', 'night'].map((value) => ({
               value,
@@ -151,7 +151,7 @@ export function SlotFields({ form, movedConsultId }) {
             value={dayPart}
             onChange={setDayPart}
           />
-        </PillRow>
+        </Row>
         {bookedSlots && (
           <SlotGrid
             slots={listSlots({ date, dayPart, durationMinutes: durationField.value, bookedSlots, now, timeZone })}

@@ -33,7 +33,7 @@ export function VisitInsuranceScreen({ route }) {
           <Screen>
             <PatientHeader
               patient={patient}
-              detail={joinDetails(visit.unitName, formatDate(visit.openedAt, 'd MMM'))}
+              detail={joinDetails(visit.unitName, formatDate(visit.openedAt, 'd\u00a0MMM'))}
             />
             <StaleDataNotice query={query} />
             <ScrollContent onRefresh={query.refetch} gap={24}>

@@ -68,12 +68,13 @@ function Dispensing({ prescriptionId }) {
                 <DispensingCard
                   key={line.id}
                   line={line}
+                  allergies={detail.allergies}
                   stock={lines[index]}
                   status={prescription.status}
                   locationId={locationId}
                 />
               ))}
-              {isWaiting && <ReturnButton prescription={prescription} />}
+              {isWaiting && <ReturnButton prescription={prescription} lines={lines} />}
             </ScrollContent>
             {isWaiting ? (
               <DispenseFooter dispensing={dispensing} dispense={dispense} isStale={query.isPlaceholderData} />
@@ -132,12 +133,16 @@ function ResolutionNotice({ prescription: { status, resolvedByName, resolvedAt, 
   );
 }
 
-function ReturnButton({ prescription }) {
+function ReturnButton({ prescription, lines }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const returnPrescription = useReturnPrescription(prescription.id);
   const action = prescription.outside ? 'decline' : 'return';
+  const shortfallReasons = prescription.items.flatMap(({ name, qty }, index) => {
+    const { missingQty, availableQty } = lines[index];
+    return missingQty > 0 ? [t('pharmacy.shortfallReason', { name, availableQty, qty })] : [];
+  });
   async function returnWithReason(reason) {
     await returnPrescription.mutateAsync(reason);
     showToast(t(`pharmacy.${action}.done`, { name: prescription.prescriberName }));
@@ -156,7 +161,7 @@ function ReturnButton({ prescription }) {
         <ReasonSheet
           title={t(`pharmacy.${action}.title`)}
           subtitle={t(`pharmacy.${action}.hint`, { name: prescription.prescriberName })}
-          suggestions={RETURN_REASONS.map((key) => t(`pharmacy.returnReasons.${key}`))}
+          suggestions={[...shortfallReasons, ...RETURN_REASONS.map((key) => t(`pharmacy.returnReasons.${key}`))]}
           submitLabel={t(`pharmacy.${action}.title`)}
           onSubmit={returnWithReason}
           onClose={() => setIsOpen(false)}

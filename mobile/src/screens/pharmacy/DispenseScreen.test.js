@@ -38,6 +38,13 @@ test('shows the new shortfall when another pharmacist took the stock first', asy
   expect(await screen.findByText('Short by 3. In stock here: 12.')).toBeOnTheScreen();
 });
 
+test('offers the shortfall as the reason for a return', async () => {
+  await openPrescription(buildDispensing(SHORT_LINE));
+  await press('Return to the prescriber');
+  await press(/only 12 of 15/);
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Paracetamol 500 mg: only 12 of 15');
+});
+
 test('starts a transfer of the missing quantity from the location that has it', async () => {
   mockServer.onGet('/items/item-1/stock').reply(200, { item: paracetamol, levels: [] });
   await openPrescription(buildDispensing(SHORT_LINE));
@@ -62,6 +69,15 @@ test('requires the pharmacist to acknowledge an open allergy warning', async () 
       { locationId: 'pharmacy', acknowledgedAllergyIds: ['allergy-1'] },
     ]),
   );
+});
+
+test('states the severity and reaction of a matching allergy', async () => {
+  const prescription = buildPrescription({ items: [buildLine({ allergyWarnings: [penicillinWarning] })] });
+  const dispensing = buildDispensing(COVERED_LINE, prescription);
+  const allergy = { id: 'allergy-1', substance: 'Penisilin', severity: 'severe', reaction: 'Bengkak wajah' };
+  dispensing.detail.allergies = { status: 'listed', items: [allergy] };
+  await openPrescription(dispensing);
+  expect(await screen.findByText(/same class\. Severe · Bengkak wajah\./)).toBeOnTheScreen();
 });
 
 test('shows a reported allergy in place of "No known allergies"', async () => {

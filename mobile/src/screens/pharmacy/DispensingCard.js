@@ -9,14 +9,14 @@ import { describeBatch } from '../../utils/expiry';
 import { formatInteger, joinDetails } from '../../utils/format';
 
 /** One prescription line with the batches to take at `locationId`, its shortfall, or the batches that were taken. */
-export function DispensingCard({ line, stock, status, locationId }) {
+export function DispensingCard({ line, allergies, stock, status, locationId }) {
   const { t } = useTranslation();
   const isWaiting = status === 'submitted';
   return (
     <Card>
       <MedicineLine line={line} isCancelled={status === 'cancelled'} />
       {line.allergyWarnings.map((warning) => (
-        <AllergyWarningNotice key={warning.allergyId} warning={warning} />
+        <AllergyWarningNotice key={warning.allergyId} warning={warning} allergies={allergies} />
       ))}
       {(isWaiting || status === 'dispensed') && <Divider />}
       {!line.itemId && <Text variant="secondary">{t('prescription.freeTextHint')}</Text>}

@@ -9,7 +9,6 @@ import {
   FormSheet,
   Header,
   requestConfirmation,
-  Row,
   SelectField,
   showToast,
   Text,
@@ -26,12 +25,15 @@ import { toDateInput } from '../../utils/parse';
 import { buildQuantity, MAX_STOCK_QTY, unitPriceText } from '../../utils/quantitySchemas';
 import { buildFieldError, buildRequiredText, requiredChoice } from '../../utils/schemas';
 import { sumCost } from '../../utils/stock';
+import { getAge } from '../../utils/time';
 import { RupiahField } from '../billing/RupiahField';
 import { ItemPicker } from './ItemPicker';
 import { LinesField, requiredLines } from './LinesField';
 import { PharmacyUnitGate } from './PharmacyUnitGate';
 
 const MAX_SUPPLIER_SUGGESTION_COUNT = 6;
+/** The server's limit. */
+const MAX_SHELF_LIFE_YEARS = 20;
 
 const receiptSchema = z.object({
   locationId: requiredChoice,
@@ -46,7 +48,11 @@ const lineSchema = z.object({
     .string()
     .transform(parseExpiry)
     .refine((date) => date !== null, buildFieldError('invalidExpiry'))
-    .refine((date) => !date || date >= getLocalDate(), buildFieldError('batchExpired')),
+    .refine((date) => !date || date >= getLocalDate(), buildFieldError('batchExpired'))
+    .refine(
+      (date) => !date || getAge(getLocalDate(), date).years < MAX_SHELF_LIFE_YEARS,
+      buildFieldError('expiryTooFar', { yearCount: MAX_SHELF_LIFE_YEARS }),
+    ),
   qty: buildQuantity(1, MAX_STOCK_QTY),
   unitCost: unitPriceText,
 });
@@ -182,18 +188,15 @@ function ReceiptLineSheet({ line, onSave, onSaved, onClose }) {
         formatText={insertExpirySlashes}
         next="qty"
       />
-      <Row alignItems="flex-start" gap={10}>
-        <TextField
-          form={form}
-          name="qty"
-          label={t('prescription.quantity')}
-          trailing={<Text color="$textSecondary">{unit}</Text>}
-          inputMode="numeric"
-          flex={1}
-          next="unitCost"
-        />
-        <RupiahField form={form} name="unitCost" label={t('stock.unitCost')} flex={1} />
-      </Row>
+      <TextField
+        form={form}
+        name="qty"
+        label={t('prescription.quantity')}
+        trailing={<Text color="$textSecondary">{unit}</Text>}
+        inputMode="numeric"
+        next="unitCost"
+      />
+      <RupiahField form={form} name="unitCost" label={t('stock.unitCost')} />
     </FormSheet>
   );
 }

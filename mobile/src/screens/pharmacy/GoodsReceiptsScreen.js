@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  DateColumn,
   EmptyState,
   Footer,
   ListRow,
@@ -13,10 +14,9 @@ import {
   Sheet,
   Text,
   TitleHeader,
-  View,
 } from '../../components';
 import { useGoodsReceipts } from '../../hooks/queries/useStock';
-import { formatDate, formatDateTime, formatMoney } from '../../utils/format';
+import { formatDate, formatDateTime, formatMoney, joinDetails } from '../../utils/format';
 import { sumCost } from '../../utils/stock';
 import { StockDocumentCard } from './StockDocumentCard';
 
@@ -57,21 +57,12 @@ function ReceiptRow({ receipt: { supplier, invoiceNo, receivedAt, lines }, onPre
   return (
     <ListRow
       alignItems="flex-start"
-      leading={
-        <View minWidth={54}>
-          <Text fontFamily="$serifMedium">{formatDate(receivedAt, 'd MMM')}</Text>
-          <Text variant="caption">{formatDate(receivedAt, 'yyyy')}</Text>
-        </View>
-      }
+      leading={<DateColumn label={formatDate(receivedAt, 'd MMM')} caption={formatDate(receivedAt, 'yyyy')} />}
       title={supplier}
-      subtitle={invoiceNo}
-      trailing={
-        <View alignItems="flex-end" gap={1}>
-          <Text variant="strong">{formatMoney(sumCost(lines))}</Text>
-          <Text variant="secondary">{t('stock.lineCount', { count: lines.length })}</Text>
-        </View>
-      }
+      subtitle={joinDetails(invoiceNo, t('stock.lineCount', { count: lines.length }))}
       onPress={onPress}
-    />
+    >
+      <Text variant="secondaryStrong">{formatMoney(sumCost(lines))}</Text>
+    </ListRow>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Chip,
+  DateColumn,
   ErrorState,
   Header,
   IconButton,
@@ -163,12 +164,7 @@ function MoveRow({ move: { type, qty, balance, batch, note, refId, at, byName } 
     <ListRow
       alignItems="flex-start"
       leading={
-        <View minWidth={58}>
-          <Text variant="heading" fontSize={15} lineHeight={21}>
-            {formatDate(at, 'd MMM')}
-          </Text>
-          <Text variant="caption">{isThisYear ? formatTime(at) : formatDate(at, 'yyyy')}</Text>
-        </View>
+        <DateColumn label={formatDate(at, 'd MMM')} caption={isThisYear ? formatTime(at) : formatDate(at, 'yyyy')} />
       }
       title={t(`stock.moveTypes.${type}`)}
       subtitle={note}

@@ -8,9 +8,9 @@ import {
   Button,
   Chip,
   ChoicePills,
+  DateColumn,
   EmptyState,
   Footer,
-  PillRow,
   QueryList,
   Row,
   Screen,
@@ -36,19 +36,19 @@ export function PrescriptionQueueScreen({ navigation }) {
   const waitingCount = status === 'submitted' && query.data?.length;
   return (
     <Screen>
-      <TitleHeader
-        title={t('pharmacy.queue')}
-        trailing={
-          waitingCount ? joinDetails(`${waitingCount}${query.hasNextPage ? '+' : ''}`, t('pharmacy.oldestFirst')) : null
-        }
-      >
-        <PillRow>
+      <TitleHeader title={t('pharmacy.queue')}>
+        <Row flexWrap="wrap" gap={6} paddingVertical={4}>
           <ChoicePills
             options={STATUSES.map((value) => ({ value, label: t(`pharmacy.queueFilter.${value}`) }))}
             value={status}
             onChange={setStatus}
           />
-        </PillRow>
+          {waitingCount > 0 && (
+            <Text variant="secondary" marginLeft="auto" paddingLeft={6}>
+              {joinDetails(`${waitingCount}${query.hasNextPage ? '+' : ''}`, t('pharmacy.oldestFirst'))}
+            </Text>
+          )}
+        </Row>
       </TitleHeader>
       <QueryList
         query={query}
@@ -69,7 +69,7 @@ export function PrescriptionQueueScreen({ navigation }) {
           />
         }
       />
-      <Footer>
+      <Footer isAboveTabBar>
         <Button
           variant="outline"
           icon={PlusIcon}
@@ -95,18 +95,11 @@ function QueueRow({ prescription, patient, unitName, unitKind, now, onPress }) {
       borderBottomWidth={1}
       borderColor="$border"
     >
-      <View minWidth={62}>
-        <Text variant="heading" fontSize={17} lineHeight={22}>
-          {formatTime(resolvedAt ?? writtenAt)}
-        </Text>
-        {resolvedAt ? (
-          <Text variant="caption">{formatDate(resolvedAt, 'd MMM')}</Text>
-        ) : (
-          <Text variant="caption" {...(waitingMs > LONG_WAIT_MS && { color: '$danger', fontFamily: '$semibold' })}>
-            {formatDuration(waitingMs)}
-          </Text>
-        )}
-      </View>
+      <DateColumn
+        label={formatTime(resolvedAt ?? writtenAt)}
+        caption={resolvedAt ? formatDate(resolvedAt, 'd MMM') : formatDuration(waitingMs)}
+        captionStyle={!resolvedAt && waitingMs > LONG_WAIT_MS && { color: '$danger', fontFamily: '$semibold' }}
+      />
       <View flex={1} gap={1}>
         <Row alignItems="flex-start">
           <Text variant="rowTitle" flex={1}>

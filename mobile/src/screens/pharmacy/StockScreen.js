@@ -92,7 +92,7 @@ function StockList({ initialLocationId }) {
         }
       />
       {!hasNoStock && (
-        <Footer>
+        <Footer isAboveTabBar>
           <Row alignItems="stretch">
             <Button
               flex={1}

@@ -56,6 +56,12 @@ test('rejects an expired batch in a receipt', async () => {
   expect(await screen.findByText('This batch has expired and cannot be received')).toBeOnTheScreen();
 });
 
+test('rejects an expiry beyond the server limit on its own field', async () => {
+  await openScreen('goods-receipts/new');
+  await addReceiptLine({ Expiry: '03/92' });
+  expect(await screen.findByText(/Check the year/)).toBeOnTheScreen();
+});
+
 test('records a repeated invoice only after confirmation', async () => {
   const details = { receivedAt: getMinutesAgo(60), receivedByName: 'apt. Wayan' };
   mockServer.onPost('/goods-receipts').replyOnce(409, { code: 'invoiceRepeated', message: 'repeated', details });

@@ -46,7 +46,7 @@ export function MedicinesTab() {
         }
       />
       {canPrescribe && (
-        <Footer>
+        <Footer isAboveTabBar>
           <Button
             icon={PlusIcon}
             label={t('prescription.write')}

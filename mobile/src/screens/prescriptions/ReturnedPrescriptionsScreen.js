@@ -1,7 +1,7 @@
 import Undo2Icon from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListRow, Notice, QueryList, Screen, Text, TitleHeader, View } from '../../components';
+import { EmptyState, ListRow, QueryList, Screen, Text, TitleHeader, View } from '../../components';
 import { useReturnedPrescriptions } from '../../hooks/queries/usePrescriptions';
 import { formatIdentity, formatRecentTime, joinDetails } from '../../utils/format';
 import { joinMedicineNames } from '../../utils/prescription';
@@ -40,7 +40,11 @@ function ReturnedRow({ prescription, patient, unitName }) {
         {joinMedicineNames(prescription)}
       </Text>
       <View gap={6} marginTop={6}>
-        <Notice tone="danger" icon={Undo2Icon} message={prescription.reason} />
+        <View paddingHorizontal={12} paddingVertical={9} borderRadius="$control" backgroundColor="$dangerBackground">
+          <Text variant="secondary" fontFamily="$medium" color="$danger">
+            {prescription.reason}
+          </Text>
+        </View>
         <Text variant="caption">
           {joinDetails(prescription.resolvedByName, formatRecentTime(prescription.resolvedAt))}
         </Text>

@@ -173,7 +173,7 @@ function ComparisonRow({ label, values, isDifferent }) {
             key={index}
             flex={1}
             flexBasis={0}
-            fontSize={14}
+            fontSize={13}
             {...(isDifferent && { color: '$warning', fontFamily: '$medium' })}
           >
             {value ?? '–'}

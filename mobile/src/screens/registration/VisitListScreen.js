@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   ChoicePills,
+  DateColumn,
   EmptyState,
   IconButton,
   InsuranceChip,
@@ -95,15 +96,13 @@ function VisitRow({ patient, visit, onPress }) {
   return (
     <Touchable
       flexDirection="row"
-      gap={10}
+      gap={6}
       paddingVertical={12}
       borderBottomWidth={1}
       borderColor="$border"
       onPress={onPress}
     >
-      <Text fontFamily="$serifMedium" fontSize={16} lineHeight={24} minWidth={50}>
-        {formatTime(visit.openedAt)}
-      </Text>
+      <DateColumn label={formatTime(visit.openedAt)} />
       <View flex={1} gap={1}>
         <Row alignItems="flex-start">
           <Text variant="rowTitle" flex={1} numberOfLines={2} paddingTop={1}>

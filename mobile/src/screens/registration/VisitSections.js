@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
+  DateColumn,
   ListRow,
   ReasonSheet,
   Row,
@@ -122,10 +123,7 @@ export function EarlierVisits({ visits, visitCount }) {
         <ListRow
           key={visit.id}
           leading={
-            <View minWidth={54}>
-              <Text fontFamily="$serifMedium">{formatDate(visit.openedAt, 'd MMM')}</Text>
-              <Text variant="caption">{formatDate(visit.openedAt, 'yyyy')}</Text>
-            </View>
+            <DateColumn label={formatDate(visit.openedAt, 'd MMM')} caption={formatDate(visit.openedAt, 'yyyy')} />
           }
           title={visit.unitName}
           subtitle={visit.cancelReason ?? joinDetails(visit.doctorName, t(`payer.${visit.payer}`))}

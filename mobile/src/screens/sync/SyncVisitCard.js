@@ -82,11 +82,9 @@ function Problem({ job, patientId, children }) {
         message={describeFailure('reasons', job)}
         {...(canFix && { actionLabel: t('sync.fix'), onPress: () => navigation.navigate(fix.route, fix.params) })}
       />
-      {!canFix && (
-        <Text variant="secondary" color="$text">
-          {fix ? t(`sync.delegate.${fix.kind}`) : describeFailure('advice', job)}
-        </Text>
-      )}
+      <Text variant="secondary" color="$text">
+        {fix ? t(canFix ? 'sync.retryAfterFix' : `sync.delegate.${fix.kind}`) : describeFailure('advice', job)}
+      </Text>
       <Row marginTop={2}>
         <Text variant="secondary" flex={1}>
           {describeProgress(job)}
