@@ -59,7 +59,7 @@ func (c claim) listGaps() []api.ClaimGap {
 		switch {
 		case c.SepStatus == nil:
 			gaps = append(gaps, api.ClaimGapSepNo)
-		case *c.SepStatus != string(api.SepStatusVerified):
+		case *c.SepStatus != string(api.SepStatusVerified) || !c.hasPatientsCard():
 			gaps = append(gaps, api.ClaimGapSepVerification)
 		}
 		if insurance.NeedsDeathCertificate(c.summary.VisitDetail) && c.DeathCertificateNo == nil {
@@ -70,4 +70,13 @@ func (c claim) listGaps() []api.ClaimGap {
 		gaps = append(gaps, api.ClaimGapPrimaryDiagnosis)
 	}
 	return gaps
+}
+
+// hasPatientsCard is false once a correction or an undone merge has separated the patient from the claim's card.
+// The card of a patient without a card number was found by their national ID.
+func (c claim) hasPatientsCard() bool {
+	if c.summary.Patient.InsuranceNo == nil {
+		return c.summary.Patient.NationalID != nil
+	}
+	return *c.summary.Patient.InsuranceNo == c.CardNo
 }

@@ -83,6 +83,32 @@ func TestClaimListShowsWhatIsMissingUntilItIsSupplied(t *testing.T) {
 	require.Empty(t, listClaimGaps(t, f))
 }
 
+func TestClaimWithAnotherCardThanThePatientsLacksAVerifiedSep(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	visit := createClaim(t, f).Visit
+	addVerifiedSep(t, f, visit.ID)
+
+	setCardNo(t, f, visit.PatientID, fake.BPJSUnpaidParticipant.CardNo)
+
+	require.Contains(t, listClaimGaps(t, f), api.ClaimGapSepVerification)
+}
+
+func TestClaimLacksAVerifiedSepOnceItsMergeIsUndone(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	f.ConnectInsurer(t)
+	visit := f.CreateVisit(t, api.UnitKindOutpatient)
+	mergeID := mergePatients(t, f, visit.PatientID, f.BuildInsuredVisitInput(t, fake.BPJSActiveParticipant.CardNo, api.UnitKindOutpatient).PatientID)
+	sendPayerChange(t, f, visit.ID, api.PayerInsurance).RequireSuccess(t)
+	addVerifiedSep(t, f, visit.ID)
+	f.SettleVisit(t, visit.ID, api.PaymentMethodClaim)
+
+	sendMergeUndo(t, f, mergeID).RequireSuccess(t)
+
+	require.Contains(t, listClaimGaps(t, f), api.ClaimGapSepVerification)
+}
+
 func TestSepVerificationComparesTheParticipantAndTheDate(t *testing.T) {
 	t.Parallel()
 	activeCardNo := fake.BPJSActiveParticipant.CardNo
