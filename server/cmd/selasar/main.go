@@ -76,5 +76,9 @@ func runMigrate(ctx context.Context, _ []string) error {
 		return err
 	}
 	defer pool.Close()
-	return store.Migrate(ctx, pool)
+	if err := store.Migrate(ctx, pool); err != nil {
+		return err
+	}
+	fmt.Println("The schema is up to date.")
+	return nil
 }
