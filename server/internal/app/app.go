@@ -42,9 +42,8 @@ import (
 // App holds the services and the HTTP handler that serves them.
 type App struct {
 	*httpapi.Server
-	Handler     http.Handler
-	Credentials *credential.Store
-	Pruner      *prune.Service
+	Handler http.Handler
+	Pruner  *prune.Service
 }
 
 // New constructs every service on pool. now is the clock of all business rules.
@@ -99,5 +98,5 @@ func New(config Config, pool *pgxpool.Pool, now func() time.Time) (*App, error) 
 	if err != nil {
 		return nil, err
 	}
-	return &App{Server: server, Handler: handler, Credentials: credentials, Pruner: prune.NewService(pool, server.Attachments, now)}, nil
+	return &App{Server: server, Handler: handler, Pruner: prune.NewService(pool, server.Attachments, now)}, nil
 }

@@ -11,13 +11,23 @@ import (
 	"selasar.id/server/internal/store"
 )
 
-const secret = "rahasia-fasilitas"
+const (
+	secret        = "rahasia-fasilitas"
+	encryptionKey = "the-first-encryption-key-0123456789"
+)
+
+func newStore(t *testing.T, key string) *credential.Store {
+	t.Helper()
+	created, err := credential.NewStore(key)
+	require.NoError(t, err)
+	return created
+}
 
 func createFacilityWithSecret(t *testing.T) (*apptest.Facility, *store.Queries) {
 	t.Helper()
 	f := apptest.NewFacility(t)
 	queries := store.New(f.Server.Pool)
-	require.NoError(t, f.Server.Credentials.Save(t.Context(), queries, f.ID, api.SyncTargetNational, secret))
+	require.NoError(t, newStore(t, encryptionKey).Save(t.Context(), queries, f.ID, api.SyncTargetNational, secret))
 	return f, queries
 }
 
@@ -26,7 +36,7 @@ func TestLoadReturnsSavedCredentials(t *testing.T) {
 	f, queries := createFacilityWithSecret(t)
 
 	var loaded string
-	require.NoError(t, f.Server.Credentials.Load(t.Context(), queries, f.ID, api.SyncTargetNational, &loaded))
+	require.NoError(t, newStore(t, encryptionKey).Load(t.Context(), queries, f.ID, api.SyncTargetNational, &loaded))
 	require.Equal(t, secret, loaded)
 }
 
@@ -43,8 +53,7 @@ func TestDatabaseHoldsNoPlaintext(t *testing.T) {
 func TestAnotherKeyReadsAsNotConfigured(t *testing.T) {
 	t.Parallel()
 	f, queries := createFacilityWithSecret(t)
-	otherStore, err := credential.NewStore("another-encryption-key-0123456789")
-	require.NoError(t, err)
+	otherStore := newStore(t, "another-encryption-key-0123456789")
 
 	require.ErrorIs(t, otherStore.Load(t.Context(), queries, f.ID, api.SyncTargetNational, new(string)), credential.ErrNotConfigured)
 }
@@ -56,5 +65,5 @@ func TestCiphertextCopiedToAnotherFacilityDoesNotDecrypt(t *testing.T) {
 	_, err := f.Server.Pool.Exec(t.Context(), "UPDATE facility_credentials SET facility_id = $1", other.ID)
 	require.NoError(t, err)
 
-	require.ErrorIs(t, f.Server.Credentials.Load(t.Context(), queries, other.ID, api.SyncTargetNational, new(string)), credential.ErrNotConfigured)
+	require.ErrorIs(t, newStore(t, encryptionKey).Load(t.Context(), queries, other.ID, api.SyncTargetNational, new(string)), credential.ErrNotConfigured)
 }
