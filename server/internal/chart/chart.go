@@ -51,35 +51,39 @@ func (s *Service) GetHistory(ctx context.Context, actor access.Actor, patientID 
 	}
 
 	var chart api.Chart
+	entry := audit.Entry{Action: action, ResourceID: row.ID, PatientID: &row.ID, At: s.now()}
 	err = parallel.Run(
-		func() error { return addOverview(ctx, queries, row, &chart) },
+		func() error { return addOverviewAndAudit(ctx, queries, actor, row, entry, &chart) },
 		func() error { return addVisitPage(ctx, queries, actor, row.ID, position, &chart) },
-		func() error {
-			return audit.Record(ctx, queries, actor, audit.Entry{Action: action, ResourceID: row.ID, PatientID: &row.ID, At: s.now()})
-		},
 	)
 	return chart, err
 }
 
 // addVisitPage sets the visits that follow position, and on the first page also the active visits and earlier orders.
-func addVisitPage(ctx context.Context, queries *store.Queries, actor access.Actor, patientID uuid.UUID, position cursor.Position, chart *api.Chart) (err error) {
+func addVisitPage(ctx context.Context, queries *store.Queries, actor access.Actor, patientID uuid.UUID, position cursor.Position, chart *api.Chart) error {
 	isFirstPage := position == cursor.Latest
-	var visitRows []store.VisitDetail
-	if isFirstPage {
-		if visitRows, err = queries.ListVisitsInCare(ctx, store.ListVisitsInCareParams{FacilityID: actor.FacilityID, PatientID: patientID}); err != nil {
-			return fmt.Errorf("list active visits of patient %s: %w", patientID, err)
-		}
-	}
-	endedRows, err := queries.ListEndedVisits(ctx, store.ListEndedVisitsParams{
-		FacilityID: actor.FacilityID, PatientID: patientID, BeforeTime: position.Time, BeforeID: position.ID, RowLimit: endedVisitPageSize + 1,
-	})
+	var activeRows, endedRows []store.VisitDetail
+	err := queries.RunBatched(ctx,
+		func(queries *store.Queries) (err error) {
+			if isFirstPage {
+				activeRows, err = queries.ListVisitsInCare(ctx, store.ListVisitsInCareParams{FacilityID: actor.FacilityID, PatientID: patientID})
+			}
+			return err
+		},
+		func(queries *store.Queries) (err error) {
+			endedRows, err = queries.ListEndedVisits(ctx, store.ListEndedVisitsParams{
+				FacilityID: actor.FacilityID, PatientID: patientID, BeforeTime: position.Time, BeforeID: position.ID, RowLimit: endedVisitPageSize + 1,
+			})
+			return err
+		},
+	)
 	if err != nil {
-		return fmt.Errorf("list ended visits of patient %s: %w", patientID, err)
+		return fmt.Errorf("list visits of patient %s: %w", patientID, err)
 	}
 	endedRows, chart.NextCursor = cursor.CutPage(endedRows, endedVisitPageSize, func(row store.VisitDetail) cursor.Position {
 		return cursor.Position{Time: row.OpenedAt, ID: row.ID}
 	})
-	visitRows = append(visitRows, endedRows...)
+	visitRows := append(activeRows, endedRows...)
 
 	return parallel.Run(
 		func() (err error) {
@@ -106,19 +110,18 @@ func (s *Service) GetVisitRecord(ctx context.Context, actor access.Actor, visitI
 	if err != nil {
 		return api.Chart{}, fmt.Errorf("get patient %s: %w", row.PatientID, err)
 	}
-	var chart api.Chart
-	if err := addOverview(ctx, queries, patientRow, &chart); err != nil {
-		return api.Chart{}, err
-	}
-	if chart.Items, err = loadVisitRecords(ctx, queries, actor, []store.VisitDetail{row}); err != nil {
-		return api.Chart{}, err
-	}
-
 	action := "visit.open"
 	if params.Export != nil && *params.Export {
 		action = "visit.export"
 	}
-	return chart, audit.Record(ctx, queries, actor, audit.Entry{Action: action, ResourceID: visitID, PatientID: &row.PatientID, At: s.now()})
+
+	var chart api.Chart
+	if chart.Items, err = loadVisitRecords(ctx, queries, actor, []store.VisitDetail{row}); err != nil {
+		return api.Chart{}, err
+	}
+	entry := audit.Entry{Action: action, ResourceID: visitID, PatientID: &row.PatientID, At: s.now()}
+	err = addOverviewAndAudit(ctx, queries, actor, patientRow, entry, &chart)
+	return chart, err
 }
 
 // RecordChartOpen audits a chart that the app opened from its cache, at the time that the app reports.
@@ -139,19 +142,29 @@ func (s *Service) RecordChartOpen(ctx context.Context, actor access.Actor, input
 	})
 }
 
-// addOverview sets the parts of chart that belong to the patient in row rather than to one visit.
-func addOverview(ctx context.Context, queries *store.Queries, row store.Patient, chart *api.Chart) (err error) {
-	chart.Patient = patient.Convert(row)
-	if chart.Allergies, err = patient.GetAllergies(ctx, queries, row); err != nil {
-		return err
-	}
-	if chart.VisitCount, err = queries.CountPatientVisits(ctx, store.CountPatientVisitsParams{FacilityID: row.FacilityID, PatientID: row.ID}); err != nil {
-		return fmt.Errorf("count visits of patient %s: %w", row.ID, err)
-	}
-	diagnosisRows, err := queries.ListPastDiagnoses(ctx, store.ListPastDiagnosesParams{FacilityID: row.FacilityID, PatientID: row.ID})
+// addOverviewAndAudit sets the parts of chart that belong to the patient in row rather than to one visit, and records
+// entry in the same round trip.
+func addOverviewAndAudit(ctx context.Context, queries *store.Queries, actor access.Actor, row store.Patient, entry audit.Entry, chart *api.Chart) error {
+	var diagnosisRows []store.ListPastDiagnosesRow
+	err := queries.RunBatched(ctx,
+		func(queries *store.Queries) (err error) {
+			chart.Allergies, err = patient.GetAllergies(ctx, queries, row)
+			return err
+		},
+		func(queries *store.Queries) (err error) {
+			chart.VisitCount, err = queries.CountPatientVisits(ctx, store.CountPatientVisitsParams{FacilityID: row.FacilityID, PatientID: row.ID})
+			return err
+		},
+		func(queries *store.Queries) (err error) {
+			diagnosisRows, err = queries.ListPastDiagnoses(ctx, store.ListPastDiagnosesParams{FacilityID: row.FacilityID, PatientID: row.ID})
+			return err
+		},
+		func(queries *store.Queries) error { return audit.Record(ctx, queries, actor, entry) },
+	)
 	if err != nil {
-		return fmt.Errorf("list past diagnoses of patient %s: %w", row.ID, err)
+		return fmt.Errorf("load overview of patient %s: %w", row.ID, err)
 	}
+	chart.Patient = patient.Convert(row)
 	chart.PastDiagnoses = store.ConvertRows(diagnosisRows, func(diagnosis store.ListPastDiagnosesRow) api.PastDiagnosis {
 		return api.PastDiagnosis{Icd10: diagnosis.Icd10, Text: diagnosis.Text, LastRecordedAt: diagnosis.LastRecordedAt, VisitID: diagnosis.VisitID}
 	})

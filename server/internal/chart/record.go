@@ -11,7 +11,6 @@ import (
 	"selasar.id/server/internal/alert"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/order"
-	"selasar.id/server/internal/parallel"
 	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/store"
 	"selasar.id/server/internal/visit"
@@ -30,28 +29,28 @@ func loadVisitRecords(ctx context.Context, queries *store.Queries, actor access.
 		prescriptions store.Groups[api.Prescription]
 		encounters    store.Groups[api.Encounter]
 	)
-	err := parallel.Run(
-		func() (err error) {
+	err := queries.RunBatched(ctx,
+		func(queries *store.Queries) (err error) {
 			readings, err = listReadings(ctx, queries, actor, visitIDs)
 			return err
 		},
-		func() (err error) {
+		func(queries *store.Queries) (err error) {
 			orders, err = order.ListForVisits(ctx, queries, actor, visitIDs)
 			return err
 		},
-		func() (err error) {
+		func(queries *store.Queries) (err error) {
 			moves, err = visit.ListMoves(ctx, queries, actor, visitIDs)
 			return err
 		},
-		func() (err error) {
+		func(queries *store.Queries) (err error) {
 			alerts, err = alert.ListForVisits(ctx, queries, actor, visitIDs)
 			return err
 		},
-		func() (err error) {
+		func(queries *store.Queries) (err error) {
 			prescriptions, err = prescription.ListForVisits(ctx, queries, actor, visitIDs)
 			return err
 		},
-		func() (err error) {
+		func(queries *store.Queries) (err error) {
 			encounters, err = encounter.ListForVisits(ctx, queries, actor, visitIDs)
 			return err
 		},

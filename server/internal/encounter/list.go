@@ -20,13 +20,20 @@ func ListForVisits(ctx context.Context, queries *store.Queries, actor access.Act
 		return nil, fmt.Errorf("list encounters of visits: %w", err)
 	}
 	encounterIDs := store.ConvertRows(rows, func(row store.ListEncountersOfVisitsRow) uuid.UUID { return row.Encounter.ID })
-	diagnosisRows, err := queries.ListDiagnoses(ctx, store.ListDiagnosesParams{FacilityID: actor.FacilityID, EncounterIds: encounterIDs})
+	var diagnosisRows []store.Diagnosis
+	var procedureRows []store.Procedure
+	err = queries.RunBatched(ctx,
+		func(queries *store.Queries) (err error) {
+			diagnosisRows, err = queries.ListDiagnoses(ctx, store.ListDiagnosesParams{FacilityID: actor.FacilityID, EncounterIds: encounterIDs})
+			return err
+		},
+		func(queries *store.Queries) (err error) {
+			procedureRows, err = queries.ListProcedures(ctx, store.ListProceduresParams{FacilityID: actor.FacilityID, EncounterIds: encounterIDs})
+			return err
+		},
+	)
 	if err != nil {
-		return nil, fmt.Errorf("list diagnoses: %w", err)
-	}
-	procedureRows, err := queries.ListProcedures(ctx, store.ListProceduresParams{FacilityID: actor.FacilityID, EncounterIds: encounterIDs})
-	if err != nil {
-		return nil, fmt.Errorf("list procedures: %w", err)
+		return nil, fmt.Errorf("list diagnoses and procedures: %w", err)
 	}
 	diagnoses := store.GroupRows(diagnosisRows, func(row store.Diagnosis) uuid.UUID { return row.EncounterID })
 	procedures := store.GroupRows(procedureRows, func(row store.Procedure) uuid.UUID { return row.EncounterID })

@@ -191,3 +191,37 @@ func TestUndoKeepsAConsultAndItsVisitOnOnePatient(t *testing.T) {
 		})
 	}
 }
+
+// createPatientWithHistory returns a patient who has a signed diagnosis and an order.
+func createPatientWithHistory(t *testing.T, f *apptest.Facility) (patientID uuid.UUID) {
+	visit := f.CreateVisit(t, api.UnitKindOutpatient)
+	f.SignNote(t, apptest.BuildEncounterInput(visit.ID))
+	f.CreateOrder(t, visit.ID, api.OrderKindLab)
+	return visit.PatientID
+}
+
+func countDiagnosesAndOrders(t *testing.T, f *apptest.Facility, patientID uuid.UUID) [2]int {
+	orders := apptest.Get[api.OrderPage](t, f.Doctor, "/patients/"+patientID.String()+"/orders")
+	return [2]int{len(f.GetChart(t, patientID).PastDiagnoses), len(orders.Items)}
+}
+
+func TestPastDiagnosesAndOrdersFollowAMerge(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	sourceID, targetID := createPatientWithHistory(t, f), f.CreatePatient(t, "Slamet Riyadi").ID
+
+	mergePatients(t, f, sourceID, targetID)
+
+	require.Equal(t, [2]int{1, 1}, countDiagnosesAndOrders(t, f, targetID))
+}
+
+func TestPastDiagnosesAndOrdersReturnOnUndo(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	sourceID, targetID := createPatientWithHistory(t, f), f.CreatePatient(t, "Slamet Riyadi").ID
+
+	sendMergeUndo(t, f, mergePatients(t, f, sourceID, targetID)).RequireSuccess(t)
+
+	require.Equal(t, [2]int{1, 1}, countDiagnosesAndOrders(t, f, sourceID))
+	require.Equal(t, [2]int{0, 0}, countDiagnosesAndOrders(t, f, targetID))
+}

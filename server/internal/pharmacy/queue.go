@@ -13,6 +13,7 @@ import (
 	"selasar.id/server/api"
 	"selasar.id/server/internal/access"
 	"selasar.id/server/internal/cursor"
+	"selasar.id/server/internal/parallel"
 	"selasar.id/server/internal/patient"
 	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/store"
@@ -94,13 +95,20 @@ func (s *Service) ListReturned(ctx context.Context, actor access.Actor) (api.Pre
 
 func buildQueueItems(ctx context.Context, queries *store.Queries, actor access.Actor, rows []store.Prescription) ([]api.PrescriptionQueueItem, error) {
 	visitIDs := store.ConvertRows(rows, func(row store.Prescription) uuid.UUID { return row.VisitID })
-	prescriptions, err := prescription.ListForVisits(ctx, queries, actor, visitIDs)
+	var prescriptions store.Groups[api.Prescription]
+	var visitRows []store.ListPrescriptionVisitsRow
+	err := parallel.Run(
+		func() (err error) {
+			prescriptions, err = prescription.ListForVisits(ctx, queries, actor, visitIDs)
+			return err
+		},
+		func() (err error) {
+			visitRows, err = queries.ListPrescriptionVisits(ctx, store.ListPrescriptionVisitsParams{FacilityID: actor.FacilityID, VisitIds: visitIDs})
+			return err
+		},
+	)
 	if err != nil {
-		return nil, err
-	}
-	visitRows, err := queries.ListPrescriptionVisits(ctx, store.ListPrescriptionVisitsParams{FacilityID: actor.FacilityID, VisitIds: visitIDs})
-	if err != nil {
-		return nil, fmt.Errorf("list visits of prescriptions: %w", err)
+		return nil, fmt.Errorf("load queue items: %w", err)
 	}
 	visits := store.GroupRows(visitRows, func(row store.ListPrescriptionVisitsRow) uuid.UUID { return row.ID })
 	return store.ConvertRows(rows, func(row store.Prescription) api.PrescriptionQueueItem {

@@ -11,6 +11,7 @@ import (
 	"selasar.id/server/api"
 	"selasar.id/server/internal/access"
 	"selasar.id/server/internal/cursor"
+	"selasar.id/server/internal/parallel"
 	"selasar.id/server/internal/store"
 )
 
@@ -51,19 +52,29 @@ func (s *Service) ListStock(ctx context.Context, actor access.Actor, params api.
 	rows, nextCursor := cursor.CutPage(rows, pageSize, func(row store.StockLevel) cursor.Position { return cursor.Position{ID: row.ItemID} })
 
 	itemIDs := store.ConvertRows(rows, func(row store.StockLevel) uuid.UUID { return row.ItemID })
-	itemRows, err := queries.ListItemsByID(ctx, store.ListItemsByIDParams{FacilityID: actor.FacilityID, Ids: itemIDs})
+	var (
+		itemRows []store.Item
+		batches  []store.StockBatch
+		transits []store.ListQuantitiesInTransitRow
+	)
+	err = parallel.Run(
+		func() (err error) {
+			itemRows, err = queries.ListItemsByID(ctx, store.ListItemsByIDParams{FacilityID: actor.FacilityID, Ids: itemIDs})
+			return err
+		},
+		func() (err error) {
+			batches, err = ListBatches(ctx, queries, actor, itemIDs, &location.ID)
+			return err
+		},
+		func() (err error) {
+			transits, err = listQuantitiesInTransit(ctx, queries, actor, itemIDs)
+			return err
+		},
+	)
 	if err != nil {
-		return api.StockList{}, fmt.Errorf("list items of stock levels: %w", err)
+		return api.StockList{}, fmt.Errorf("load details of stock levels: %w", err)
 	}
 	items := store.GroupRows(itemRows, func(row store.Item) uuid.UUID { return row.ID })
-	batches, err := ListBatches(ctx, queries, actor, itemIDs, &location.ID)
-	if err != nil {
-		return api.StockList{}, err
-	}
-	transits, err := listQuantitiesInTransit(ctx, queries, actor, itemIDs)
-	if err != nil {
-		return api.StockList{}, err
-	}
 	levels := store.ConvertRows(rows, func(row store.StockLevel) api.StockLevel {
 		return buildLevel(convertItem(items[row.ItemID][0]), row, batches, transits, today)
 	})

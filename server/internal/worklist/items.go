@@ -22,43 +22,55 @@ func buildPatientItems(ctx context.Context, queries *store.Queries, actor access
 	if err != nil {
 		return nil, fmt.Errorf("list open visits of patients: %w", err)
 	}
-	visits := make(map[uuid.UUID]*api.Visit, len(visitRows))
+	summaries, err := loadClinicalSummaries(ctx, queries, actor, visitRows)
+	if err != nil {
+		return nil, err
+	}
+	visitItems := make(map[uuid.UUID]api.PatientListItem, len(visitRows))
 	for _, row := range visitRows {
-		visits[row.PatientID] = new(visit.Convert(row))
+		visitItems[row.PatientID] = api.PatientListItem{Visit: new(visit.Convert(row)), Clinical: summaries[row.ID]}
 	}
 	return store.ConvertRows(rows, func(row store.Patient) api.PatientListItem {
-		return api.PatientListItem{Patient: patient.ConvertIdentity(row), Visit: visits[row.ID]}
+		item := visitItems[row.ID]
+		item.Patient = patient.ConvertIdentity(row)
+		return item
 	}), nil
 }
 
 // buildVisitItems returns one item per visit, with its patient.
 func buildVisitItems(ctx context.Context, queries *store.Queries, actor access.Actor, rows []store.VisitDetail) ([]api.PatientListItem, error) {
 	patientIDs := store.ConvertRows(rows, func(row store.VisitDetail) uuid.UUID { return row.PatientID })
-	identities, err := patient.GetIdentities(ctx, queries, actor.FacilityID, patientIDs)
+	var identities map[uuid.UUID]api.PatientIdentity
+	var summaries map[uuid.UUID]*api.ClinicalSummary
+	err := parallel.Run(
+		func() (err error) {
+			identities, err = patient.GetIdentities(ctx, queries, actor.FacilityID, patientIDs)
+			return err
+		},
+		func() (err error) {
+			summaries, err = loadClinicalSummaries(ctx, queries, actor, rows)
+			return err
+		},
+	)
 	if err != nil {
 		return nil, err
 	}
 	return store.ConvertRows(rows, func(row store.VisitDetail) api.PatientListItem {
-		return api.PatientListItem{Patient: identities[row.PatientID], Visit: new(visit.Convert(row))}
+		return api.PatientListItem{Patient: identities[row.PatientID], Visit: new(visit.Convert(row)), Clinical: summaries[row.ID]}
 	}), nil
 }
 
-// addClinicalSummaries sets Clinical on each item that has a visit.
-func addClinicalSummaries(ctx context.Context, queries *store.Queries, actor access.Actor, items []api.PatientListItem) error {
-	var visitIDs []uuid.UUID
-	summaries := map[uuid.UUID]*api.ClinicalSummary{}
-	for index, item := range items {
-		if item.Visit != nil {
-			items[index].Clinical = &api.ClinicalSummary{}
-			summaries[item.Visit.ID] = items[index].Clinical
-			visitIDs = append(visitIDs, item.Visit.ID)
-		}
+// loadClinicalSummaries returns the summaries of visitRows by visit ID, or none if the actor is not a clinician.
+func loadClinicalSummaries(ctx context.Context, queries *store.Queries, actor access.Actor, visitRows []store.VisitDetail) (map[uuid.UUID]*api.ClinicalSummary, error) {
+	if !actor.IsClinician() || len(visitRows) == 0 {
+		return nil, nil
 	}
-	if len(visitIDs) == 0 {
-		return nil
+	visitIDs := store.ConvertRows(visitRows, func(row store.VisitDetail) uuid.UUID { return row.ID })
+	summaries := make(map[uuid.UUID]*api.ClinicalSummary, len(visitIDs))
+	for _, visitID := range visitIDs {
+		summaries[visitID] = &api.ClinicalSummary{}
 	}
-
-	return parallel.Run(
+	return summaries, parallel.Run(
 		func() error { return addClinicalFlags(ctx, queries, actor, visitIDs, summaries) },
 		func() error { return addLatestReadings(ctx, queries, actor, visitIDs, summaries) },
 	)
@@ -71,6 +83,9 @@ func addClinicalFlags(ctx context.Context, queries *store.Queries, actor access.
 	}
 	for _, row := range flagRows {
 		summaries[row.VisitID].HasOpenAlert = row.HasOpenAlert
+		if row.PreviousEws >= 0 {
+			summaries[row.VisitID].PreviousEws = &row.PreviousEws
+		}
 		if row.Diagnosis != "" {
 			summaries[row.VisitID].Diagnosis = &row.Diagnosis
 		}
@@ -79,17 +94,12 @@ func addClinicalFlags(ctx context.Context, queries *store.Queries, actor access.
 }
 
 func addLatestReadings(ctx context.Context, queries *store.Queries, actor access.Actor, visitIDs []uuid.UUID, summaries map[uuid.UUID]*api.ClinicalSummary) error {
-	readingRows, err := queries.ListLatestVitalSigns(ctx, store.ListLatestVitalSignsParams{FacilityID: actor.FacilityID, VisitIds: visitIDs, RowLimit: 2})
+	readingRows, err := queries.ListLatestVitalSigns(ctx, store.ListLatestVitalSignsParams{FacilityID: actor.FacilityID, VisitIds: visitIDs, RowLimit: 1})
 	if err != nil {
 		return fmt.Errorf("list latest readings of visits: %w", err)
 	}
 	for _, row := range readingRows {
-		summary := summaries[row.VisitID]
-		if summary.LatestVitals == nil {
-			summary.LatestVitals = new(vitals.Convert(row))
-		} else if !row.Incomplete {
-			summary.PreviousEws = row.Ews
-		}
+		summaries[row.VisitID].LatestVitals = new(vitals.Convert(row))
 	}
 	return nil
 }

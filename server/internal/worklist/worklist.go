@@ -59,10 +59,7 @@ func (s *Service) ListPatients(ctx context.Context, actor access.Actor, params a
 		return list, err
 	}
 	list.FacilityHasPatients = true
-	if actor.IsClinician() {
-		err = addClinicalSummaries(ctx, queries, actor, list.Items)
-	}
-	return list, err
+	return list, nil
 }
 
 func searchPatients(ctx context.Context, queries *store.Queries, actor access.Actor, text string) (api.PatientList, error) {

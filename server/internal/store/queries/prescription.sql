@@ -28,13 +28,15 @@ WHERE facility_id = @facility_id AND id = @id;
 
 -- name: ListPrescriptionLinesOfVisits :many
 -- (SELECT ...) hides a value from the planner, so that PostgreSQL reuses one plan.
+-- ingredients is read only where the allergy check needs it: before the prescription is resolved.
 SELECT sqlc.embed(p), sqlc.embed(l), m.display_name AS prescriber_name, r.display_name AS resolved_by_name,
-  coalesce(i.ingredients, '')::text AS ingredients
+  coalesce((
+    SELECT i.ingredients FROM items i WHERE p.status IN ('draft', 'submitted') AND i.facility_id = l.facility_id AND i.id = l.item_id
+  ), '')::text AS ingredients
 FROM prescriptions p
 JOIN prescription_lines l ON l.facility_id = p.facility_id AND l.prescription_id = p.id
 JOIN members m ON m.facility_id = p.facility_id AND m.user_id = p.prescriber_id
 LEFT JOIN members r ON r.facility_id = p.facility_id AND r.user_id = p.resolved_by
-LEFT JOIN items i ON i.facility_id = l.facility_id AND i.id = l.item_id
 WHERE p.facility_id = @facility_id AND p.visit_id = ANY ((SELECT @visit_ids::uuid[])::uuid[])
   AND (p.status <> 'draft' OR p.prescriber_id = @reader_id)
 ORDER BY p.written_at DESC, p.id, l.position;

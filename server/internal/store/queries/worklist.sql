@@ -52,7 +52,13 @@ ORDER BY v.patient_id, v.status = 'awaitingPayment', v.unit_kind = 'outpatient',
 
 -- name: ListVisitClinicalFlags :many
 -- (SELECT ...) hides a value from the planner, so that PostgreSQL reuses one plan.
+-- previous_ews is -1 if the second latest reading is absent, unscored or incomplete.
 SELECT visit.id::uuid AS visit_id,
+  coalesce((
+    SELECT CASE WHEN NOT s.incomplete THEN s.ews END FROM vital_signs s
+    WHERE s.facility_id = @facility_id AND s.visit_id = visit.id AND s.voided_at IS NULL
+    ORDER BY s.taken_at DESC, s.id DESC OFFSET 1 LIMIT 1
+  ), -1)::int AS previous_ews,
   coalesce((
     SELECT d.text FROM encounters e JOIN diagnoses d ON d.facility_id = e.facility_id AND d.encounter_id = e.id
     WHERE e.facility_id = @facility_id AND e.visit_id = visit.id AND e.status = 'signed'

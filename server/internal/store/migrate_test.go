@@ -1,0 +1,68 @@
+package store_test
+
+import (
+	"testing"
+
+	"github.com/golang-migrate/migrate/v4"
+	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
+	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5/stdlib"
+	"github.com/stretchr/testify/require"
+
+	"selasar.id/server/internal/store"
+)
+
+// oneVisitSQL stores a visit with an order, a signed note and a draft, in the schema of migration 13. The facility,
+// the patient and the order have the IDs below.
+const oneVisitSQL = `
+CREATE FUNCTION pg_temp.id(number int) RETURNS uuid LANGUAGE sql RETURN lpad(number::text, 32, '0')::uuid;
+SET LOCAL session_replication_role = replica;
+INSERT INTO visits (facility_id, id, patient_id, unit_id, payer, opened_at) VALUES (pg_temp.id(1), pg_temp.id(3), pg_temp.id(2), pg_temp.id(4), 'general', now());
+INSERT INTO orders (facility_id, id, visit_id, test_id, kind, test_name, ordered_by, ordered_at)
+VALUES (pg_temp.id(1), pg_temp.id(5), pg_temp.id(3), pg_temp.id(6), 'lab', 'Blood count', pg_temp.id(7), now());
+INSERT INTO encounters (facility_id, id, visit_id, author_id, status, version, edit_session_id, updated_at, signed_at) VALUES
+  (pg_temp.id(1), pg_temp.id(8), pg_temp.id(3), pg_temp.id(7), 'signed', 1, pg_temp.id(0), now(), now()),
+  (pg_temp.id(1), pg_temp.id(9), pg_temp.id(3), pg_temp.id(7), 'draft', 1, pg_temp.id(0), now(), NULL);
+INSERT INTO diagnoses (facility_id, encounter_id, position, icd10, text, is_primary) VALUES
+  (pg_temp.id(1), pg_temp.id(8), 0, 'A91', 'Dengue', true), (pg_temp.id(1), pg_temp.id(9), 0, 'J18.9', 'Pneumonia', true);`
+
+var facilityID, patientID, orderID = uuid.UUID{15: 1}, uuid.UUID{15: 2}, uuid.UUID{15: 5}
+
+// upgradeDatabase runs dataSQL on the schema of version, and then applies the later migrations.
+func upgradeDatabase(t *testing.T, version uint, dataSQL string) *pgxpool.Pool {
+	t.Helper()
+	pool := newEmptyPool(t)
+	source, err := iofs.New(store.Migrations, "migrations")
+	require.NoError(t, err)
+	driver, err := migratepgx.WithInstance(stdlib.OpenDB(*pool.Config().ConnConfig), &migratepgx.Config{})
+	require.NoError(t, err)
+	defer driver.Close()
+	migrator, err := migrate.NewWithInstance("iofs", source, "pgx", driver)
+	require.NoError(t, err)
+	require.NoError(t, migrator.Migrate(version))
+	runSQL(t, pool, dataSQL)
+	require.NoError(t, store.Migrate(t.Context(), pool))
+	return pool
+}
+
+func TestUpgradeKeepsSignedDiagnosesInTheHistory(t *testing.T) {
+	t.Parallel()
+	queries := store.New(upgradeDatabase(t, 13, oneVisitSQL))
+
+	rows, err := queries.ListPastDiagnoses(t.Context(), store.ListPastDiagnosesParams{FacilityID: facilityID, PatientID: patientID})
+
+	require.NoError(t, err)
+	require.Equal(t, []string{"A91"}, store.ConvertRows(rows, func(row store.ListPastDiagnosesRow) string { return row.Icd10 }))
+}
+
+func TestUpgradeGivesAnOrderThePatientOfItsVisit(t *testing.T) {
+	t.Parallel()
+	queries := store.New(upgradeDatabase(t, 13, oneVisitSQL))
+
+	row, err := queries.GetOrder(t.Context(), store.GetOrderParams{FacilityID: facilityID, ID: orderID})
+
+	require.NoError(t, err)
+	require.Equal(t, patientID, row.PatientID)
+}
