@@ -1199,7 +1199,7 @@ paths:
     parameters: [$ref: '#/components/parameters/ID']
     post:
       operationId: addBillLine
-      summary: Add a line to an open bill
+      summary: Add a line to an open or pending bill
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/BillLineInput' } } }
@@ -2254,6 +2254,10 @@ components:
         icd10: { type: string, pattern: '^[A-Z][0-9]{2}(\.[0-9]{1,2})?$' }
         text: { type: string, pattern: '\S', maxLength: 300 }
         primary: { type: boolean }
+        withdrawn:
+          type: boolean
+          readOnly: true
+          description: True if a later signed note of the visit has this code in `withdrawnIcd10Codes`
     Procedure:
       type: object
       required: [icd9cm, text]
@@ -2286,6 +2290,13 @@ components:
           type: array
           maxItems: 30
           items: { $ref: '#/components/schemas/Procedure' }
+          x-go-type-skip-optional-pointer: true
+        withdrawnIcd10Codes:
+          type: array
+          maxItems: 30
+          uniqueItems: true
+          items: { type: string, pattern: '^[A-Z][0-9]{2}(\.[0-9]{1,2})?$' }
+          description: Signing withdraws the visit's earlier diagnoses with these codes. None may be in `diagnoses`.
           x-go-type-skip-optional-pointer: true
     Encounter:
       type: object
@@ -2325,6 +2336,7 @@ components:
         aiAssisted: { type: boolean }
         diagnoses: { type: array, items: { $ref: '#/components/schemas/Diagnosis' } }
         procedures: { type: array, items: { $ref: '#/components/schemas/Procedure' } }
+        withdrawnIcd10Codes: { type: array, items: { type: string }, x-go-type-skip-optional-pointer: true }
         updatedAt: { type: string, format: date-time }
         signedAt: { type: string, format: date-time }
     SignatureInput:
@@ -2364,7 +2376,7 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/CodeMatch' } }
         listImported: { type: boolean, description: False if only the synonym table and recent codes were searched }
     RecordEntryKind: { type: string, enum: [note, diagnosis, procedure, order, result, prescription] }
-    RecordEntryStatus: { type: string, enum: [draft, cancelled, rejected, returned] }
+    RecordEntryStatus: { type: string, enum: [draft, cancelled, rejected, returned, withdrawn] }
     RecordMatch:
       type: object
       description: '`status` is absent for an entry that stands.'
@@ -2931,7 +2943,10 @@ components:
         patientId: { type: string, format: uuid }
         locationId: { type: string, format: uuid, description: Defaults to the caller's first pharmacy unit }
         prescriberName: { type: string, pattern: '\S', maxLength: 120 }
-        reportedAllergy: { type: string, maxLength: 120 }
+        reportedAllergy:
+          type: string
+          maxLength: 120
+          description: Added to the patient's allergies. A denial such as "tidak ada" or "-" records that none is known.
         items: { type: array, minItems: 1, maxItems: 30, items: { $ref: '#/components/schemas/PrescriptionLineInput' } }
     PharmacyPatientInput:
       type: object

@@ -63,7 +63,7 @@ func (s *Service) SaveEncounter(ctx context.Context, actor access.Actor, encount
 }
 
 func validateInput(actor access.Actor, input api.EncounterInput) error {
-	if !actor.HasRole(api.RoleDoctor) && len(input.Diagnoses)+len(input.Procedures) > 0 {
+	if !actor.HasRole(api.RoleDoctor) && len(input.Diagnoses)+len(input.Procedures)+len(input.WithdrawnIcd10Codes) > 0 {
 		return apperr.ErrForbidden
 	}
 	if input.Version <= input.BaseVersion {
@@ -73,6 +73,9 @@ func validateInput(actor access.Actor, input api.EncounterInput) error {
 	for index, diagnosis := range input.Diagnoses {
 		if slices.ContainsFunc(input.Diagnoses[:index], func(earlier api.Diagnosis) bool { return earlier.Icd10 == diagnosis.Icd10 }) {
 			return apperr.NewInvalidField(fmt.Sprintf("diagnoses.%d.icd10", index), "duplicate", "repeats an earlier diagnosis")
+		}
+		if slices.Contains(input.WithdrawnIcd10Codes, diagnosis.Icd10) {
+			return apperr.NewInvalidField(fmt.Sprintf("diagnoses.%d.icd10", index), "invalid", "must not be in withdrawnIcd10Codes")
 		}
 		if diagnosis.Primary {
 			primaryCount++
@@ -134,6 +137,8 @@ func (s *Service) writeDraft(ctx context.Context, queries *store.Queries, actor 
 		Dictation:     input.Dictation,
 		AiAssisted:    input.AiAssisted,
 		UpdatedAt:     s.now(),
+		// A nil slice would be stored as NULL.
+		WithdrawnIcd10Codes: append([]string{}, input.WithdrawnIcd10Codes...),
 	})
 	if err != nil {
 		return fmt.Errorf("upsert encounter %s: %w", encounterID, err)

@@ -20,7 +20,7 @@ func ListForVisits(ctx context.Context, queries *store.Queries, actor access.Act
 		return nil, fmt.Errorf("list encounters of visits: %w", err)
 	}
 	encounterIDs := store.ConvertRows(rows, func(row store.ListEncountersOfVisitsRow) uuid.UUID { return row.Encounter.ID })
-	var diagnosisRows []store.Diagnosis
+	var diagnosisRows []store.DiagnosisDetail
 	var procedureRows []store.Procedure
 	err = queries.RunBatched(ctx,
 		func(queries *store.Queries) (err error) {
@@ -35,7 +35,7 @@ func ListForVisits(ctx context.Context, queries *store.Queries, actor access.Act
 	if err != nil {
 		return nil, fmt.Errorf("list diagnoses and procedures: %w", err)
 	}
-	diagnoses := store.GroupRows(diagnosisRows, func(row store.Diagnosis) uuid.UUID { return row.EncounterID })
+	diagnoses := store.GroupRows(diagnosisRows, func(row store.DiagnosisDetail) uuid.UUID { return row.EncounterID })
 	procedures := store.GroupRows(procedureRows, func(row store.Procedure) uuid.UUID { return row.EncounterID })
 
 	notes := store.ConvertRows(rows, func(row store.ListEncountersOfVisitsRow) api.Encounter {
@@ -74,7 +74,7 @@ func (s *Service) ListDrafts(ctx context.Context, actor access.Actor) ([]api.Enc
 	}), nil
 }
 
-func convertEncounter(row store.Encounter, authorName string, diagnoses []store.Diagnosis, procedures []store.Procedure) api.Encounter {
+func convertEncounter(row store.Encounter, authorName string, diagnoses []store.DiagnosisDetail, procedures []store.Procedure) api.Encounter {
 	return api.Encounter{
 		ID:           row.ID,
 		VisitID:      row.VisitID,
@@ -93,11 +93,16 @@ func convertEncounter(row store.Encounter, authorName string, diagnoses []store.
 		AiAssisted:   row.AiAssisted,
 		UpdatedAt:    row.UpdatedAt,
 		SignedAt:     row.SignedAt,
-		Diagnoses: store.ConvertRows(diagnoses, func(diagnosis store.Diagnosis) api.Diagnosis {
-			return api.Diagnosis{Icd10: diagnosis.Icd10, Text: diagnosis.Text, Primary: diagnosis.IsPrimary}
+		Diagnoses: store.ConvertRows(diagnoses, func(diagnosis store.DiagnosisDetail) api.Diagnosis {
+			converted := api.Diagnosis{Icd10: diagnosis.Icd10, Text: diagnosis.Text, Primary: diagnosis.IsPrimary}
+			if diagnosis.Withdrawn {
+				converted.Withdrawn = new(true)
+			}
+			return converted
 		}),
 		Procedures: store.ConvertRows(procedures, func(procedure store.Procedure) api.Procedure {
 			return api.Procedure{Icd9Cm: procedure.Icd9cm, Text: procedure.Text}
 		}),
+		WithdrawnIcd10Codes: row.WithdrawnIcd10Codes,
 	}
 }

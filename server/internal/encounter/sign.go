@@ -78,5 +78,5 @@ func lockOwnEncounter(ctx context.Context, queries *store.Queries, actor access.
 
 func isEmpty(note api.Encounter) bool {
 	text := note.Complaint + note.Subjective + note.Objective + note.Assessment + note.Plan + note.CarePlan
-	return strings.TrimSpace(text) == "" && len(note.Diagnoses)+len(note.Procedures) == 0
+	return strings.TrimSpace(text) == "" && len(note.Diagnoses)+len(note.Procedures)+len(note.WithdrawnIcd10Codes) == 0
 }

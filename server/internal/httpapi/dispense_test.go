@@ -19,7 +19,7 @@ func TestQueueListsOldestFirstAndHomeCountsIt(t *testing.T) {
 	first, second := queuePrescription(t, f, line), queuePrescription(t, f, line)
 
 	require.Equal(t, []uuid.UUID{first.ID, second.ID}, listQueuedIDs(t, f))
-	require.Equal(t, new(2), getPharmacyCounts(t, f.Pharmacist).PendingPrescriptions)
+	require.Equal(t, new(2), getHomeCounts(t, f.Pharmacist).PendingPrescriptions)
 }
 
 func TestNurseCountsOnlyWaitingPrescriptionsOfTheirUnits(t *testing.T) {
@@ -29,7 +29,7 @@ func TestNurseCountsOnlyWaitingPrescriptionsOfTheirUnits(t *testing.T) {
 	f.SubmitPrescription(t, createWardVisit(t, f).ID, line)
 	queuePrescription(t, f, line)
 
-	require.Equal(t, new(1), getPharmacyCounts(t, f.Nurse).PendingPrescriptions)
+	require.Equal(t, new(1), getHomeCounts(t, f.Nurse).PendingPrescriptions)
 }
 
 func TestDispensingReducesOnlyTheEarliestBatch(t *testing.T) {

@@ -246,3 +246,29 @@ func TestOrderStepsAreAudited(t *testing.T) {
 		"order.create", "order.start", "order.addImage", "order.openImage", "result.record", "result.correct", "order.open", "result.review",
 	})
 }
+
+func TestNurseWithLabRoleButNoLabUnitRecordsAResult(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	input := buildMemberInput(true, api.RoleNurse, api.RoleLabStaff)
+	input.UnitIds = []uuid.UUID{f.UnitIDs[api.UnitKindOutpatient]}
+	sendMemberUpdate(t, f.Admin, f.Members[api.RoleNurse].ID, input).RequireSuccess(t)
+
+	f.Nurse.Send(t, http.MethodPost, buildOrderPath(createLabOrder(t, f), "/results"), apptest.BuildResultInput("13")).RequireSuccess(t)
+}
+
+func deactivateDoctor(t *testing.T, f *apptest.Facility) {
+	sendMemberUpdate(t, f.Admin, f.Members[api.RoleDoctor].ID, buildMemberInput(false, api.RoleDoctor)).RequireSuccess(t)
+}
+
+func TestNewResultReachesOtherDoctorsOnceItsDoctorIsDeactivated(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	order, colleague := createResultedOrder(t, f), f.AddClient(t, api.RoleDoctor)
+	require.Empty(t, listQueuedOrderIDs(t, colleague, "?status=unreviewed"))
+
+	deactivateDoctor(t, f)
+
+	require.Equal(t, []uuid.UUID{order.ID}, listQueuedOrderIDs(t, colleague, "?status=unreviewed"))
+	require.Equal(t, new(1), getHomeCounts(t, colleague).UnreviewedResults)
+}

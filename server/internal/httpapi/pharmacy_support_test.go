@@ -111,6 +111,6 @@ func sendTransfer(t *testing.T, f *apptest.Facility, destination api.UnitKind, i
 	return apptest.Post[api.Transfer](t, f.Pharmacist, "/transfers", buildTransferInput(f, destination, api.TransferLineInput{ItemID: itemID, Qty: qty}))
 }
 
-func getPharmacyCounts(t *testing.T, client *apptest.Client) api.HomeCounts {
+func getHomeCounts(t *testing.T, client *apptest.Client) api.HomeCounts {
 	return apptest.Get[api.Home](t, client, "/home").Counts
 }

@@ -185,7 +185,7 @@ func TestReturnedPrescriptionReachesItsPrescriber(t *testing.T) {
 	returnPrescription(t, f, queueStockedPrescription(t, f).ID)
 
 	require.Empty(t, listQueuedIDs(t, f))
-	require.Equal(t, new(1), getPharmacyCounts(t, f.Doctor).ReturnedPrescriptions)
+	require.Equal(t, new(1), getHomeCounts(t, f.Doctor).ReturnedPrescriptions)
 	require.Equal(t, new("Dose too high"), apptest.Get[api.PrescriptionQueue](t, f.Doctor, "/returned-prescriptions").Items[0].Prescription.Reason)
 }
 
@@ -210,4 +210,17 @@ func TestPrescriptionExportIsAudited(t *testing.T) {
 	detail := apptest.Get[api.PrescriptionDetail](t, f.Doctor, buildPrescriptionPath(queueStockedPrescription(t, f).ID, "?export=true"))
 
 	require.Subset(t, f.ListAuditActions(t, detail.Patient.ID), []string{"prescription.submit", "prescription.export"})
+}
+
+func TestReturnedPrescriptionReachesOtherDoctorsOnceItsPrescriberIsDeactivated(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	returnPrescription(t, f, queueStockedPrescription(t, f).ID)
+	colleague := f.AddClient(t, api.RoleDoctor)
+	require.Equal(t, new(0), getHomeCounts(t, colleague).ReturnedPrescriptions)
+
+	deactivateDoctor(t, f)
+
+	require.Equal(t, new(1), getHomeCounts(t, colleague).ReturnedPrescriptions)
+	require.Len(t, apptest.Get[api.PrescriptionQueue](t, colleague, "/returned-prescriptions").Items, 1)
 }

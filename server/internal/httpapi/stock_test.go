@@ -93,7 +93,7 @@ func TestItemFallsBelowItsMinimumWhenABatchExpires(t *testing.T) {
 	advanceDays(t, f, 1)
 
 	require.Equal(t, []string{"Paracetamol"}, listStockNames(t, f, "filter=belowMinimum"))
-	require.Equal(t, new(1), getPharmacyCounts(t, f.Pharmacist).LowStockItems)
+	require.Equal(t, new(1), getHomeCounts(t, f.Pharmacist).LowStockItems)
 }
 
 func TestRaisingTheMinimumFlagsTheItem(t *testing.T) {
@@ -231,4 +231,14 @@ func TestDatabaseRefusesChangesToStockMoves(t *testing.T) {
 		_, err := f.Server.Pool.Exec(t.Context(), statement)
 		require.ErrorContains(t, err, "HM001", statement)
 	}
+}
+
+func TestUnitOfAPrescribedItemCannotChange(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	input := apptest.BuildItemInput("Cetirizine 10 mg")
+	queuePrescription(t, f, apptest.BuildItemLine(f.CreateItem(t, input).ID, 15))
+	input.Unit = "box"
+
+	f.Pharmacist.Send(t, http.MethodPut, "/items/"+input.ID.String(), input).RequireFieldError(t, "unit", "unitInUse")
 }

@@ -23,7 +23,7 @@ func TestSentTransferIsInTransit(t *testing.T) {
 
 	source, destination := getStockLevel(t, f, itemID, api.UnitKindPharmacy), getStockLevel(t, f, itemID, api.UnitKindEmergency)
 	require.Equal(t, []int{12, 8, 0, 8}, []int{source.Qty, source.OutgoingQty, destination.Qty, destination.IncomingQty})
-	require.Equal(t, new(1), getPharmacyCounts(t, f.Nurse).IncomingTransfers)
+	require.Equal(t, new(1), getHomeCounts(t, f.Nurse).IncomingTransfers)
 }
 
 func TestReceivedTransferKeepsBatchesAndExpiries(t *testing.T) {

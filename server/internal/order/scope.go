@@ -33,7 +33,8 @@ func getScope(ctx context.Context, queries *store.Queries, actor access.Actor) (
 	return scope{kinds: kinds, unitIDs: []uuid.UUID{}}, err
 }
 
-// listPerformedKinds returns the enabled kinds of order that match the kind of one of the actor's units.
+// listPerformedKinds returns the enabled kinds of order that match the kind of one of the actor's units. A member without
+// units performs every kind, as does a clinician without a lab or radiology unit, such as a small clinic's nurse.
 func listPerformedKinds(ctx context.Context, queries *store.Queries, actor access.Actor) ([]string, error) {
 	kinds := pricelist.ListEnabledOrderKinds(actor)
 	if len(actor.UnitIDs) == 0 {
@@ -42,6 +43,9 @@ func listPerformedKinds(ctx context.Context, queries *store.Queries, actor acces
 	unitKinds, err := queries.ListUnitKinds(ctx, store.ListUnitKindsParams{FacilityID: actor.FacilityID, Ids: actor.UnitIDs})
 	if err != nil {
 		return nil, fmt.Errorf("list kinds of the actor's units: %w", err)
+	}
+	if actor.IsClinician() && !slices.Contains(unitKinds, string(api.UnitKindLab)) && !slices.Contains(unitKinds, string(api.UnitKindRadiology)) {
+		return kinds, nil
 	}
 	return slices.DeleteFunc(kinds, func(kind string) bool { return !slices.Contains(unitKinds, kind) }), nil
 }

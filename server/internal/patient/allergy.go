@@ -3,6 +3,9 @@ package patient
 import (
 	"context"
 	"fmt"
+	"regexp"
+	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -16,7 +19,11 @@ import (
 	"selasar.id/server/internal/store"
 )
 
-var errAllergiesListed = apperr.NewConflict("allergiesListed", "the patient has recorded allergies")
+var (
+	errAllergiesListed = apperr.NewConflict("allergiesListed", "the patient has recorded allergies")
+
+	denialPattern = regexp.MustCompile(`(?i)^(-+|(tidak|tdk)( ada)?( alergi)?|no|none)\.?$`)
+)
 
 // AddAllergy records an allergy, which ends the status "none known".
 func (s *Service) AddAllergy(ctx context.Context, actor access.Actor, patientID uuid.UUID, input api.AllergyInput) (api.Allergies, error) {
@@ -54,6 +61,30 @@ func (s *Service) insertAllergy(ctx context.Context, queries *store.Queries, act
 		return fmt.Errorf("clear no_known_allergies of patient %s: %w", patientID, err)
 	}
 	return audit.Record(ctx, queries, actor, audit.Entry{Action: "allergy.add", ResourceID: input.ID, PatientID: &patientID, At: s.now()})
+}
+
+// RecordReportedAllergy stores a patient's answer to "Any allergies?". A substance is added unless it is listed. A denial
+// gives the status "none known" unless any allergy is listed.
+func (s *Service) RecordReportedAllergy(ctx context.Context, queries *store.Queries, actor access.Actor, patientID uuid.UUID, answer string) error {
+	row, err := Lock(ctx, queries, actor, patientID)
+	if err != nil {
+		return err
+	}
+	allergies, err := GetAllergies(ctx, queries, row)
+	if err != nil {
+		return err
+	}
+	answer = normalize.Line(answer)
+	isDenial := denialPattern.MatchString(answer)
+	isListed := slices.ContainsFunc(allergies.Items, func(allergy api.Allergy) bool { return strings.EqualFold(allergy.Substance, answer) })
+	switch {
+	case isDenial && allergies.Status == api.AllergyStatusNotAsked:
+		return s.setNoKnownAllergies(ctx, queries, actor, patientID)
+	case isDenial || isListed:
+		return nil
+	default:
+		return s.insertAllergy(ctx, queries, actor, patientID, api.AllergyInput{ID: uuid.New(), Substance: answer, Severity: api.AllergySeverityUnknown})
+	}
 }
 
 // RemoveAllergy takes an allergy off the list. Removing the last one gives the status "not asked".
@@ -94,12 +125,16 @@ func (s *Service) ConfirmNoKnownAllergies(ctx context.Context, actor access.Acto
 		if allergies.Status == api.AllergyStatusListed {
 			return api.Allergies{}, errAllergiesListed
 		}
-		err = queries.SetNoKnownAllergies(ctx, store.SetNoKnownAllergiesParams{FacilityID: actor.FacilityID, ID: patientID, NoKnownAllergies: true})
-		if err != nil {
-			return api.Allergies{}, fmt.Errorf("set no_known_allergies of patient %s: %w", patientID, err)
-		}
-		return allergies, audit.Record(ctx, queries, actor, audit.Entry{Action: "allergy.confirmNone", ResourceID: patientID, PatientID: &patientID, At: s.now()})
+		return allergies, s.setNoKnownAllergies(ctx, queries, actor, patientID)
 	})
+}
+
+func (s *Service) setNoKnownAllergies(ctx context.Context, queries *store.Queries, actor access.Actor, patientID uuid.UUID) error {
+	err := queries.SetNoKnownAllergies(ctx, store.SetNoKnownAllergiesParams{FacilityID: actor.FacilityID, ID: patientID, NoKnownAllergies: true})
+	if err != nil {
+		return fmt.Errorf("set no_known_allergies of patient %s: %w", patientID, err)
+	}
+	return audit.Record(ctx, queries, actor, audit.Entry{Action: "allergy.confirmNone", ResourceID: patientID, PatientID: &patientID, At: s.now()})
 }
 
 // GetAllergies returns the allergy status and list of the patient in row.

@@ -66,11 +66,17 @@ func (s *Service) queueOutsidePrescription(ctx context.Context, tx pgx.Tx, actor
 	if err != nil {
 		return err
 	}
+	reportedAllergy := normalize.Optional(input.ReportedAllergy)
+	if reportedAllergy != nil {
+		if err := s.patients.RecordReportedAllergy(ctx, queries, actor, input.PatientID, *reportedAllergy); err != nil {
+			return err
+		}
+	}
 	draft, err := prescription.InsertDraft(ctx, queries, actor, store.InsertPrescriptionParams{
 		ID:                    input.ID,
 		VisitID:               visitID,
 		OutsidePrescriberName: new(normalize.Line(input.PrescriberName)),
-		ReportedAllergy:       normalize.Optional(input.ReportedAllergy),
+		ReportedAllergy:       reportedAllergy,
 		WrittenAt:             s.now(),
 	}, input.Items)
 	if err != nil {

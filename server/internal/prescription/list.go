@@ -3,7 +3,6 @@ package prescription
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 
@@ -155,10 +154,6 @@ func convertLine(row store.ListPrescriptionLinesOfVisitsRow, allergies []store.L
 	header, line := row.Prescription, row.PrescriptionLine
 	warnings := line.AcknowledgedWarnings
 	if isPending(header) {
-		if header.ReportedAllergy != nil {
-			// A reported allergy has no row of its own, so the prescription's ID identifies it.
-			allergies = append(slices.Clone(allergies), store.ListAllergiesOfVisitsRow{ID: header.ID, Substance: *header.ReportedAllergy})
-		}
 		warnings = AppendWarnings(warnings, allergies, line.Name, row.Ingredients)
 	}
 	return api.PrescriptionLine{

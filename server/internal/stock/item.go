@@ -59,12 +59,14 @@ func (s *Service) UpdateItem(ctx context.Context, actor access.Actor, itemID uui
 		if err != nil {
 			return api.Item{}, err
 		}
-		hasBatches, err := queries.HasItemBatches(ctx, store.HasItemBatchesParams{FacilityID: actor.FacilityID, ItemID: itemID})
-		if err != nil {
-			return api.Item{}, fmt.Errorf("find batches of item %s: %w", itemID, err)
-		}
-		if hasBatches && !strings.EqualFold(items[itemID].Unit, normalize.Line(input.Unit)) {
-			return api.Item{}, apperr.NewInvalidField("unit", "unitInUse", "cannot change after the item's first goods receipt")
+		if !strings.EqualFold(items[itemID].Unit, normalize.Line(input.Unit)) {
+			isInUse, err := queries.IsItemInUse(ctx, store.IsItemInUseParams{FacilityID: actor.FacilityID, ItemID: itemID})
+			if err != nil {
+				return api.Item{}, fmt.Errorf("find uses of item %s: %w", itemID, err)
+			}
+			if isInUse {
+				return api.Item{}, apperr.NewInvalidField("unit", "unitInUse", "cannot change after the item has been received or prescribed")
+			}
 		}
 		if err := s.writeItem(ctx, queries, actor, input, "item.update"); err != nil {
 			return api.Item{}, err

@@ -18,15 +18,22 @@ import (
 // the patient and the order have the IDs below.
 const oneVisitSQL = `
 CREATE FUNCTION pg_temp.id(number int) RETURNS uuid LANGUAGE sql RETURN lpad(number::text, 32, '0')::uuid;
-SET LOCAL session_replication_role = replica;
+INSERT INTO facilities (id, name, type, time_zone, subscribed_modules, enabled_modules, created_at)
+VALUES (pg_temp.id(1), 'Klinik Sehat', 'clinic', 'WIB', '{}', '{}', now());
+INSERT INTO users VALUES (pg_temp.id(7), 'doctor@clinic.example');
+INSERT INTO members VALUES (pg_temp.id(1), pg_temp.id(7), 'dr. Arif', '{doctor}');
+INSERT INTO units VALUES (pg_temp.id(1), pg_temp.id(4), 'Poli Umum', 'outpatient');
+INSERT INTO price_list_entries (facility_id, id, kind, name, order_kind) VALUES (pg_temp.id(1), pg_temp.id(6), 'test', 'Blood count', 'lab');
+INSERT INTO patients (facility_id, id, mrn, name, search_name, birth_date, sex, created_at)
+VALUES (pg_temp.id(1), pg_temp.id(2), '000001', 'Kartini', 'kartini', '1980-04-21', 'female', now());
 INSERT INTO visits (facility_id, id, patient_id, unit_id, payer, opened_at) VALUES (pg_temp.id(1), pg_temp.id(3), pg_temp.id(2), pg_temp.id(4), 'general', now());
 INSERT INTO orders (facility_id, id, visit_id, test_id, kind, test_name, ordered_by, ordered_at)
 VALUES (pg_temp.id(1), pg_temp.id(5), pg_temp.id(3), pg_temp.id(6), 'lab', 'Blood count', pg_temp.id(7), now());
-INSERT INTO encounters (facility_id, id, visit_id, author_id, status, version, edit_session_id, updated_at, signed_at) VALUES
-  (pg_temp.id(1), pg_temp.id(8), pg_temp.id(3), pg_temp.id(7), 'signed', 1, pg_temp.id(0), now(), now()),
-  (pg_temp.id(1), pg_temp.id(9), pg_temp.id(3), pg_temp.id(7), 'draft', 1, pg_temp.id(0), now(), NULL);
+INSERT INTO encounters (facility_id, id, visit_id, author_id, version, edit_session_id, updated_at)
+SELECT pg_temp.id(1), pg_temp.id(number), pg_temp.id(3), pg_temp.id(7), 1, pg_temp.id(0), now() FROM generate_series(8, 9) number;
 INSERT INTO diagnoses (facility_id, encounter_id, position, icd10, text, is_primary) VALUES
-  (pg_temp.id(1), pg_temp.id(8), 0, 'A91', 'Dengue', true), (pg_temp.id(1), pg_temp.id(9), 0, 'J18.9', 'Pneumonia', true);`
+  (pg_temp.id(1), pg_temp.id(8), 0, 'A91', 'Dengue', true), (pg_temp.id(1), pg_temp.id(9), 0, 'J18.9', 'Pneumonia', true);
+UPDATE encounters SET status = 'signed', signed_at = now() WHERE id = pg_temp.id(8);`
 
 var facilityID, patientID, orderID = uuid.UUID{15: 1}, uuid.UUID{15: 2}, uuid.UUID{15: 5}
 
@@ -65,4 +72,17 @@ func TestUpgradeGivesAnOrderThePatientOfItsVisit(t *testing.T) {
 
 	require.NoError(t, err)
 	require.Equal(t, patientID, row.PatientID)
+}
+
+func TestUpgradeGivesThePatientAReportedAllergyButNotADenial(t *testing.T) {
+	t.Parallel()
+	queries := store.New(upgradeDatabase(t, 13, oneVisitSQL+`
+		INSERT INTO prescriptions (facility_id, id, visit_id, prescriber_id, reported_allergy, written_at)
+		SELECT pg_temp.id(1), gen_random_uuid(), pg_temp.id(3), pg_temp.id(7), answer, now()
+		FROM unnest(ARRAY['Sulfa', 'Tidak ada', NULL]) answer`))
+
+	rows, err := queries.ListAllergies(t.Context(), store.ListAllergiesParams{FacilityID: facilityID, PatientID: patientID})
+
+	require.NoError(t, err)
+	require.Equal(t, []string{"Sulfa"}, store.ConvertRows(rows, func(row store.ListAllergiesRow) string { return row.Allergy.Substance }))
 }

@@ -30,7 +30,8 @@ LIMIT @row_limit::int;
 SELECT DISTINCT b.item_id
 FROM stock_batches b JOIN units u ON u.facility_id = b.facility_id AND u.id = b.location_id
 WHERE b.facility_id = @facility_id AND b.item_id = ANY (@item_ids::uuid[]) AND b.qty > 0 AND b.expiry >= @today::date
-  AND u.kind = 'pharmacy';
+  AND u.kind = 'pharmacy' AND u.active;
 
--- name: HasItemBatches :one
-SELECT EXISTS (SELECT FROM stock_batches WHERE facility_id = $1 AND item_id = $2);
+-- name: IsItemInUse :one
+SELECT (EXISTS (SELECT FROM stock_batches b WHERE b.facility_id = @facility_id AND b.item_id = @item_id)
+  OR EXISTS (SELECT FROM prescription_lines l WHERE l.facility_id = @facility_id AND l.item_id = @item_id))::boolean;

@@ -67,10 +67,13 @@ ORDER BY d.completed_at DESC, d.id DESC
 LIMIT @row_limit::int;
 
 -- name: ListUnreviewedOrders :many
+-- A result goes to every doctor if neither the ordering nor the attending doctor is still one.
 SELECT sqlc.embed(d), v.patient_id, v.unit_name, v.bed_name
 FROM order_details d, LATERAL (SELECT * FROM visit_details own WHERE own.facility_id = d.facility_id AND own.id = d.visit_id OFFSET 0) v
 WHERE d.facility_id = @facility_id AND d.status IN ('resulted', 'rejected') AND d.reviewed_at IS NULL
-  AND d.kind = ANY (@kinds::text[]) AND @user_id::uuid IN (d.ordered_by, v.doctor_id)
+  AND d.kind = ANY (@kinds::text[]) AND (@user_id::uuid IN (d.ordered_by, v.doctor_id) OR NOT EXISTS (
+    SELECT FROM active_doctors m WHERE m.facility_id = d.facility_id AND m.user_id IN (d.ordered_by, v.doctor_id)
+  ))
   AND (d.completed_at, d.id) < (@before_time::timestamptz, @before_id::uuid)
 ORDER BY d.completed_at DESC, d.id DESC
 LIMIT @row_limit::int;
@@ -83,7 +86,9 @@ SELECT (
 )::int AS open_count, (
   SELECT count(*) FROM orders o JOIN visits v ON v.facility_id = o.facility_id AND v.id = o.visit_id
   WHERE @is_doctor::boolean AND o.facility_id = @facility_id AND o.status IN ('resulted', 'rejected') AND o.reviewed_at IS NULL
-    AND o.kind = ANY (@kinds::text[]) AND @user_id::uuid IN (o.ordered_by, v.doctor_id)
+    AND o.kind = ANY (@kinds::text[]) AND (@user_id::uuid IN (o.ordered_by, v.doctor_id) OR NOT EXISTS (
+      SELECT FROM active_doctors m WHERE m.facility_id = o.facility_id AND m.user_id IN (o.ordered_by, v.doctor_id)
+    ))
 )::int AS unreviewed_count;
 
 -- name: ListUnitKinds :many

@@ -74,7 +74,12 @@ ORDER BY resolved_at DESC, id DESC
 LIMIT @row_limit::int;
 
 -- name: ListReturnedPrescriptions :many
-SELECT * FROM prescriptions WHERE facility_id = $1 AND prescriber_id = $2 AND status = 'returned' ORDER BY resolved_at;
+-- A prescription goes to every doctor if its prescriber is no longer one.
+SELECT p.* FROM prescriptions p
+WHERE p.facility_id = $1 AND p.status = 'returned' AND (p.prescriber_id = $2 OR NOT EXISTS (
+  SELECT FROM active_doctors m WHERE m.facility_id = p.facility_id AND m.user_id = p.prescriber_id
+))
+ORDER BY p.resolved_at;
 
 -- name: ListPrescriptionVisits :many
 SELECT v.id, u.name AS unit_name, u.kind AS unit_kind, sqlc.embed(p)
@@ -91,7 +96,10 @@ WHERE p.facility_id = @facility_id AND p.status = 'submitted' AND p.for_pharmacy
   ) = ANY (@unit_ids::uuid[]));
 
 -- name: CountReturnedPrescriptions :one
-SELECT count(*)::int FROM prescriptions WHERE facility_id = $1 AND prescriber_id = $2 AND status = 'returned';
+SELECT count(*)::int FROM prescriptions p
+WHERE p.facility_id = $1 AND p.status = 'returned' AND (p.prescriber_id = $2 OR NOT EXISTS (
+  SELECT FROM active_doctors m WHERE m.facility_id = p.facility_id AND m.user_id = p.prescriber_id
+));
 
 -- name: CancelOutsidePrescriptionVisit :exec
 UPDATE visits SET status = 'cancelled', cancelled_at = @now::timestamptz

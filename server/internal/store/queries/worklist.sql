@@ -60,8 +60,8 @@ SELECT visit.id::uuid AS visit_id,
     ORDER BY s.taken_at DESC, s.id DESC OFFSET 1 LIMIT 1
   ), -1)::int AS previous_ews,
   coalesce((
-    SELECT d.text FROM encounters e JOIN diagnoses d ON d.facility_id = e.facility_id AND d.encounter_id = e.id
-    WHERE e.facility_id = @facility_id AND e.visit_id = visit.id AND e.status = 'signed'
+    SELECT d.text FROM encounters e JOIN diagnosis_details d ON d.facility_id = e.facility_id AND d.encounter_id = e.id
+    WHERE e.facility_id = @facility_id AND e.visit_id = visit.id AND e.status = 'signed' AND NOT d.withdrawn
     ORDER BY d.is_primary DESC, e.signed_at DESC, d.position LIMIT 1
   ), '')::text AS diagnosis,
   EXISTS (
