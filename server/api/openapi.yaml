@@ -766,6 +766,7 @@ paths:
         - { name: user, in: query, schema: { type: string, format: uuid } }
         - { name: from, in: query, description: The first local date, schema: { type: string, format: date } }
         - { name: to, in: query, description: The last local date, schema: { type: string, format: date } }
+        - { name: excludePrefetches, in: query, description: Omits `chart.prefetch`, schema: { type: boolean } }
         - $ref: '#/components/parameters/Cursor'
       responses:
         '200':

@@ -45,9 +45,13 @@ func (s *Service) ListEntries(ctx context.Context, actor access.Actor, params ap
 	if err != nil {
 		return api.AuditEntryList{}, err
 	}
-	rows, err := listRows(ctx, store.New(s.pool), params, store.ListAuditEntriesParams{
+	page := store.ListAuditEntriesParams{
 		FacilityID: actor.FacilityID, FromTime: fromTime, BeforeTime: position.Time, BeforeID: int64(position.Number), RowLimit: pageSize + 1,
-	})
+	}
+	if params.ExcludePrefetches != nil && *params.ExcludePrefetches {
+		page.ExcludedAction = "chart.prefetch"
+	}
+	rows, err := listRows(ctx, store.New(s.pool), params, page)
 	if err != nil {
 		return api.AuditEntryList{}, fmt.Errorf("list audit entries: %w", err)
 	}
@@ -66,12 +70,12 @@ func listRows(ctx context.Context, queries *store.Queries, params api.ListAuditE
 			return nil, err
 		}
 		return queries.ListAuditEntriesOfPatients(ctx, store.ListAuditEntriesOfPatientsParams{
-			PatientIds: patientIDs, UserID: params.User,
+			PatientIds: patientIDs, UserID: params.User, ExcludedAction: page.ExcludedAction,
 			FacilityID: page.FacilityID, FromTime: page.FromTime, BeforeTime: page.BeforeTime, BeforeID: page.BeforeID, RowLimit: page.RowLimit,
 		})
 	case params.User != nil:
 		return queries.ListAuditEntriesOfUser(ctx, store.ListAuditEntriesOfUserParams{
-			UserID:     *params.User,
+			UserID: *params.User, ExcludedAction: page.ExcludedAction,
 			FacilityID: page.FacilityID, FromTime: page.FromTime, BeforeTime: page.BeforeTime, BeforeID: page.BeforeID, RowLimit: page.RowLimit,
 		})
 	default:

@@ -116,3 +116,14 @@ func TestDatabaseRefusesChangesToAuditLog(t *testing.T) {
 		require.ErrorContains(t, err, "row is immutable", statement)
 	}
 }
+
+func TestAuditLogOmitsPrefetchesOnlyOnRequest(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	apptest.Get[api.Chart](t, f.Nurse, "/patients/"+f.CreatePatient(t, "Kartini").ID.String()+"/history?prefetch=true")
+
+	for _, query := range []string{"", "mrn=1", "user=" + f.Nurse.ID.String()} {
+		require.Contains(t, listAuditLogActions(t, f, query), "chart.prefetch", query)
+		require.NotContains(t, listAuditLogActions(t, f, "excludePrefetches=true&"+query), "chart.prefetch", query)
+	}
+}

@@ -3,6 +3,7 @@
 -- name: ListAuditEntries :many
 SELECT * FROM audit_entry_details
 WHERE facility_id = @facility_id AND at >= @from_time AND (at, id) < (@before_time::timestamptz, @before_id::bigint)
+  AND action <> @excluded_action::text
 ORDER BY at DESC, id DESC
 LIMIT @row_limit::int;
 
@@ -10,6 +11,7 @@ LIMIT @row_limit::int;
 SELECT * FROM audit_entry_details
 WHERE facility_id = @facility_id AND user_id = @user_id
   AND at >= @from_time AND (at, id) < (@before_time::timestamptz, @before_id::bigint)
+  AND action <> @excluded_action::text
 ORDER BY at DESC, id DESC
 LIMIT @row_limit::int;
 
@@ -21,6 +23,7 @@ WHERE d.facility_id = @facility_id AND d.id = ANY (ARRAY(
     WHERE e.facility_id = @facility_id AND e.patient_id = patient.id
       AND (sqlc.narg(user_id)::uuid IS NULL OR e.user_id = sqlc.narg(user_id)::uuid)
       AND e.at >= @from_time::timestamptz AND (e.at, e.id) < (@before_time::timestamptz, @before_id::bigint)
+      AND e.action <> @excluded_action::text
     ORDER BY e.at DESC, e.id DESC LIMIT @row_limit::int
   ) latest
 ))
