@@ -13,6 +13,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
       <Row
         role="tablist"
         gap={0}
+        paddingHorizontal={4}
         paddingBottom={Math.max(4, insets.bottom)}
         borderTopWidth={1}
         borderColor="$border"

@@ -20,7 +20,7 @@ export { Input, SearchField } from './form/Input';
 export { Sparkline } from './graphs/Sparkline';
 export { Header, TitleHeader } from './Header';
 export { BrandMark, Icon } from './Icon';
-export { Card, cardStyle, Divider, Row, Section, View } from './layout';
+export { Card, cardStyle, Divider, overlayStyle, Row, Section, View } from './layout';
 export { DetailRow, ListRow } from './ListRow';
 export { ErrorNotice, Notice } from './Notice';
 export { OptionSheet } from './OptionSheet';

@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
 import BoxesIcon from 'lucide-react-native/icons/boxes';
+import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
 import CircleUserIcon from 'lucide-react-native/icons/circle-user';
 import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
 import HouseIcon from 'lucide-react-native/icons/house';
-import ScrollTextIcon from 'lucide-react-native/icons/scroll-text';
-import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
 import PillIcon from 'lucide-react-native/icons/pill';
+import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
+import ScrollTextIcon from 'lucide-react-native/icons/scroll-text';
 import SearchIcon from 'lucide-react-native/icons/search';
 import Settings2Icon from 'lucide-react-native/icons/settings-2';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
@@ -55,7 +55,6 @@ const roleTabs = [
     component: RegistrationScreen,
     roles: ['clerk'],
   },
-
   {
     name: 'OrdersTab',
     labelKey: 'tabs.orders',
@@ -64,7 +63,6 @@ const roleTabs = [
     roles: ['labStaff'],
     modules: ORDER_MODULES,
   },
-
   {
     name: 'PrescriptionQueueTab',
     labelKey: 'tabs.prescriptionQueue',
@@ -81,7 +79,6 @@ const roleTabs = [
     roles: ['pharmacist'],
     modules: ['pharmacy'],
   },
-
   {
     name: 'BillsTab',
     labelKey: 'tabs.bills',
@@ -90,12 +87,10 @@ const roleTabs = [
     roles: ['cashier'],
     modules: ['billing'],
   },
-
   { name: 'VisitsTab', labelKey: 'tabs.visits', icon: CalendarDaysIcon, component: VisitListScreen, roles: ['clerk'] },
   { name: 'SetupTab', labelKey: 'tabs.setup', icon: Settings2Icon, component: SetupScreen, roles: ['admin'] },
   { name: 'MembersTab', labelKey: 'tabs.members', icon: UsersRoundIcon, component: MembersScreen, roles: ['admin'] },
   { name: 'AuditLogTab', labelKey: 'tabs.audit', icon: ScrollTextIcon, component: AuditLogScreen, roles: ['admin'] },
-
   { name: 'SearchTab', labelKey: 'tabs.search', icon: SearchIcon, component: PatientSearchScreen, roles: CLINICIANS },
 ];
 

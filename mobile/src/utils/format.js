@@ -69,6 +69,11 @@ export function formatPatientAge({ birthDate, birthDateEstimated }) {
   return `${birthDateEstimated ? '±' : ''}${formatAge(birthDate)}`;
 }
 
+/** `born 8 Jan 1968`, or null if the birth date is only an estimate. */
+export function formatBirthDate({ birthDate, birthDateEstimated }) {
+  return birthDateEstimated ? null : i18n.t('patient.born', { date: formatDate(birthDate) });
+}
+
 /** `286.500` */
 export function formatInteger(value) {
   return String(value).replace(/\B(?=(\d{3})+$)/g, '.');

@@ -1,6 +1,6 @@
 import { buildDocument, markup } from '../lib/documents';
 import { i18n } from '../lib/i18n';
-import { formatDate, formatDecimal, formatIdentity, getLocalDate, joinDetails } from './format';
+import { formatBirthDate, formatDate, formatDecimal, formatIdentity, getLocalDate, joinDetails } from './format';
 import { describeRegimen, formatQuantity, getDisplayStatus, getKnownAllergies, isInEffect } from './prescription';
 
 /** Returns the medicines of a prescription as an HTML table. */
@@ -43,7 +43,7 @@ export function buildPrescriptionDocument(detail, documentOptions) {
   const writtenDate = getLocalDate(prescription.writtenAt, documentOptions?.facility?.timeZone);
   const patientDetails = joinDetails(
     formatIdentity(patient),
-    i18n.t('patient.born', { date: formatDate(patient.birthDate) }),
+    formatBirthDate(patient),
     weightKg && `${formatDecimal(weightKg)} kg`,
   );
   const isFillable = prescription.status === 'submitted';

@@ -79,8 +79,9 @@ export function formatFlag(value) {
   return `${FLAG_SYMBOLS[value.flag ?? 'abnormal']} ${formatFlagName(value)}`;
 }
 
-/** `12.0–15.5 g/dL` */
+/** `12.0–15.5 g/dL`, or `Normal: negative` for a range in words, which would otherwise read as the result. */
 export function formatRange({ range, unit }) {
+  if (/^[a-z\s-]{2,}$/i.test(range ?? '')) return joinDetails(i18n.t('results.normalValue', { range }), unit);
   const typesetRange = range
     ?.replace(/(\d)\s*-\s*/, '$1–')
     .replace('<=', '≤')

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOwnEntries } from '../../offline/uploads';
 import { addReadingToListItem, getDueTime } from '../../utils/chart';
-import { formatDate, formatElapsed, formatLocation, formatPatientAge, joinDetails } from '../../utils/format';
+import { formatBirthDate, formatElapsed, formatLocation, formatPatientAge, joinDetails } from '../../utils/format';
 import { describeDueTime, describeScore, describeTrend } from '../../utils/vitalsText';
 import { Avatar } from '../Avatar';
 import { Row, View } from '../layout';
@@ -23,13 +23,14 @@ function VitalsLine({ visit, clinical, now }) {
   const { t } = useTranslation();
   const reading = clinical.latestVitals;
   const dueTime = getDueTime(visit, reading);
-  const isUrgent = clinical.hasOpenAlert || reading?.alertReason || (dueTime !== null && dueTime <= now);
+  const isOverdue = dueTime !== null && dueTime <= now;
+  const isUrgent = clinical.hasOpenAlert || reading?.alertReason || isOverdue;
   const text = joinDetails(
     reading?.isQueued && t('uploads.notSent'),
     clinical.hasOpenAlert && t('alerts.open'),
     (!reading || reading.incomplete || reading.unscoredReason) && describeScore(reading),
     describeTrend(reading, clinical.previousEws),
-    reading && formatElapsed(reading.takenAt, now),
+    reading && !isOverdue && formatElapsed(reading.takenAt, now),
     dueTime !== null && describeDueTime(dueTime, now),
   );
   return (
@@ -73,10 +74,7 @@ export function PatientRow({ item: { patient, visit, clinical }, now, showsRecor
         </Text>
         {(showsRecordDetails || !clinical) && (
           <Text variant="secondary">
-            {joinDetails(
-              t('patient.mrn', { mrn: patient.mrn }),
-              !patient.birthDateEstimated && t('patient.born', { date: formatDate(patient.birthDate) }),
-            )}
+            {joinDetails(t('patient.mrn', { mrn: patient.mrn }), formatBirthDate(patient))}
           </Text>
         )}
         {clinical && <VitalsLine visit={visit} clinical={clinical} now={now} />}

@@ -34,7 +34,7 @@ export function ScoreBadge({ reading, isOverdue, isCompact }) {
       justifyContent="center"
       minWidth={isCompact ? 32 : 54}
       minHeight={isCompact ? 28 : 54}
-      paddingHorizontal={isCompact ? 3 : 6}
+      paddingHorizontal={4}
       paddingVertical={isCompact ? 0 : 4}
       borderRadius={isCompact ? 9 : 13}
       backgroundColor={backgroundColor}

@@ -27,9 +27,7 @@ const chartTabs = [
   { name: 'Summary', labelKey: 'chart.tabs.summary', icon: ClipboardListIcon, component: SummaryTab },
   { name: 'History', labelKey: 'chart.tabs.history', icon: HistoryIcon, component: HistoryTab },
   { name: 'Vitals', labelKey: 'chart.tabs.vitals', icon: ActivityIcon, component: VitalsTab },
-
   { name: 'Results', labelKey: 'results.tab', icon: FlaskConicalIcon, component: ResultsTab },
-
   { name: 'Medicines', labelKey: 'chart.tabs.medicines', icon: PillIcon, component: MedicinesTab },
 ];
 

@@ -24,6 +24,23 @@ test('the visit of an outside prescription is not the active visit', async () =>
   expect(screen.queryByText('Record vitals')).toBeNull();
 });
 
+test('the summary says that the patient died', async () => {
+  const visit = buildVisit({ status: 'closed', finishedAt: '2027-01-08T03:00:00Z' });
+  await openChart(buildChart({ items: [buildRecord({ visit, outcome: 'died' })] }));
+  expect(await screen.findByText('This patient died. The visit was finished on 8 Jan 2027.')).toBeOnTheScreen();
+});
+
+test('the shared summary omits an estimated birth date', async () => {
+  const chart = buildChart({ patient: buildPatient({ birthDateEstimated: true }) });
+  mockServer.onGet('/visits/visit-1/record').reply(200, chart);
+  const { sharePdf } = await openChart(chart, { path: 'patients/patient-1/visits/visit-1' });
+
+  await press('Share summary');
+
+  await waitFor(() => expect(sharePdf).toHaveBeenCalled());
+  expect(sharePdf.mock.calls[0][0].html).not.toContain('1968');
+});
+
 test('an empty allergy list does not read as none', async () => {
   await openChart(buildChart({ allergies: { status: 'notAsked', items: [] } }));
   expect(await screen.findByText('Allergies not asked')).toBeOnTheScreen();
@@ -34,10 +51,10 @@ test('the summary shows the full blood pressure', async () => {
   expect(await screen.findByText('BP 120/80 mmHg')).toBeOnTheScreen();
 });
 
-test('the summary shows the weight of an earlier reading with its time', async () => {
+test('the summary shows the weight of an earlier reading with its date', async () => {
   const earlierReading = buildReading({ id: 'earlier', takenAt: getMinutesAgo(90), weightKg: 14.5 });
   await openChart(buildChartWithReadings([buildReading(), earlierReading]));
-  expect(await screen.findByText(/^Weight 14.5 kg \(.*\d\d:\d\d\)$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Weight 14.5 kg on \d+ \w{3}$/)).toBeOnTheScreen();
 });
 
 test('an overdue low score is marked as old', async () => {

@@ -3,12 +3,24 @@ import SirenIcon from 'lucide-react-native/icons/siren';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { ChartHeader, ChoiceField, FormScreen, Notice, QueryScreen, showToast, Text, View } from '../../components';
+import {
+  ChartHeader,
+  ChoiceField,
+  FormScreen,
+  Notice,
+  QueryScreen,
+  requestConfirmation,
+  showToast,
+  Text,
+  View,
+} from '../../components';
 import { useVisitRecord } from '../../hooks/queries/useChart';
 import { useFinishVisit } from '../../hooks/queries/usePatients';
 import { useAccess } from '../../hooks/useAccess';
 import { useApiForm } from '../../hooks/useApiForm';
+import { i18n } from '../../lib/i18n';
 import { listDiagnoses } from '../../utils/chart';
+import { formatIdentity } from '../../utils/format';
 import { requiredChoice } from '../../utils/schemas';
 import { OutstandingOrdersNotice } from '../orders/OrderEntries';
 import { UnsentPrescriptionNotice } from '../prescriptions/UnsentPrescriptionNotice';
@@ -16,6 +28,15 @@ import { UnsentPrescriptionNotice } from '../prescriptions/UnsentPrescriptionNot
 const OUTCOMES = ['home', 'referred', 'leftAgainstAdvice', 'died'];
 
 const schema = z.object({ outcome: requiredChoice });
+
+function confirmDeath(patient) {
+  return requestConfirmation({
+    title: i18n.t('finishVisit.deathTitle', { name: patient.name }),
+    message: `${formatIdentity(patient)}\n\n${i18n.t('finishVisit.irreversible')}`,
+    confirmLabel: i18n.t('finishVisit.confirmDeath'),
+    isDestructive: true,
+  });
+}
 
 export function FinishVisitScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -33,13 +54,18 @@ export function FinishVisitScreen({ navigation, route }) {
     },
   });
 
+  async function confirmAndSubmit() {
+    const isDeath = form.getValues('outcome') === 'died';
+    if (!isDeath || (await confirmDeath(query.data.chart.patient))) await form.submit();
+  }
+
   return (
     <QueryScreen query={query} title={t('finishVisit.title')} isModal>
       {({ chart, record }) => {
         const draft = record.encounters.find(({ status }) => status === 'draft');
         return (
           <FormScreen
-            form={form}
+            form={{ ...form, submit: confirmAndSubmit }}
             header={<ChartHeader isModal chart={chart} record={record} />}
             submitLabel={t('finishVisit.title')}
             submitVariant="accent"
@@ -50,6 +76,7 @@ export function FinishVisitScreen({ navigation, route }) {
                 {t(hasBilling ? 'finishVisit.nextWithBilling' : 'finishVisit.nextWithoutBilling')}
                 {record.visit.bed && ` ${t('finishVisit.bedFreed', { bed: record.visit.bed })}`}
               </Text>
+              <Text variant="strong">{t('finishVisit.irreversible')}</Text>
             </View>
             {record.alerts.some(({ status }) => status === 'open') && (
               <Notice tone="danger" icon={SirenIcon} message={t('finishVisit.openAlert')} />

@@ -51,24 +51,31 @@ export function SummaryTab() {
           <OpenAlertNotice key={alert.id} alert={alert} />
         ))}
         <PendingUploadsNotice patientId={chart.patient.id} />
-        {!activeRecord && <Notice message={t(record ? 'chart.noActiveVisit' : 'chart.noVisits')} />}
+        {!activeRecord && <NoActiveVisitNotice lastRecord={record} />}
         {record && <VisitSection record={record} isActive={Boolean(activeRecord)} />}
         {record && <LatestVitals record={record} />}
-
         <ResultHighlights chart={chart} />
-
         {latestNote && (
           <Section title={t('chart.latestNote')} gap={2}>
             <NoteEntry record={record} note={latestNote} />
           </Section>
         )}
         <PastDiagnoses chart={chart} record={record} />
-
         <AiHistorySummary chart={chart} />
       </ScrollContent>
       <Actions chart={chart} activeRecord={activeRecord} />
     </View>
   );
+}
+
+function NoActiveVisitNotice({ lastRecord }) {
+  const { t } = useTranslation();
+  if (lastRecord?.outcome === 'died') {
+    return (
+      <Notice tone="neutral" message={t('chart.deathRecorded', { date: formatDate(lastRecord.visit.finishedAt) })} />
+    );
+  }
+  return <Notice message={t(lastRecord ? 'chart.noActiveVisit' : 'chart.noVisits')} />;
 }
 
 function OpenAlertNotice({ alert }) {

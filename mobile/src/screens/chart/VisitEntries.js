@@ -41,11 +41,8 @@ export function VisitEntries({ record, maxNoteCount }) {
           detail={procedures.map(({ text, icd9cm }) => `${text} (${icd9cm})`).join(', ')}
         />
       )}
-
       <OrderEntries record={record} />
-
       <PrescriptionEntries record={record} />
-
       <MoveEntries record={record} />
     </View>
   );

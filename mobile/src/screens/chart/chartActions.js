@@ -1,10 +1,10 @@
-import AtSignIcon from 'lucide-react-native/icons/at-sign';
 import ArrowRightLeftIcon from 'lucide-react-native/icons/arrow-right-left';
+import AtSignIcon from 'lucide-react-native/icons/at-sign';
 import ContactIcon from 'lucide-react-native/icons/contact';
 import DoorOpenIcon from 'lucide-react-native/icons/door-open';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
-import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
 import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
+import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
 import PillIcon from 'lucide-react-native/icons/pill';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 
@@ -22,13 +22,9 @@ export const chartActions = [
     ...ORDERING_ACCESS,
     needsActiveVisit: true,
   },
-
   { labelKey: 'prescription.write', icon: PillIcon, route: 'Prescribe', roles: ['doctor'], needsActiveVisit: true },
-
   { labelKey: 'allergies.title', icon: TriangleAlertIcon, route: 'Allergies' },
-
   { labelKey: 'move.title', icon: ArrowRightLeftIcon, route: 'MoveVisit', needsActiveVisit: true },
-
   {
     labelKey: 'consults.book.title',
     icon: MessagesSquareIcon,
@@ -43,7 +39,6 @@ export const chartActions = [
     roles: ['doctor', 'clerk'],
     modules: ['telemedicine'],
   },
-
   { labelKey: 'chart.visitRecord', icon: FileTextIcon, route: 'VisitRecord', needsActiveVisit: true },
   { labelKey: 'patient.details', icon: ContactIcon, route: 'PatientDetails' },
   {

@@ -6,7 +6,7 @@ import { i18n } from '../../lib/i18n';
 import { getVisitRecord } from '../../services/chart.service';
 import { listAddenda, listDiagnoses, listProcedures, listValidReadings } from '../../utils/chart';
 import {
-  formatDate,
+  formatBirthDate,
   formatDateTime,
   formatIdentity,
   formatLocation,
@@ -58,7 +58,7 @@ function buildVisitSummary({ patient, allergies, items: [record] }) {
   return buildDocument({
     title: t('chart.visitSummary'),
     body: markup`
-      <p><b>${patient.name}</b> · ${formatIdentity(patient)} · ${t('patient.born', { date: formatDate(patient.birthDate) })}</p>
+      <p><b>${patient.name}</b> · ${joinDetails(formatIdentity(patient), formatBirthDate(patient))}</p>
       <p>${joinDetails(formatLocation(visit), visit.doctorName, period, record.outcome && t(`outcome.${record.outcome}`))}</p>
       ${buildAllergyLine(allergies)}
       ${buildSection(

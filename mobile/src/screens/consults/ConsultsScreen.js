@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Footer, Screen, TitleHeader } from '../../components';
-import { PatientSearch } from '../patients/PatientSearchScreen';
+import { PatientSearch } from '../patients/PatientSearch';
 import { ConsultList, PeriodPills } from './ConsultList';
 
 export function ConsultsScreen({ navigation }) {

@@ -1,4 +1,4 @@
-import { Row, ScrollContent, Text } from '../../components';
+import { ScrollContent, Text, View } from '../../components';
 import { useEncounterContext } from './EncounterContext';
 import { SaveProblem, SaveState } from './SaveState';
 
@@ -7,12 +7,12 @@ export function EditorSection({ title, children }) {
   const { writer } = useEncounterContext();
   return (
     <ScrollContent gap={14} footerHeight={0}>
-      <Row justifyContent="space-between">
-        <Text variant="heading" role="heading" flexShrink={1}>
+      <View>
+        <Text variant="heading" role="heading">
           {title}
         </Text>
         <SaveState writer={writer} />
-      </Row>
+      </View>
       <SaveProblem writer={writer} />
       {children}
     </ScrollContent>

@@ -30,7 +30,7 @@ export function SaveState({ writer }) {
     return savedAt ? t('encounter.savedAt', { time: formatRecentTime(savedAt) }) : t('encounter.savesItself');
   }
   return (
-    <Text variant="secondary" color={storageError ? '$danger' : '$textSecondary'} textAlign="right" flexShrink={1}>
+    <Text variant="secondary" color={storageError ? '$danger' : '$textSecondary'}>
       {describeState()}
     </Text>
   );

@@ -65,9 +65,7 @@ export function ProgressNoteTab() {
   return (
     <EditorSection title={t(isAddendum ? 'encounter.addendum' : 'encounter.progressNote')}>
       {isAddendum && <Notice message={t('encounter.addendumHint')} />}
-
       <AiDictation />
-
       {SOAP_FIELDS.map((name) => (
         <NoteField key={name} name={name} />
       ))}
@@ -81,7 +79,6 @@ export function PlanTab() {
   return (
     <EditorSection title={t('encounter.tabs.plan')}>
       <NoteField name="carePlan" style={{ minHeight: 140 }} />
-
       <VisitOrdersSection record={record} />
     </EditorSection>
   );

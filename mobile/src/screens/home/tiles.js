@@ -1,15 +1,15 @@
 import ActivityIcon from 'lucide-react-native/icons/activity';
 import AmbulanceIcon from 'lucide-react-native/icons/ambulance';
 import BedDoubleIcon from 'lucide-react-native/icons/bed-double';
-import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
 import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
 import FileChartIcon from 'lucide-react-native/icons/file-chart-line';
 import FlaskConicalIcon from 'lucide-react-native/icons/flask-conical';
+import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
 import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
+import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
+import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
 import ScrollTextIcon from 'lucide-react-native/icons/scroll-text';
 import Settings2Icon from 'lucide-react-native/icons/settings-2';
-import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
-import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
@@ -70,7 +70,6 @@ export const tiles = [
     countKey: 'unsignedDrafts',
     isHiddenAtZero: true,
   },
-
   {
     key: 'newResults',
     icon: FileChartIcon,
@@ -97,9 +96,7 @@ export const tiles = [
     roles: ['labStaff'],
     modules: ORDER_MODULES,
   },
-
   ...pharmacyTiles,
-
   {
     key: 'bills',
     icon: ReceiptTextIcon,
@@ -109,7 +106,6 @@ export const tiles = [
     countKey: 'openBills',
   },
   { key: 'claims', icon: ShieldCheckIcon, route: 'Claims', roles: ['cashier'], modules: ['insurance'] },
-
   {
     key: 'consults',
     icon: MessagesSquareIcon,
@@ -118,11 +114,9 @@ export const tiles = [
     modules: ['telemedicine'],
     countKey: 'consultsToday',
   },
-
   { key: 'setup', icon: Settings2Icon, route: 'Setup', roles: ['admin'] },
   { key: 'members', icon: UsersRoundIcon, route: 'Members', roles: ['admin'] },
   { key: 'audit', icon: ScrollTextIcon, route: 'AuditLog', roles: ['admin'] },
-
   {
     key: 'syncStatus',
     icon: RefreshCwIcon,

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import {
   EmptyState,
+  Header,
+  ModuleDisabledState,
   NoMatchesState,
   PatientResults,
   Pill,
   PillRow,
-  QueryScreen,
   Screen,
   SearchField,
   SelectPill,
@@ -30,7 +31,12 @@ export function PatientListScreen({ navigation, route }) {
   const { hasModule } = useAccess();
   const unitKind = route.params?.unitKind;
   if (unitKind && !hasModule(unitKind)) {
-    return <QueryScreen query={{ error: { code: 'moduleDisabled' } }} title={t('patients.title')} />;
+    return (
+      <Screen>
+        <Header title={t('patients.title')} />
+        <ModuleDisabledState />
+      </Screen>
+    );
   }
   return <PatientList navigation={navigation} unitKind={unitKind} />;
 }

@@ -9,7 +9,7 @@ import { useApiForm } from '../../hooks/useApiForm';
 import { createId } from '../../lib/adapters';
 import { parseInteger } from '../../utils/parse';
 import { buildFieldError, requiredChoice } from '../../utils/schemas';
-import { PatientSearch } from '../patients/PatientSearchScreen';
+import { PatientSearch } from '../patients/PatientSearch';
 
 const MAX_ESTIMATED_AGE = 120;
 

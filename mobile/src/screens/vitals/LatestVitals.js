@@ -5,7 +5,7 @@ import { Card, Notice, Row, Section, Sparkline, Text, View } from '../../compone
 import { VITAL_PARAMETERS } from '../../constants/vitals';
 import { useNow } from '../../hooks/useNow';
 import { getDueTime, isVisitActive, listValidReadings } from '../../utils/chart';
-import { formatRecentTime, joinDetails } from '../../utils/format';
+import { formatDate, formatRecentTime, joinDetails } from '../../utils/format';
 import { describeDueTime, describeScore, formatVital, getVitalColor } from '../../utils/vitalsText';
 import { NUMERIC_PARAMETERS } from '../../utils/warningScore';
 
@@ -19,6 +19,7 @@ export function LatestVitals({ record }) {
   const [latest] = readings;
   const dueTime = getDueTime(record.visit, latest);
   const isOverdue = dueTime !== null && dueTime <= now;
+  const isUrgent = isOverdue || Boolean(latest?.alertReason);
   const dueText = dueTime !== null && t('vitals.nextReading', { due: describeDueTime(dueTime, now) });
 
   if (!latest) {
@@ -58,7 +59,7 @@ export function LatestVitals({ record }) {
         <Text variant="secondary">{joinDetails(describeScore(latest), latest.notMeasuredReason)}</Text>
       )}
       {isVisitActive(record.visit) && (
-        <Text variant={isOverdue ? 'secondaryStrong' : 'secondary'} color={isOverdue ? '$danger' : '$textSecondary'}>
+        <Text variant={isUrgent ? 'secondaryStrong' : 'secondary'} color={isUrgent ? '$danger' : '$textSecondary'}>
           {joinDetails(t(`vitals.responses.${latest.response}`), dueText)}
         </Text>
       )}
@@ -77,7 +78,7 @@ function UnscoredMeasurements({ record }) {
     weighedReading &&
       t(weighedReading === latest ? 'vitals.weight' : 'vitals.earlierWeight', {
         weight: formatVital('weightKg', weighedReading),
-        time: formatRecentTime(weighedReading.takenAt),
+        date: formatDate(weighedReading.takenAt, 'd MMM'),
       }),
   );
   return text ? <Text variant="secondaryStrong">{text}</Text> : null;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import Svg, { Circle, G, Line, Rect, Text as SvgText } from 'react-native-svg';
 
-import { ScoreBadge, Text, Touchable, View } from '../../components';
+import { overlayStyle, ScoreBadge, Text, Touchable, View } from '../../components';
 import { fontFamilies } from '../../constants/fonts';
 import { usePalette } from '../../constants/theme';
 import { VITAL_PARAMETERS } from '../../constants/vitals';
@@ -36,9 +36,10 @@ function createScale(parameter, readings) {
 
 /** The paper observation chart: one column per reading, latest on the right. Only visible columns are mounted. */
 export function ObservationChart({ readings, onSelect, onEndReached }) {
-  const { t } = useTranslation();
   const [width, setWidth] = useState(0);
-  const columnWidth = Math.ceil(Math.max(MIN_COLUMN_WIDTH, width / readings.length));
+  // Only whole columns show, because a value that is cut at the edge reads as another number.
+  const visibleCount = Math.min(readings.length, Math.floor(width / MIN_COLUMN_WIDTH));
+  const columnWidth = visibleCount > 0 ? Math.floor(width / visibleCount) : MIN_COLUMN_WIDTH;
   const scales = Object.fromEntries(
     NUMERIC_PARAMETERS.map((parameter) => [parameter, createScale(parameter, readings)]),
   );
@@ -53,7 +54,8 @@ export function ObservationChart({ readings, onSelect, onEndReached }) {
         keyExtractor={(reading) => reading.id}
         getItemLayout={(_, index) => ({ length: columnWidth, offset: columnWidth * index, index })}
         windowSize={3}
-        showsHorizontalScrollIndicator={false}
+        snapToInterval={columnWidth}
+        persistentScrollbar
         onEndReached={onEndReached}
         renderItem={({ item, index }) => (
           <ReadingColumn
@@ -66,20 +68,35 @@ export function ObservationChart({ readings, onSelect, onEndReached }) {
           />
         )}
       />
-      {NUMERIC_PARAMETERS.map((parameter, index) => (
-        <View
-          key={parameter}
-          position="absolute"
-          top={HEADER_HEIGHT + index * PANEL_HEIGHT}
-          height={TITLE_HEIGHT - 2}
-          justifyContent="flex-end"
-          pointerEvents="none"
-        >
-          <Text variant="secondaryStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {t(`vitals.long.${parameter}`)}, {VITAL_PARAMETERS[parameter].unit}
-          </Text>
-        </View>
-      ))}
+      <View {...overlayStyle} top={HEADER_HEIGHT} pointerEvents="none">
+        {NUMERIC_PARAMETERS.map((parameter) => (
+          <PanelFrame key={parameter} parameter={parameter} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Stays in place over the scrolling columns: a graph's title, and a border in the background colour that rounds it. */
+function PanelFrame({ parameter }) {
+  const { t } = useTranslation();
+  return (
+    <View height={PANEL_HEIGHT}>
+      <View
+        position="absolute"
+        top={TITLE_HEIGHT - 4}
+        right={-4}
+        bottom={-4}
+        left={-4}
+        borderWidth={4}
+        borderRadius={12}
+        borderColor="$background"
+      />
+      <View height={TITLE_HEIGHT - 3} justifyContent="flex-end">
+        <Text variant="secondaryStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {t(`vitals.long.${parameter}`)}, {VITAL_PARAMETERS[parameter].unit}
+        </Text>
+      </View>
     </View>
   );
 }
