@@ -206,3 +206,28 @@ test("a chart that stays open shows a colleague's new reading", async ({ app, fa
 
   await expect(app.getRole('img', 'Score 5, medium')).toBeVisible({ timeout: 60_000 });
 });
+
+test('an addendum withdraws a mistaken diagnosis', async ({ app, facility }) => {
+  const { patient, visit } = await facility.createVisit();
+  const noteId = randomUUID();
+  await facility.doctor.put(`/encounters/${noteId}`, {
+    visitId: visit.id,
+    editSessionId: randomUUID(),
+    baseVersion: 0,
+    version: 1,
+    diagnoses: [{ icd10: 'J18.9', text: 'Pneumonia', primary: true }],
+  });
+  await facility.doctor.post(`/encounters/${noteId}/sign`, { version: 1 });
+  await app.signIn(facility.doctor.email, `/patients/${patient.id}/visits/${visit.id}/notes/${noteId}`);
+
+  await app.press('Add addendum');
+  await app.openTab('Diagnosis');
+  await app.press('Withdraw');
+  await app.press('Review and sign');
+  await app.press('Sign note');
+
+  await app.expectText('Withdrawn later');
+  await app.open(`/patients/${patient.id}`);
+  await app.expectText('No diagnosis yet');
+  await app.expectText('Withdrawn: J18.9 Pneumonia');
+});

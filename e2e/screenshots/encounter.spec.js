@@ -46,12 +46,16 @@ test('editor and signed note', async ({ app, capture, facility, t }) => {
   await app.fill({ [t('encounter.fields.objective')]: 'Crackles are at the right base, not the left.' });
   await app.press(t('common.back'));
   await app.press(t('encounter.continueAddendum'));
+  await app.openTab(t('encounter.tabs.diagnosis'));
+  await app.press(t('encounter.withdraw'));
+  await capture('encounter-6-withdrawal');
   await app.press(t('encounter.reviewAndSign'));
   await app.press(t('encounter.sign'));
   await app.expectText(t('encounter.addAddendum'));
-  await capture('encounter-6-signed');
+  await app.getText(t('encounter.withdrawnLater')).waitFor();
+  await capture('encounter-7-signed');
   await app.press(t('common.back'));
   await app.press(t('chart.more'));
   await app.choose(t('finishVisit.title'));
-  await capture('encounter-7-finish-visit');
+  await capture('encounter-8-finish-visit');
 });

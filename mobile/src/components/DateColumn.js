@@ -6,10 +6,10 @@ import { Text } from './Text';
 const WIDTH = 54;
 
 /** The leading date or time of a list row, over a `caption`. It widens with the text size, so that rows stay aligned. */
-export function DateColumn({ label, caption, captionStyle }) {
+export function DateColumn({ label, caption, captionStyle, ...style }) {
   const { fontScale } = useWindowDimensions();
   return (
-    <View minWidth={WIDTH * fontScale}>
+    <View minWidth={WIDTH * fontScale} {...style}>
       <Text fontFamily="$serifMedium" lineHeight={22}>
         {label}
       </Text>

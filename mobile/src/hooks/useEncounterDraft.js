@@ -13,6 +13,7 @@ function buildFormValues(note) {
     aiAssisted: note?.aiAssisted ?? false,
     diagnoses: note?.diagnoses ?? [],
     procedures: note?.procedures ?? [],
+    withdrawnIcd10Codes: note?.withdrawnIcd10Codes ?? [],
   };
 }
 

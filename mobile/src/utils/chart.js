@@ -45,11 +45,24 @@ export function addReadingToListItem(item, reading) {
   return { ...item, clinical: { ...item.clinical, latestVitals: reading, previousEws } };
 }
 
-/** Returns the distinct diagnoses of a record's signed notes. The first is the latest primary diagnosis, if any. */
+function listSignedDiagnoses(record) {
+  return record.encounters.filter((note) => note.status === 'signed').flatMap((note) => note.diagnoses);
+}
+
+/** Returns the distinct signed diagnoses that are not withdrawn. The first is the latest primary diagnosis, if any. */
 export function listDiagnoses(record) {
-  const diagnoses = record.encounters.filter((note) => note.status === 'signed').flatMap((note) => note.diagnoses);
+  const diagnoses = listSignedDiagnoses(record).filter(({ withdrawn }) => !withdrawn);
   const primaryFirst = [...diagnoses.filter(({ primary }) => primary), ...diagnoses];
   return primaryFirst.filter(({ icd10 }, index) => primaryFirst.findIndex((other) => other.icd10 === icd10) === index);
+}
+
+/** Returns the `{ icd10, text }` of the diagnoses of `record` that `note` withdraws. */
+export function listWithdrawals(record, note) {
+  const diagnoses = listSignedDiagnoses(record);
+  return (note.withdrawnIcd10Codes ?? []).map((icd10) => ({
+    icd10,
+    text: diagnoses.find((diagnosis) => diagnosis.icd10 === icd10)?.text ?? '',
+  }));
 }
 
 /** Returns the procedures of a record's signed notes. */

@@ -10,5 +10,6 @@ export function listFilledSections(note) {
 }
 
 export function isNoteEmpty(note) {
-  return listFilledSections(note).length + note.diagnoses.length + note.procedures.length === 0;
+  const { diagnoses, procedures, withdrawnIcd10Codes = [] } = note;
+  return [listFilledSections(note), diagnoses, procedures, withdrawnIcd10Codes].every((list) => list.length === 0);
 }

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   ChoicePills,
+  DateColumn,
   EmptyState,
   Icon,
   List,
@@ -23,9 +24,8 @@ import {
 } from '../../components';
 import { CARE_UNIT_KINDS } from '../../constants/roles';
 import { listDiagnoses, listProcedures } from '../../utils/chart';
-import { joinDetails } from '../../utils/format';
+import { formatDate, joinDetails } from '../../utils/format';
 import { useChartContext } from './ChartContext';
-import { DateColumn } from './DateColumn';
 import { VisitEntries } from './VisitEntries';
 
 const MAX_NOTE_COUNT = 3;
@@ -119,7 +119,13 @@ function VisitItem({ record, isExpanded, onToggle }) {
 
   return (
     <Row gap={0} alignItems="stretch">
-      <DateColumn instant={visit.openedAt} marginTop={10} marginRight={10} />
+      <DateColumn
+        label={formatDate(visit.openedAt, 'd MMM')}
+        caption={formatDate(visit.openedAt, 'yyyy')}
+        alignItems="flex-end"
+        marginTop={10}
+        marginRight={10}
+      />
       <View flex={1} paddingLeft={14} paddingBottom={isExpanded ? 14 : 2} borderLeftWidth={1} borderColor="$border">
         <Touchable
           isExpanded={isExpanded}

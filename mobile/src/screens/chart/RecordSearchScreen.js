@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Chip,
+  DateColumn,
   EmptyState,
   Icon,
   List,
@@ -25,9 +26,8 @@ import {
 } from '../../components';
 import { useOpenChart } from '../../hooks/queries/useChart';
 import { useRecordSearch } from '../../hooks/queries/useSearch';
-import { joinDetails } from '../../utils/format';
+import { formatDate, joinDetails } from '../../utils/format';
 import { markWords } from '../../utils/highlight';
-import { DateColumn } from './DateColumn';
 import { MarkedText } from './MarkedText';
 
 const MIN_SEARCH_LENGTH = 2;
@@ -100,7 +100,7 @@ function MatchRow({ match, searchText, onPress }) {
       borderBottomWidth={1}
       borderColor="$border"
     >
-      <DateColumn instant={at} />
+      <DateColumn label={formatDate(at, 'd MMM')} caption={formatDate(at, 'yyyy')} alignItems="flex-end" />
       <View flex={1} gap={2}>
         <Row gap={6} minHeight={22}>
           <Icon icon={KIND_ICONS[kind]} size={15} color="$textSecondary" />

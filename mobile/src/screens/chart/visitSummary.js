@@ -4,7 +4,7 @@ import { getAdapters } from '../../lib/adapters';
 import { buildDocument, markup } from '../../lib/documents';
 import { i18n } from '../../lib/i18n';
 import { getVisitRecord } from '../../services/chart.service';
-import { listAddenda, listDiagnoses, listProcedures, listValidReadings } from '../../utils/chart';
+import { listAddenda, listDiagnoses, listProcedures, listValidReadings, listWithdrawals } from '../../utils/chart';
 import {
   formatBirthDate,
   formatDateTime,
@@ -30,7 +30,7 @@ function buildAllergyLine({ status, items }) {
   return markup`<p class="danger"><b>${t('allergies.listed', { substances })}</b></p>`;
 }
 
-function buildNote(note) {
+function buildNote(record, note) {
   const title = t(note.addendumToId ? 'encounter.addendum' : 'encounter.progressNote');
   const byline = joinDetails(
     title,
@@ -41,7 +41,10 @@ function buildNote(note) {
   const paragraphs = listFilledSections(note).map(
     (field) => markup`<p><b>${t(`encounter.fields.${field}`)}:</b> ${note[field]}</p>`,
   );
-  return markup`<p class="secondary">${byline}</p>${paragraphs}<br>`;
+  const withdrawals = listWithdrawals(record, note).map(
+    (diagnosis) => markup`<p><b>${t('encounter.withdrawal', diagnosis)}</b></p>`,
+  );
+  return markup`<p class="secondary">${byline}</p>${paragraphs}${withdrawals}<br>`;
 }
 
 /** Returns the HTML of a visit's summary. It holds signed notes only. */
@@ -78,7 +81,12 @@ function buildVisitSummary({ patient, allergies, items: [record] }) {
       )}
       ${buildSection(t('orders.ofThisVisit'), buildOrderRows(record))}
       ${buildSection(t('chart.tabs.medicines'), buildPrescriptionSummaries(record))}
-      ${buildSection(t('chart.notes'), notes.flatMap((note) => [note, ...listAddenda(record, note).filter(isSigned)]).map(buildNote))}
+      ${buildSection(
+        t('chart.notes'),
+        notes
+          .flatMap((note) => [note, ...listAddenda(record, note).filter(isSigned)])
+          .map((note) => buildNote(record, note)),
+      )}
     `,
   });
 }

@@ -76,7 +76,7 @@ export function EndConsultSheet({ consult, onClose }) {
     >
       {!isNoteEmpty(note) && (
         <Section title={t('consults.end.note')}>
-          <NoteContent note={note} backgroundColor="$background" />
+          <NoteContent record={record} note={note} backgroundColor="$background" />
           {note.diagnoses.length === 0 && <Notice tone="caution" message={t('consults.end.noDiagnosis')} />}
         </Section>
       )}

@@ -48,7 +48,7 @@ const Tabs = createBottomTabNavigator();
 const editorTabs = [
   { name: 'complaint', icon: MessageSquareTextIcon, component: ComplaintTab, fields: ['complaint'] },
   { name: 'vitals', icon: ActivityIcon, component: EditorVitalsTab, fields: [] },
-  { name: 'diagnosis', icon: StethoscopeIcon, component: DiagnosisTab, fields: ['diagnoses'] },
+  { name: 'diagnosis', icon: StethoscopeIcon, component: DiagnosisTab, fields: ['diagnoses', 'withdrawnIcd10Codes'] },
   { name: 'procedures', icon: ScissorsIcon, component: ProceduresTab, fields: ['procedures'] },
   { name: 'prescription', icon: PillIcon, component: PrescriptionTab, fields: [] },
   { name: 'progressNote', icon: NotebookPenIcon, component: ProgressNoteTab, fields: SOAP_FIELDS },

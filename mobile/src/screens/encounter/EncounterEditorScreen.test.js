@@ -149,3 +149,24 @@ test('keeps text as an addendum when the note was signed elsewhere', async () =>
     }),
   );
 });
+
+describe('a signed diagnosis', () => {
+  async function withdrawDiagnosis() {
+    const signedNote = buildNote({ diagnoses: [{ icd10: 'J18.9', text: 'Pneumonia', primary: true }] });
+    await openEditor({ chart: buildChart({ items: [buildRecord({ encounters: [signedNote] })] }) });
+    await press('Diagnosis', 'tab');
+    await press('Withdraw');
+    await waitFor(() => expect(listRequestBodies('put', DRAFT_URL)).toHaveLength(1));
+  }
+
+  test('is withdrawn by the draft', async () => {
+    await withdrawDiagnosis();
+    expect(listRequestBodies('put', DRAFT_URL)).toMatchObject([{ withdrawnIcd10Codes: ['J18.9'], diagnoses: [] }]);
+  });
+
+  test('stands again after Keep', async () => {
+    await withdrawDiagnosis();
+    await press('Keep');
+    await waitFor(() => expect(listRequestBodies('put', DRAFT_URL).at(-1).withdrawnIcd10Codes).toEqual([]));
+  });
+});

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, Chip, ListRow, Text, View } from '../../components';
+import { listWithdrawals } from '../../utils/chart';
 import { listFilledSections } from '../../utils/note';
+import { WithdrawnRow } from './WithdrawnRow';
 
-/** A note's text and codes, read-only. */
-export function NoteContent({ note, backgroundColor = '$surface' }) {
+/** A note's text and codes, read-only. `record` is its visit's, and names the diagnoses that the note withdraws. */
+export function NoteContent({ record, note, backgroundColor = '$surface' }) {
   const { t } = useTranslation();
   const fields = listFilledSections(note);
   return (
@@ -19,13 +21,20 @@ export function NoteContent({ note, backgroundColor = '$surface' }) {
           ))}
         </Card>
       )}
-      {note.diagnoses.map(({ icd10, text, primary }) => (
-        <ListRow
-          key={icd10}
-          leading={<Chip label={icd10} />}
-          title={text}
-          trailing={primary && <Text variant="secondary">{t('encounter.primary')}</Text>}
-        />
+      {note.diagnoses.map(({ icd10, text, primary, withdrawn }) =>
+        withdrawn ? (
+          <WithdrawnRow key={icd10} icd10={icd10} text={text} label={t('encounter.withdrawnLater')} />
+        ) : (
+          <ListRow
+            key={icd10}
+            leading={<Chip label={icd10} />}
+            title={text}
+            trailing={primary && <Text variant="secondary">{t('encounter.primary')}</Text>}
+          />
+        ),
+      )}
+      {listWithdrawals(record, note).map(({ icd10, text }) => (
+        <WithdrawnRow key={icd10} icd10={icd10} text={text} label={t('encounter.withdrawnHere')} />
       ))}
       {note.procedures.map(({ icd9cm, text }, index) => (
         <ListRow

@@ -4,17 +4,16 @@ import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '../../components';
-import { listAddenda } from '../../utils/chart';
+import { i18n } from '../../lib/i18n';
+import { listAddenda, listWithdrawals } from '../../utils/chart';
 import { formatRecentTime, joinDetails } from '../../utils/format';
-import { TimelineEntry } from '../chart/TimelineEntry';
 import { listFilledSections } from '../../utils/note';
+import { TimelineEntry } from '../chart/TimelineEntry';
 
-function getExcerpt(note) {
+function getExcerpt(record, note) {
   const fields = note.assessment || note.plan ? ['assessment', 'plan'] : listFilledSections(note);
-  return fields
-    .map((field) => note[field].trim())
-    .filter(Boolean)
-    .join('\n');
+  const withdrawals = listWithdrawals(record, note).map((diagnosis) => i18n.t('encounter.withdrawal', diagnosis));
+  return [...withdrawals, ...fields.map((field) => note[field].trim())].filter(Boolean).join('\n');
 }
 
 /** A note in the timeline, with its addenda under it. A draft opens in the editor. */
@@ -32,7 +31,7 @@ export function NoteEntry({ record, note }) {
       icon={isDraft ? PencilLineIcon : FileCheckIcon}
       iconColor={isDraft ? '$caution' : undefined}
       title={title}
-      detail={getExcerpt(note)}
+      detail={getExcerpt(record, note)}
       onPress={() => navigation.navigate(isDraft ? 'EncounterEditor' : 'Note', params)}
     >
       {listAddenda(record, note)
@@ -42,7 +41,7 @@ export function NoteEntry({ record, note }) {
             <Text variant="secondaryStrong" color="$accent">
               {t('encounter.addendum')}
             </Text>{' '}
-            {getExcerpt(addendum)}
+            {getExcerpt(record, addendum)}
           </Text>
         ))}
     </TimelineEntry>

@@ -49,8 +49,8 @@ export function NoteScreen({ navigation, route }) {
             <StaleDataNotice query={query} />
             {note ? (
               <SignedNote
+                record={record}
                 note={note}
-                addenda={listAddenda(record, note)}
                 onRefresh={query.refetch}
                 onEditAddendum={(draft) =>
                   navigation.push('EncounterEditor', {
@@ -71,9 +71,10 @@ export function NoteScreen({ navigation, route }) {
   );
 }
 
-function SignedNote({ note, addenda, onRefresh, onEditAddendum }) {
+function SignedNote({ record, note, onRefresh, onEditAddendum }) {
   const { t } = useTranslation();
   const exportSummary = useVisitSummaryExport(note.visitId);
+  const addenda = listAddenda(record, note);
   const draftAddendum = addenda.find(({ status }) => status === 'draft');
   return (
     <>
@@ -90,7 +91,7 @@ function SignedNote({ note, addenda, onRefresh, onEditAddendum }) {
           </View>
           <Seal />
         </Row>
-        <NoteContent note={note} />
+        <NoteContent record={record} note={note} />
         {addenda
           .filter(({ status }) => status === 'signed')
           .map((addendum) => (
@@ -107,7 +108,7 @@ function SignedNote({ note, addenda, onRefresh, onEditAddendum }) {
                     )}
                   </Text>
                 </View>
-                <NoteContent note={addendum} />
+                <NoteContent record={record} note={addendum} />
               </View>
             </Row>
           ))}

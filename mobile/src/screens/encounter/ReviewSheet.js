@@ -46,7 +46,7 @@ export function ReviewSheet({ onSigned, onClose }) {
       }
     >
       <UnsentPrescriptionNotice record={record} onOpen={onClose} />
-      <NoteContent note={note} backgroundColor="$background" />
+      <NoteContent record={record} note={note} backgroundColor="$background" />
     </Sheet>
   );
 }

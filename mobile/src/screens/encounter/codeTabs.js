@@ -4,11 +4,13 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, Icon, IconButton, ListRow, Section, Text, TextButton, View } from '../../components';
+import { Button, Chip, Icon, IconButton, ListRow, Row, Section, Text, TextButton, View } from '../../components';
+import { listDiagnoses } from '../../utils/chart';
 import { formatDate } from '../../utils/format';
 import { CodePicker } from './CodePicker';
 import { EditorSection } from './EditorSection';
 import { useEncounterContext } from './EncounterContext';
+import { WithdrawnRow } from './WithdrawnRow';
 
 const MAX_CODE_COUNT = 30;
 const MAX_SUGGESTION_COUNT = 8;
@@ -66,17 +68,68 @@ function AddCodeButton({ label, system, selectedCodes, onAdd }) {
   );
 }
 
+/** The visit's signed diagnoses. Each one stands unless this note withdraws it. */
+function SignedDiagnoses({ diagnoses, withdrawnCodes, onAdd, onWithdraw, onKeep }) {
+  const { t } = useTranslation();
+  if (diagnoses.length === 0) return null;
+  return (
+    <View marginTop={10}>
+      <Section title={t('encounter.signedDiagnoses')} gap={0}>
+        {diagnoses.map(({ icd10, text }) =>
+          withdrawnCodes.includes(icd10) ? (
+            <WithdrawnRow
+              key={icd10}
+              icd10={icd10}
+              text={text}
+              label={t('encounter.withdrawnAtSigning')}
+              trailing={<TextButton label={t('encounter.keep')} onPress={() => onKeep(icd10)} />}
+            />
+          ) : (
+            <ListRow
+              key={icd10}
+              title={text}
+              leading={<Chip tone="neutral" label={icd10} />}
+              paddingVertical={8}
+              trailing={
+                <Row>
+                  <TextButton label={t('encounter.withdraw')} color="$danger" onPress={() => onWithdraw(icd10)} />
+                  <IconButton
+                    icon={PlusIcon}
+                    label={t('encounter.addToNote', { text })}
+                    marginLeft={6}
+                    marginRight={-12}
+                    onPress={() => onAdd({ code: icd10, text })}
+                  />
+                </Row>
+              }
+            />
+          ),
+        )}
+      </Section>
+    </View>
+  );
+}
+
 export function DiagnosisTab() {
   const { t } = useTranslation();
-  const { form, chart } = useEncounterContext();
+  const { form, chart, record } = useEncounterContext();
   const { value: diagnoses, onChange } = useController({ control: form.control, name: 'diagnoses' }).field;
+  const { value: withdrawnCodes, onChange: setWithdrawnCodes } = useController({
+    control: form.control,
+    name: 'withdrawnIcd10Codes',
+  }).field;
   const selectedCodes = diagnoses.map(({ icd10 }) => icd10);
+  const signedDiagnoses = listDiagnoses(record).filter(({ icd10 }) => !selectedCodes.includes(icd10));
+  const shownCodes = [...selectedCodes, ...signedDiagnoses.map(({ icd10 }) => icd10)];
   const suggestions = chart.pastDiagnoses
-    .filter(({ icd10 }) => !selectedCodes.includes(icd10))
+    .filter(({ icd10 }) => !shownCodes.includes(icd10))
     .slice(0, MAX_SUGGESTION_COUNT);
 
-  const addDiagnosis = ({ code, text }) =>
+  const keepDiagnosis = (code) => setWithdrawnCodes(withdrawnCodes.filter((other) => other !== code));
+  function addDiagnosis({ code, text }) {
+    keepDiagnosis(code);
     onChange(ensurePrimary([...diagnoses, { icd10: code, text, primary: false }]));
+  }
   const removeDiagnosis = (code) => onChange(ensurePrimary(diagnoses.filter(({ icd10 }) => icd10 !== code)));
   const setPrimary = (code) =>
     onChange(diagnoses.map((diagnosis) => ({ ...diagnosis, primary: diagnosis.icd10 === code })));
@@ -105,6 +158,13 @@ export function DiagnosisTab() {
         system="icd10"
         selectedCodes={selectedCodes}
         onAdd={addDiagnosis}
+      />
+      <SignedDiagnoses
+        diagnoses={signedDiagnoses}
+        withdrawnCodes={withdrawnCodes}
+        onAdd={addDiagnosis}
+        onWithdraw={(code) => setWithdrawnCodes([...withdrawnCodes, code])}
+        onKeep={keepDiagnosis}
       />
       {suggestions.length > 0 && diagnoses.length < MAX_CODE_COUNT && (
         <View marginTop={10}>
