@@ -40,6 +40,11 @@ func BuildEncounterInput(visitID uuid.UUID) api.EncounterInput {
 	}
 }
 
+// BuildPneumoniaWithdrawal returns a note that only withdraws the diagnosis of BuildEncounterInput.
+func BuildPneumoniaWithdrawal(visitID uuid.UUID) api.EncounterInput {
+	return api.EncounterInput{VisitID: visitID, EditSessionID: uuid.New(), Version: 1, WithdrawnIcd10Codes: []string{"J18.9"}}
+}
+
 // SaveDraft saves input as a new draft of the doctor.
 func (f *Facility) SaveDraft(t *testing.T, input api.EncounterInput) api.Encounter {
 	t.Helper()

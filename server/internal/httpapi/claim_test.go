@@ -208,6 +208,19 @@ func TestClaimExportKeepsLeadingZerosAndCodes(t *testing.T) {
 	require.Contains(t, f.ListAuditActions(t, visit.PatientID), "claim.export")
 }
 
+func TestClaimOmitsAWithdrawnDiagnosis(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	visitID := createClaim(t, f).VisitID
+	f.SignNote(t, apptest.BuildEncounterInput(visitID))
+
+	f.SignNote(t, apptest.BuildPneumoniaWithdrawal(visitID))
+
+	cells := exportOneClaim(t, f)
+	require.Empty(t, cells["primary_icd10"]+cells["other_icd10"])
+	require.Contains(t, cells["missing"], api.ClaimGapPrimaryDiagnosis)
+}
+
 func TestClaimExportKeepsAFormulaInANameAsText(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)

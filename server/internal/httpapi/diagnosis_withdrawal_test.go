@@ -11,11 +11,6 @@ import (
 	"selasar.id/server/internal/apptest"
 )
 
-// buildPneumoniaWithdrawal returns a note that only withdraws the diagnosis of apptest.BuildEncounterInput.
-func buildPneumoniaWithdrawal(visitID uuid.UUID) api.EncounterInput {
-	return api.EncounterInput{VisitID: visitID, EditSessionID: uuid.New(), Version: 1, WithdrawnIcd10Codes: []string{"J18.9"}}
-}
-
 func createPneumoniaVisit(t *testing.T, f *apptest.Facility) api.Visit {
 	visit := createWardVisit(t, f)
 	f.SignNote(t, apptest.BuildEncounterInput(visit.ID))
@@ -27,7 +22,7 @@ func TestWithdrawnDiagnosisStaysInItsNoteAndIsMarked(t *testing.T) {
 	f := apptest.NewFacility(t)
 	visit := createPneumoniaVisit(t, f)
 
-	f.SignNote(t, buildPneumoniaWithdrawal(visit.ID))
+	f.SignNote(t, apptest.BuildPneumoniaWithdrawal(visit.ID))
 
 	original := f.GetChart(t, visit.PatientID).Items[0].Encounters[1]
 	require.Equal(t, []api.Diagnosis{{Icd10: "J18.9", Text: "Pneumonia", Primary: true, Withdrawn: new(true)}}, original.Diagnoses)
@@ -38,7 +33,7 @@ func TestWithdrawnDiagnosisLeavesThePastDiagnoses(t *testing.T) {
 	f := apptest.NewFacility(t)
 	visit := createPneumoniaVisit(t, f)
 
-	f.SignNote(t, buildPneumoniaWithdrawal(visit.ID))
+	f.SignNote(t, apptest.BuildPneumoniaWithdrawal(visit.ID))
 
 	require.Empty(t, f.GetChart(t, visit.PatientID).PastDiagnoses)
 }
@@ -47,7 +42,7 @@ func TestWithdrawnDiagnosisLeavesThePatientList(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
 
-	f.SignNote(t, buildPneumoniaWithdrawal(createPneumoniaVisit(t, f).ID))
+	f.SignNote(t, apptest.BuildPneumoniaWithdrawal(createPneumoniaVisit(t, f).ID))
 
 	require.Nil(t, apptest.Get[api.PatientList](t, f.Nurse, "/patients").Items[0].Clinical.Diagnosis)
 }
@@ -57,7 +52,7 @@ func TestRecordSearchMarksAWithdrawnDiagnosis(t *testing.T) {
 	f := apptest.NewFacility(t)
 	visit := createPneumoniaVisit(t, f)
 
-	f.SignNote(t, buildPneumoniaWithdrawal(visit.ID))
+	f.SignNote(t, apptest.BuildPneumoniaWithdrawal(visit.ID))
 
 	require.Equal(t, new(api.RecordEntryStatusWithdrawn), searchRecord(t, f.Doctor, visit.PatientID, "J18.9")[0].Status)
 }
@@ -67,7 +62,7 @@ func TestDraftWithdrawsNothing(t *testing.T) {
 	f := apptest.NewFacility(t)
 	visit := createPneumoniaVisit(t, f)
 
-	f.SaveDraft(t, buildPneumoniaWithdrawal(visit.ID))
+	f.SaveDraft(t, apptest.BuildPneumoniaWithdrawal(visit.ID))
 
 	require.Len(t, f.GetChart(t, visit.PatientID).PastDiagnoses, 1)
 }
@@ -77,7 +72,7 @@ func TestWithdrawalLeavesTheSameCodeOfAnotherVisit(t *testing.T) {
 	f := apptest.NewFacility(t)
 	visit := createPneumoniaVisit(t, f)
 
-	f.SignNote(t, buildPneumoniaWithdrawal(f.OpenVisit(t, visit.PatientID, api.UnitKindOutpatient).ID))
+	f.SignNote(t, apptest.BuildPneumoniaWithdrawal(f.OpenVisit(t, visit.PatientID, api.UnitKindOutpatient).ID))
 
 	require.Len(t, f.GetChart(t, visit.PatientID).PastDiagnoses, 1)
 }
@@ -86,7 +81,7 @@ func TestWithdrawnCodeCanBeDiagnosedAgain(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
 	visit := createPneumoniaVisit(t, f)
-	f.SignNote(t, buildPneumoniaWithdrawal(visit.ID))
+	f.SignNote(t, apptest.BuildPneumoniaWithdrawal(visit.ID))
 
 	f.SignNote(t, apptest.BuildEncounterInput(visit.ID))
 
@@ -106,5 +101,5 @@ func TestNurseCannotWithdrawADiagnosis(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
 
-	sendDraft(t, f.Nurse, uuid.New(), buildPneumoniaWithdrawal(createPneumoniaVisit(t, f).ID)).RequireError(t, http.StatusForbidden, "forbidden")
+	sendDraft(t, f.Nurse, uuid.New(), apptest.BuildPneumoniaWithdrawal(createPneumoniaVisit(t, f).ID)).RequireError(t, http.StatusForbidden, "forbidden")
 }

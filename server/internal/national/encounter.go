@@ -3,6 +3,7 @@ package national
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -124,12 +125,13 @@ func (s *submission) buildStatusHistory() []object {
 	}
 }
 
-// buildRankedDiagnoses lists each code once. Rank 1 is the primary diagnosis of the latest note that has one.
+// buildRankedDiagnoses lists each code that stands once. Rank 1 is the primary diagnosis of the latest note that has one.
 func (s *submission) buildRankedDiagnoses(ctx context.Context) ([]object, error) {
 	rows, err := s.listDiagnoses(ctx)
 	if err != nil {
 		return nil, err
 	}
+	rows = slices.DeleteFunc(rows, func(row store.ListSignedDiagnosesRow) bool { return row.Withdrawn })
 	if len(rows) == 0 {
 		return nil, &syncjob.Failure{Reason: api.SyncFailureReasonDiagnosisMissing}
 	}

@@ -29,19 +29,42 @@ func (s *submission) sendCondition(ctx context.Context, diagnosisID uuid.UUID) e
 	if index < 0 {
 		return fmt.Errorf("diagnosis %s is not in a signed note of visit %s", diagnosisID, s.visit.ID)
 	}
+	if rows[index].Withdrawn {
+		return s.retractCondition(ctx, rows[index])
+	}
 	_, err = s.upsertCondition(ctx, rows[index])
 	return err
 }
 
 // upsertCondition returns the Condition's ID, or "" if the platform rejects its code and an addendum corrects it.
 func (s *submission) upsertCondition(ctx context.Context, row store.ListSignedDiagnosesRow) (string, error) {
-	conditionID, err := s.upsertClinicalResource(ctx, resourceKey{"Condition", row.ID.String()}, object{
-		"clinicalStatus": buildConcept(systemHL7+"condition-clinical", "active"),
-		"category":       []object{buildConcept(systemHL7+"condition-category", "encounter-diagnosis")},
-		"code":           buildConcept(systemICD10, row.Icd10).setText("text", row.Text),
-		"recordedDate":   formatTime(row.SignedAt),
-	})
+	content := buildCondition(row)
+	content["clinicalStatus"] = buildConcept(systemHL7+"condition-clinical", "active")
+	conditionID, err := s.upsertClinicalResource(ctx, resourceKey{"Condition", row.ID.String()}, content)
 	return conditionID, s.ignoreCorrectedCode(ctx, err, row.EncounterID, api.SyncResourceTypeCondition)
+}
+
+// retractCondition marks a withdrawn diagnosis as entered-in-error, if the platform may hold it.
+func (s *submission) retractCondition(ctx context.Context, row store.ListSignedDiagnosesRow) error {
+	key := resourceKey{"Condition", row.ID.String()}
+	if known, err := s.getMapping(ctx, key); err != nil || !known.isAttempted {
+		return err
+	}
+	content := buildCondition(row)
+	content["verificationStatus"] = buildConcept(systemHL7+"condition-ver-status", "entered-in-error")
+	// The platform holds no Condition whose code it rejects.
+	if _, err := s.upsertClinicalResource(ctx, key, content); !hasReason(err, api.SyncFailureReasonCodeRejected) {
+		return err
+	}
+	return nil
+}
+
+func buildCondition(row store.ListSignedDiagnosesRow) object {
+	return object{
+		"category":     []object{buildConcept(systemHL7+"condition-category", "encounter-diagnosis")},
+		"code":         buildConcept(systemICD10, row.Icd10).setText("text", row.Text),
+		"recordedDate": formatTime(row.SignedAt),
+	}
 }
 
 // ignoreCorrectedCode returns sendErr, unless it is the rejection of a code in the note noteID and a later

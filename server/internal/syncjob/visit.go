@@ -15,8 +15,11 @@ import (
 // EnqueueClosedVisit queues the national submissions that the visit does not have yet, and its final update again.
 // It does nothing unless the visit is closed, so every clinical write can call it with the row that it has locked.
 func EnqueueClosedVisit(ctx context.Context, queries *store.Queries, actor access.Actor, visit store.Visit, now time.Time) error {
-	if !isSendable(actor, visit) {
+	if visit.Status != string(api.VisitStatusClosed) {
 		return nil
+	}
+	if err := enqueueWithdrawnDiagnoses(ctx, queries, visit, now); err != nil || !isSendable(actor, visit) {
+		return err
 	}
 	resources, err := queries.ListSendableResources(ctx, store.ListSendableResourcesParams{FacilityID: visit.FacilityID, VisitID: visit.ID})
 	if err != nil {
@@ -67,11 +70,30 @@ func EnqueueVoidedReading(ctx context.Context, queries *store.Queries, visit sto
 	return scheduleReadyJobs(ctx, queries, visit.FacilityID, visit.ID, now)
 }
 
+// enqueueWithdrawnDiagnoses queues the retraction of each withdrawn diagnosis that has a job, and the final update
+// that no longer ranks it. Like EnqueueVoidedReading, it ignores the facility's modules.
+func enqueueWithdrawnDiagnoses(ctx context.Context, queries *store.Queries, visit store.Visit, now time.Time) error {
+	diagnosisIDs, err := queries.ListWithdrawnDiagnosisIDs(ctx, store.ListWithdrawnDiagnosisIDsParams{FacilityID: visit.FacilityID, VisitID: visit.ID})
+	if err != nil {
+		return fmt.Errorf("list withdrawn diagnoses of visit %s: %w", visit.ID, err)
+	}
+	if len(diagnosisIDs) == 0 {
+		return nil
+	}
+	for _, diagnosisID := range diagnosisIDs {
+		if err := resetJob(ctx, queries, buildNationalJob(visit, api.SyncResourceTypeCondition, diagnosisID)); err != nil {
+			return err
+		}
+	}
+	if err := resetJob(ctx, queries, buildNationalJob(visit, api.SyncResourceTypeEncounterFinish, visit.ID)); err != nil {
+		return err
+	}
+	return scheduleReadyJobs(ctx, queries, visit.FacilityID, visit.ID, now)
+}
+
 // isSendable excludes an outside prescription, which is a sale without a clinician or a diagnosis.
 func isSendable(actor access.Actor, visit store.Visit) bool {
-	return actor.HasModule(api.ModuleNationalSync) &&
-		visit.Status == string(api.VisitStatusClosed) &&
-		visit.Channel != string(api.VisitChannelOutsidePrescription)
+	return actor.HasModule(api.ModuleNationalSync) && visit.Channel != string(api.VisitChannelOutsidePrescription)
 }
 
 func buildNationalJob(visit store.Visit, resourceType api.SyncResourceType, resourceID uuid.UUID) Job {

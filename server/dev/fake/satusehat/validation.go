@@ -46,6 +46,7 @@ var codePatterns = map[string]*regexp.Regexp{
 	hl7Prefix + "discharge-disposition":  compileCodes("home other-hcf oth"),
 	hl7Prefix + "location-physical-type": compileCodes("wa ro bd"),
 	hl7Prefix + "condition-clinical":     compileCodes("active"),
+	hl7Prefix + "condition-ver-status":   compileCodes("entered-in-error"),
 	hl7Prefix + "condition-category":     compileCodes("encounter-diagnosis"),
 	hl7Prefix + "observation-category":   compileCodes("vital-signs"),
 }

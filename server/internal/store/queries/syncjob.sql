@@ -69,7 +69,9 @@ WITH notes AS (
 SELECT
   ARRAY(SELECT n.id FROM notes n)::uuid[] AS note_ids,
   ARRAY(SELECT n.id FROM notes n WHERE n.has_plan)::uuid[] AS plan_note_ids,
-  ARRAY(SELECT d.id FROM diagnoses d JOIN notes n ON n.id = d.encounter_id WHERE d.facility_id = @facility_id)::uuid[] AS diagnosis_ids,
+  ARRAY(
+    SELECT d.id FROM diagnosis_details d JOIN notes n ON n.id = d.encounter_id WHERE d.facility_id = @facility_id AND NOT d.withdrawn
+  )::uuid[] AS diagnosis_ids,
   ARRAY(SELECT p.id FROM procedures p JOIN notes n ON n.id = p.encounter_id WHERE p.facility_id = @facility_id)::uuid[] AS procedure_ids,
   ARRAY(
     SELECT s.id FROM vital_signs s WHERE s.facility_id = @facility_id AND s.visit_id = @visit_id AND s.voided_at IS NULL ORDER BY s.taken_at
@@ -78,3 +80,7 @@ SELECT
 -- name: ResetSyncJobsWithRejectedCode :exec
 UPDATE sync_jobs SET status = 'queued', failure_count = 0, next_attempt_at = NULL
 WHERE facility_id = $1 AND visit_id = $2 AND last_error = 'codeRejected';
+
+-- name: ListWithdrawnDiagnosisIDs :many
+SELECT d.id FROM encounters e JOIN diagnosis_details d ON d.facility_id = e.facility_id AND d.encounter_id = e.id
+WHERE e.facility_id = $1 AND e.visit_id = $2 AND d.withdrawn;
