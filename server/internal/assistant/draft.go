@@ -85,7 +85,7 @@ func (s *Service) DraftSoapNote(ctx context.Context, actor access.Actor, input a
 	if strings.TrimSpace(draftText) == "" || len(draftText) > maxDraftBytes || strings.ContainsRune(draftText, 0) {
 		return api.SoapDraft{}, ai.NewUnavailableError(api.AiFailureReasonFailed)
 	}
-	draft.NumbersToCheck = listNumbersToCheck(draftText, clinicalText)
+	draft.NumbersToCheck = listNumbersToCheck(draftText, collectNumbers(clinicalText))
 	return draft, nil
 }
 

@@ -12,12 +12,17 @@ var (
 	namePattern = regexp.MustCompile(`(?i)\b(?:(?:sp|sa|fi|pa?c?|c)?o2|hba1c)\b`)
 )
 
-// listNumbersToCheck returns the numbers of output, as written there, that input does not contain.
-func listNumbersToCheck(output, input string) []string {
+// collectNumbers returns the set of the normalized numbers in input.
+func collectNumbers(input string) map[string]bool {
 	knownNumbers := map[string]bool{}
 	for _, number := range listNumbers(input) {
 		knownNumbers[normalizeNumber(number)] = true
 	}
+	return knownNumbers
+}
+
+// listNumbersToCheck returns the numbers of output, as written there, that are not among knownNumbers.
+func listNumbersToCheck(output string, knownNumbers map[string]bool) []string {
 	unknownNumbers := []string{}
 	for _, number := range listNumbers(output) {
 		if !knownNumbers[normalizeNumber(number)] && !slices.Contains(unknownNumbers, number) {

@@ -22,7 +22,7 @@ func TestListNumbersToCheck(t *testing.T) {
 		"digit of a name in output": {"saturation 95", "SpO2 95 on O2", []string{}},
 	} {
 		t.Run(name, func(t *testing.T) {
-			require.Equal(t, testCase.expected, listNumbersToCheck(testCase.output, testCase.input))
+			require.Equal(t, testCase.expected, listNumbersToCheck(testCase.output, collectNumbers(testCase.input)))
 		})
 	}
 }

@@ -79,7 +79,7 @@ func (s *Service) SummarizeHistory(ctx context.Context, actor access.Actor, inpu
 	history := historyInput{text: patientText, facts: patientText}
 	redact := newRedactor(patientRow)
 	for _, entry := range entries[:min(len(entries), maxSummaryEntries)] {
-		history.addEntry(entry, redact(describeEntry(entry)), actor.LocalDate(entry.At), s.client.GetMaxInputBytes(task))
+		history.addEntry(entry, redact, actor.LocalDate(entry.At), s.client.GetMaxInputBytes(task))
 	}
 	if history.entryCount == 0 {
 		return api.HistorySummary{}, ai.NewUnavailableError(api.AiFailureReasonInputTooLong)
@@ -96,7 +96,12 @@ func (s *Service) SummarizeHistory(ctx context.Context, actor access.Actor, inpu
 }
 
 // addEntry appends a whole entry, unless the text would then exceed maxBytes.
-func (h *historyInput) addEntry(entry store.RecordEntry, description string, date time.Time, maxBytes int) {
+func (h *historyInput) addEntry(entry store.RecordEntry, redact func(string) string, date time.Time, maxBytes int) {
+	// Most entries of a long record do not fit, so they are skipped before the slower steps.
+	if len(h.text)+len(entry.Title)+len(entry.Body) > maxBytes {
+		return
+	}
+	description := redact(describeEntry(entry))
 	visitIndex := slices.Index(h.visitIDs, entry.VisitID)
 	if visitIndex < 0 {
 		visitIndex = len(h.visitIDs)
@@ -121,23 +126,31 @@ func describeEntry(entry store.RecordEntry) string {
 // linkPoints resolves each point's visit number. One unknown number discredits the whole answer.
 func linkPoints(ctx context.Context, queries *store.Queries, actor access.Actor, answer summaryAnswer, history historyInput) ([]api.HistorySummaryPoint, error) {
 	var points []api.HistorySummaryPoint
+	knownNumbers := collectNumbers(history.facts)
 	for _, point := range answer.Points[:min(len(answer.Points), maxSummaryPoints)] {
 		text := normalize.Line(point.Text)
 		if point.Visit < 1 || point.Visit > len(history.visitIDs) || text == "" {
 			return nil, ai.NewUnavailableError(api.AiFailureReasonFailed)
 		}
-		visitID := history.visitIDs[point.Visit-1]
-		visitRow, err := queries.GetVisitDetail(ctx, store.GetVisitDetailParams{FacilityID: actor.FacilityID, ID: visitID})
-		if err != nil {
-			return nil, fmt.Errorf("get visit %s: %w", visitID, err)
-		}
 		points = append(points, api.HistorySummaryPoint{
-			Text: text, NumbersToCheck: listNumbersToCheck(text, history.facts),
-			VisitID: visitID, VisitOpenedAt: visitRow.OpenedAt, UnitName: visitRow.UnitName,
+			Text: text, NumbersToCheck: listNumbersToCheck(text, knownNumbers), VisitID: history.visitIDs[point.Visit-1],
 		})
 	}
 	if len(points) == 0 {
 		return nil, ai.NewUnavailableError(api.AiFailureReasonFailed)
 	}
-	return points, nil
+	tasks := make([]func(*store.Queries) error, len(points))
+	for index := range points {
+		tasks[index] = func(queries *store.Queries) error { return addVisitFields(ctx, queries, actor, &points[index]) }
+	}
+	return points, queries.RunBatched(ctx, tasks...)
+}
+
+func addVisitFields(ctx context.Context, queries *store.Queries, actor access.Actor, point *api.HistorySummaryPoint) error {
+	row, err := queries.GetVisitDetail(ctx, store.GetVisitDetailParams{FacilityID: actor.FacilityID, ID: point.VisitID})
+	if err != nil {
+		return fmt.Errorf("get visit %s: %w", point.VisitID, err)
+	}
+	point.VisitOpenedAt, point.UnitName = row.OpenedAt, row.UnitName
+	return nil
 }

@@ -13,22 +13,28 @@ import (
 	"selasar.id/server/internal/audit"
 	"selasar.id/server/internal/insurance/bpjs"
 	"selasar.id/server/internal/normalize"
+	"selasar.id/server/internal/parallel"
 	"selasar.id/server/internal/store"
 )
 
-// CheckEligibility looks up a registered patient, or a number that the clerk has typed. It changes no visit.
+// CheckEligibility looks up a registered patient, or a number that the clerk has typed. It changes no visit,
+// and audits a lookup that fails too.
 func (s *Service) CheckEligibility(ctx context.Context, actor access.Actor, input api.EligibilityInput) (api.Eligibility, error) {
 	number, err := s.getLookupNumber(ctx, actor, input)
 	if err != nil {
 		return api.Eligibility{}, err
 	}
-	eligibility, err := s.lookUpNumber(ctx, actor, number)
-	if err != nil {
-		return eligibility, err
-	}
 	resourceID := cmp.Or(input.PatientID, &actor.FacilityID)
 	entry := audit.Entry{Action: "eligibility.check", ResourceID: *resourceID, PatientID: input.PatientID, At: s.now()}
-	return eligibility, audit.Record(ctx, store.New(s.pool), actor, entry)
+	var eligibility api.Eligibility
+	err = parallel.Run(
+		func() error { return audit.Record(ctx, store.New(s.pool), actor, entry) },
+		func() (err error) {
+			eligibility, err = s.lookUpNumber(ctx, actor, number)
+			return err
+		},
+	)
+	return eligibility, err
 }
 
 func (s *Service) getLookupNumber(ctx context.Context, actor access.Actor, input api.EligibilityInput) (string, error) {

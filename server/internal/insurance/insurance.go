@@ -113,19 +113,26 @@ func (s *Service) TestConnection(ctx context.Context, actor access.Actor) error 
 
 // buildClient returns the facility's client. With errNotConnected, the fields that are known are still set.
 func (s *Service) buildClient(ctx context.Context, facilityID uuid.UUID, timeout time.Duration) (bpjs.Client, error) {
-	queries := store.New(s.pool)
-	facility, err := queries.GetFacility(ctx, facilityID)
-	if err != nil {
-		return bpjs.Client{}, fmt.Errorf("get facility %s: %w", facilityID, err)
-	}
 	client := bpjs.Client{Service: bpjs.ServicePCare, BaseURL: s.config.PCareURL, Timeout: timeout}
+	var facility store.Facility
+	err := store.New(s.pool).RunBatched(ctx,
+		func(queries *store.Queries) (err error) {
+			facility, err = queries.GetFacility(ctx, facilityID)
+			return err
+		},
+		func(queries *store.Queries) error {
+			return s.credentials.Load(ctx, queries, facilityID, api.SyncTargetInsurance, &client.Credentials)
+		},
+	)
+	if err != nil && !errors.Is(err, credential.ErrNotConfigured) {
+		return bpjs.Client{}, fmt.Errorf("get insurance settings of facility %s: %w", facilityID, err)
+	}
 	if UsesSep(facility.Type) {
 		client.Service, client.BaseURL = bpjs.ServiceVClaim, s.config.VClaimURL
 	}
-	err = s.credentials.Load(ctx, queries, facilityID, api.SyncTargetInsurance, &client.Credentials)
 	isEnabled := access.Actor{Modules: facility.EnabledModules}.HasModule(api.ModuleInsurance)
-	if errors.Is(err, credential.ErrNotConfigured) || client.BaseURL == "" || !isEnabled {
+	if err != nil || client.BaseURL == "" || !isEnabled {
 		return client, errNotConnected
 	}
-	return client, err
+	return client, nil
 }
