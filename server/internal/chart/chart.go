@@ -4,6 +4,7 @@ package chart
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -83,7 +84,7 @@ func addVisitPage(ctx context.Context, queries *store.Queries, actor access.Acto
 	endedRows, chart.NextCursor = cursor.CutPage(endedRows, endedVisitPageSize, func(row store.VisitDetail) cursor.Position {
 		return cursor.Position{Time: row.OpenedAt, ID: row.ID}
 	})
-	visitRows := append(activeRows, endedRows...)
+	visitRows := slices.Concat(activeRows, endedRows)
 
 	return parallel.Run(
 		func() (err error) {
