@@ -128,12 +128,14 @@ test('a pharmacy-only facility receives goods, fills an outside prescription and
   await app.fill({ 'Full name': 'Budi Santoso', 'Birth date': '01/07/1970' });
   await app.choose('Male');
   await app.press('Save patient');
-  await app.fill({ 'Prescribing doctor': 'dr. Sari' });
+  await app.fill({ 'Prescribing doctor': 'dr. Sari', 'Reported allergy': 'Antalgin' });
   await app.press('Add item');
   await app.press(/^Amlodipine/);
   await app.fill({ Dose: '1 tablet', Frequency: 'once a day', Days: '30' });
   await app.press('Add to prescription');
+  await app.expectText('Total Rp 36.000');
   await app.press('Save and check stock');
+  await app.expectText('Allergy: Antalgin', { exact: true });
   await app.press('Dispense');
   await app.expectText('took 30');
 

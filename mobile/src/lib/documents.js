@@ -24,6 +24,7 @@ const { text, textSecondary, border, accent, danger } = palettes.light;
 
 const STYLES = new Markup(`
   @page { size: A4; margin: 16mm; }
+  html { color-scheme: only light; background: #fff; }
   body { margin: 0; color: ${text}; font: 11pt/1.45 -apple-system, Roboto, Helvetica, sans-serif; }
   header { display: flex; gap: 10pt; align-items: center; padding-bottom: 10pt; border-bottom: 1.5pt solid ${accent}; }
   header strong { font: 15pt Georgia, serif; }

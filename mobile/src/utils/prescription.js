@@ -4,8 +4,6 @@ import { addDays } from './time';
 
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
 
-const NO_ALLERGY_PATTERN = /^((tidak|tdk)( ada)?|no|none|-)$/i;
-
 /** True for a prescription that the patient is meant to take: submitted or dispensed. */
 export function isInEffect({ status }) {
   return status === 'submitted' || status === 'dispensed';
@@ -28,19 +26,6 @@ export function formatQuantity(qty, unit) {
 
 export function joinMedicineNames({ items }) {
   return items.map(({ name }) => name).join(', ');
-}
-
-/**
- * Returns the chart's `allergies` together with the patient's answer on an outside `prescription`, so that a header or
- * a printed copy never contradicts that answer.
- */
-export function getKnownAllergies({ allergies, prescription: { reportedAllergy } }) {
-  if (!allergies || !reportedAllergy) return allergies;
-  if (NO_ALLERGY_PATTERN.test(reportedAllergy)) {
-    return allergies.status === 'listed' ? allergies : { status: 'noneKnown', items: [] };
-  }
-  const isListed = allergies.items.some(({ substance }) => substance.toLowerCase() === reportedAllergy.toLowerCase());
-  return isListed ? allergies : { status: 'listed', items: [...allergies.items, { substance: reportedAllergy }] };
 }
 
 export function listOpenWarnings(lines) {

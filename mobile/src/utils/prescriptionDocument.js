@@ -1,7 +1,7 @@
 import { buildDocument, markup } from '../lib/documents';
 import { i18n } from '../lib/i18n';
 import { formatBirthDate, formatDate, formatDecimal, formatIdentity, getLocalDate, joinDetails } from './format';
-import { describeRegimen, formatQuantity, getDisplayStatus, getKnownAllergies, isInEffect } from './prescription';
+import { describeRegimen, formatQuantity, getDisplayStatus, isInEffect } from './prescription';
 
 /** Returns the medicines of a prescription as an HTML table. */
 function buildMedicineTable({ items }) {
@@ -37,9 +37,7 @@ function describeAllergies({ status, items }) {
  * Returns `{ name, html }` for the `sharePdf` and `printPdf` adapters. A prescription that must not be filled elsewhere
  * says so. `allergies` and `weightKg` are optional; `documentOptions` go to `buildDocument`.
  */
-export function buildPrescriptionDocument(detail, documentOptions) {
-  const { prescription, patient, weightKg } = detail;
-  const allergies = getKnownAllergies(detail);
+export function buildPrescriptionDocument({ prescription, patient, allergies, weightKg }, documentOptions) {
   const writtenDate = getLocalDate(prescription.writtenAt, documentOptions?.facility?.timeZone);
   const patientDetails = joinDetails(
     formatIdentity(patient),

@@ -10,7 +10,8 @@ import { usePrescriptionDraft } from '../../hooks/queries/usePrescriptions';
 import { useAccess } from '../../hooks/useAccess';
 import { vibrateSuccess } from '../../lib/haptics';
 import { showError, showToast } from '../../store/overlays';
-import { formatDate, formatIdentity, joinDetails } from '../../utils/format';
+import { listValidReadings } from '../../utils/chart';
+import { formatDate, formatDecimal, formatIdentity, joinDetails } from '../../utils/format';
 import {
   appendRepeatedLines,
   isInEffect,
@@ -47,7 +48,7 @@ export function PrescriptionPanel({ chart, record, submitPlacement = 'footer' })
   const closeSheet = () => setOpenSheet(null);
   const { patientId, id: visitId } = record.visit;
   const earlierPrescriptions = record.prescriptions.filter(({ status }) => status !== 'draft');
-  const patientLabel = joinDetails(chart.patient.name, formatIdentity(chart.patient));
+  const patientLabel = joinDetails(chart.patient.name, formatIdentity(chart.patient), describeWeight(t, record));
   const repeatOptions = listRepeatOptions(chart);
   const isBusy = save.isPending || submit.isPending;
 
@@ -158,6 +159,15 @@ export function PrescriptionPanel({ chart, record, submitPlacement = 'footer' })
         />
       )}
     </View>
+  );
+}
+
+/** Returns the latest weight of the visit, by which a child's dose is set. */
+function describeWeight(t, record) {
+  const reading = listValidReadings(record).find(({ weightKg }) => weightKg);
+  return (
+    reading &&
+    t('pharmacy.weight', { weight: formatDecimal(reading.weightKg), date: formatDate(reading.takenAt, 'd MMM') })
   );
 }
 

@@ -99,7 +99,7 @@ export function useUpdateMember(userId) {
   return useMutation({ mutationFn: (input) => updateMember(userId, input) });
 }
 
-/** @param {{ mrn?: string, user?: string, from?: string, to?: string }} filters */
+/** @param {{ mrn?: string, user?: string, from?: string, to?: string, excludePrefetches: boolean }} filters */
 export function useAuditEntries(filters) {
   return usePagedQuery({
     queryKey: administrationKeys.auditEntries(filters),

@@ -25,7 +25,7 @@ function describeDates({ from, to }) {
   return from === to ? formatDate(from) : `${formatDate(from, 'd MMM')} – ${formatDate(to)}`;
 }
 
-/** `filters` is `{ mrn, user, userName, from, to }`, and `onChange` receives the properties that changed. */
+/** `filters` is `{ mrn, user, userName, from, to, showsPrefetches }`, and `onChange` receives the properties that changed. */
 export function AuditFilters({ filters, onChange }) {
   const { t } = useTranslation();
   return (
@@ -50,6 +50,12 @@ export function AuditFilters({ filters, onChange }) {
         sheet={DateFilterSheet}
         onApply={onChange}
         onClear={() => onChange({ from: undefined, to: undefined })}
+      />
+      <Pill
+        role="checkbox"
+        label={t('audit.prefetches')}
+        isSelected={filters.showsPrefetches}
+        onPress={() => onChange({ showsPrefetches: !filters.showsPrefetches })}
       />
     </PillRow>
   );

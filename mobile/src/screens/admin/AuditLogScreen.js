@@ -27,8 +27,8 @@ export function AuditLogScreen() {
   const { t } = useTranslation();
   const [filters, setFilters] = useState({});
   const [openEntry, setOpenEntry] = useState(null);
-  const { userName, ...params } = filters;
-  const query = useAuditEntries(params);
+  const { userName, showsPrefetches, ...params } = filters;
+  const query = useAuditEntries({ ...params, excludePrefetches: !showsPrefetches });
   const updateFilters = (changes) => setFilters({ ...filters, ...changes });
   const isFirstOfDay = (index) =>
     index === 0 || getLocalDate(query.data[index].at) !== getLocalDate(query.data[index - 1].at);

@@ -170,6 +170,18 @@ test("an audit entry filters the log by the entry's patient", async () => {
   await press(/Opened a chart/);
   await press('Show only this patient');
   await waitFor(() =>
-    expect(mockServer.history.get.findLast(({ url }) => url === '/audit-entries').params).toEqual({ mrn: '000012' }),
+    expect(mockServer.history.get.findLast(({ url }) => url === '/audit-entries').params).toMatchObject({
+      mrn: '000012',
+    }),
   );
+});
+
+test('the audit log omits automatic refreshes until they are selected', async () => {
+  mockServer.onGet('/audit-entries').reply(200, { items: [], nextCursor: null });
+  await openAsAdmin('audit-log');
+  await press('Automatic refreshes', 'checkbox');
+  await waitFor(() => {
+    const requests = mockServer.history.get.filter(({ url }) => url === '/audit-entries');
+    expect(requests.map(({ params }) => params.excludePrefetches)).toEqual([true, false]);
+  });
 });

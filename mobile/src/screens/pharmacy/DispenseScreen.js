@@ -28,7 +28,7 @@ import { useStockLocations } from '../../hooks/queries/useStock';
 import { useNow } from '../../hooks/useNow';
 import { vibrateSuccess } from '../../lib/haptics';
 import { formatDate, formatDecimal, formatDuration, formatRecentTime, joinDetails } from '../../utils/format';
-import { getKnownAllergies, listOpenWarnings } from '../../utils/prescription';
+import { listOpenWarnings } from '../../utils/prescription';
 import { DispensingCard } from './DispensingCard';
 
 const RETURN_REASONS = ['outOfStock', 'checkDose', 'allergy', 'notCollected'];
@@ -52,11 +52,7 @@ function Dispensing({ prescriptionId }) {
         const isWaiting = prescription.status === 'submitted';
         return (
           <Screen>
-            <PatientHeader
-              patient={patient}
-              allergies={getKnownAllergies(detail)}
-              detail={prescription.prescriberName}
-            />
+            <PatientHeader patient={patient} allergies={detail.allergies} detail={prescription.prescriberName} />
             <StaleDataNotice query={query} />
             <ScrollContent gap={10} onRefresh={query.refetch}>
               {isWaiting ? (

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildChart, buildRecord, buildVisit, getMinutesAgo } from '../../../test/fixtures';
+import { buildChart, buildReading, buildRecord, buildVisit, getMinutesAgo } from '../../../test/fixtures';
 import {
   buildLine,
   buildPrescription,
@@ -14,14 +14,20 @@ const VISIT_PATH = 'patients/patient-1/visits/visit-1';
 const DRAFT_URL = /^\/prescriptions\/[^/]+$/;
 const REGIMEN = { Dose: '1 tablet', Frequency: '3 times a day', Days: '5' };
 
-function openChart({ path = `${VISIT_PATH}/prescribe`, prescriptions = [], pastPrescriptions = [], ...options } = {}) {
+function openChart({
+  path = `${VISIT_PATH}/prescribe`,
+  prescriptions = [],
+  vitals = [],
+  pastPrescriptions = [],
+  ...options
+} = {}) {
   const pastRecord = buildRecord({
     visit: buildVisit({ id: 'visit-0', status: 'closed' }),
     prescriptions: pastPrescriptions,
   });
   mockServer
     .onGet('/patients/patient-1/history')
-    .reply(200, buildChart({ items: [buildRecord({ prescriptions }), pastRecord] }));
+    .reply(200, buildChart({ items: [buildRecord({ prescriptions, vitals }), pastRecord] }));
   mockServer.onGet('/medicines').reply(200, { items: [{ ...paracetamol, inStock: true, allergyWarnings: [] }] });
   mockServer.onPut(DRAFT_URL).reply(200, buildPrescription({ status: 'draft' }));
   return renderApp({ path, roles: ['doctor'], ...options });
@@ -43,6 +49,17 @@ test('saves a medicine with the suggested quantity', async () => {
   await fill(REGIMEN);
   await press('Add to prescription');
   expect(await waitForSavedLines()).toMatchObject([{ itemId: 'item-1', qty: 15, days: 5 }]);
+});
+
+test('shows the latest weight beside the dose', async () => {
+  const vitals = [
+    buildReading({ id: 'reading-3', takenAt: getMinutesAgo(5) }),
+    buildReading({ id: 'reading-2', takenAt: getMinutesAgo(10), weightKg: 14.5 }),
+    buildReading({ id: 'reading-1', takenAt: getMinutesAgo(20), weightKg: 15 }),
+  ];
+  await openChart({ vitals });
+  await chooseParacetamol();
+  expect(await screen.findByText(/14\.5 kg on/)).toBeOnTheScreen();
 });
 
 test('keeps a typed quantity when the days change', async () => {
