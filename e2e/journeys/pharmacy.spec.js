@@ -180,7 +180,7 @@ test('a doctor acknowledges an allergy, then revises what the pharmacist returns
   const pharmacistApp = await openApp();
   await pharmacistApp.signIn(facility.pharmacist.email, '/prescriptions');
   await pharmacistApp.press(/Siti Rahmawati/);
-  await pharmacistApp.expectText(/same class. Acknowledged by dr. Arif Hidayat/);
+  await pharmacistApp.expectText(/same class. Severe. Acknowledged by dr. Arif Hidayat/);
   await pharmacistApp.press('Return to the prescriber');
   await pharmacistApp.fill({ Reason: 'Her reaction was severe' });
   await pharmacistApp.press('Return to the prescriber');

@@ -135,10 +135,10 @@ function MemberForm({ member, onSaved }) {
       header={<Header title={displayName} subtitle={member.email} />}
       submitLabel={t('common.save')}
     >
-      <GrantFields form={form} />
-      <View paddingTop={12} borderTopWidth={1} borderColor="$border">
+      <View paddingBottom={12} borderBottomWidth={1} borderColor="$border">
         <SwitchField form={form} name="active" label={t('members.active')} hint={t('members.activeHint')} />
       </View>
+      <GrantFields form={form} />
     </FormScreen>
   );
 }

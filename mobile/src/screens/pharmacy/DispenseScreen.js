@@ -100,12 +100,12 @@ function WaitingSummary({ dispensing: { detail, locationId }, onChangeLocation }
         <Text variant="secondaryStrong">
           {t('pharmacy.waitingFor', { duration: formatDuration(now - Date.parse(prescription.writtenAt)) })}
         </Text>
-        <Text variant="secondary">
-          {joinDetails(
-            prescription.outside ? t('visitChannel.outsidePrescription') : unitName,
-            weightKg && t('pharmacy.weight', { weight: formatDecimal(weightKg), date: formatDate(weighedAt) }),
-          )}
-        </Text>
+        <Text variant="secondary">{prescription.outside ? t('visitChannel.outsidePrescription') : unitName}</Text>
+        {weightKg > 0 && (
+          <Text variant="secondary">
+            {t('pharmacy.weight', { weight: formatDecimal(weightKg), date: formatDate(weighedAt) })}
+          </Text>
+        )}
       </View>
       <View maxWidth="45%">
         <SelectPill
