@@ -67,7 +67,10 @@ test('administration', async ({ app, capture, t }) => {
   await app.press(t('audit.dates'));
   await capture('admin-14-audit-dates');
   await app.press(t('audit.lastDays', { dayCount: 7 }));
-  await app.press(matchText(t('audit.actions.encounter.sign')));
+  await app.page
+    .getByRole('button', { name: /Budi Santoso/ })
+    .first()
+    .click();
   await capture('admin-15-audit-entry');
 });
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { DateField, OptionSheet, Pill, PillRow, Row, Sheet, SubmitButton, TextField } from '../../components';
+import { DateField, OptionSheet, Pill, Row, Sheet, SubmitButton, TextField } from '../../components';
 import { useMembers } from '../../hooks/queries/useAdministration';
 import { useApiForm } from '../../hooks/useApiForm';
 import { dateRangeSchema } from '../../utils/dateRangeSchema';
@@ -29,7 +29,7 @@ function describeDates({ from, to }) {
 export function AuditFilters({ filters, onChange }) {
   const { t } = useTranslation();
   return (
-    <PillRow>
+    <Row flexWrap="wrap" gap={6} rowGap={8} paddingVertical={4}>
       <FilterPill
         title={t('audit.patient')}
         value={filters.mrn && t('patient.mrn', { mrn: filters.mrn })}
@@ -57,7 +57,7 @@ export function AuditFilters({ filters, onChange }) {
         isSelected={filters.showsPrefetches}
         onPress={() => onChange({ showsPrefetches: !filters.showsPrefetches })}
       />
-    </PillRow>
+    </Row>
   );
 }
 
