@@ -4,7 +4,6 @@ package chart
 import (
 	"context"
 	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -42,32 +41,54 @@ func (s *Service) GetHistory(ctx context.Context, actor access.Actor, patientID 
 		return api.Chart{}, err
 	}
 	queries := store.New(s.pool)
-	row, err := queries.GetPatient(ctx, store.GetPatientParams{FacilityID: actor.FacilityID, ID: patientID})
+	page, err := loadVisitPage(ctx, queries, actor, patientID, position)
 	if err != nil {
-		return api.Chart{}, fmt.Errorf("get patient %s: %w", patientID, err)
+		return api.Chart{}, err
 	}
-	action := "chart.open"
+	if page.patient.ID != patientID {
+		// patientID was merged, so its visits now belong to the surviving record.
+		return s.GetHistory(ctx, actor, page.patient.ID, params)
+	}
+	entry := audit.Entry{Action: "chart.open", ResourceID: patientID, PatientID: &patientID, At: s.now()}
 	if params.Prefetch != nil && *params.Prefetch {
-		action = "chart.prefetch"
+		entry.Action = "chart.prefetch"
 	}
 
-	var chart api.Chart
-	entry := audit.Entry{Action: action, ResourceID: row.ID, PatientID: &row.ID, At: s.now()}
+	chart := api.Chart{NextCursor: page.nextCursor}
 	err = parallel.Run(
-		func() error { return addOverviewAndAudit(ctx, queries, actor, row, entry, &chart) },
-		func() error { return addVisitPage(ctx, queries, actor, row.ID, position, &chart) },
+		func() error { return addOverviewAndAudit(ctx, queries, actor, page.patient, entry, &chart) },
+		func() (err error) {
+			chart.Items, err = loadVisitRecords(ctx, queries, actor, page.visits)
+			return err
+		},
+		func() (err error) {
+			if position == cursor.Latest && page.nextCursor != nil {
+				chart.EarlierOrders, err = order.ListEarlierOrders(ctx, queries, actor, patientID, listVisitIDs(page.visits))
+			}
+			return err
+		},
 	)
 	return chart, err
 }
 
-// addVisitPage sets the visits that follow position, and on the first page also the active visits and earlier orders.
-func addVisitPage(ctx context.Context, queries *store.Queries, actor access.Actor, patientID uuid.UUID, position cursor.Position, chart *api.Chart) error {
-	isFirstPage := position == cursor.Latest
-	var activeRows, endedRows []store.VisitDetail
+type visitPage struct {
+	patient    store.Patient
+	visits     []store.VisitDetail
+	nextCursor *string
+}
+
+// loadVisitPage returns a patient with the ended visits that follow position, and on the first page also the active ones.
+func loadVisitPage(ctx context.Context, queries *store.Queries, actor access.Actor, patientID uuid.UUID, position cursor.Position) (visitPage, error) {
+	var page visitPage
+	var endedRows []store.VisitDetail
 	err := queries.RunBatched(ctx,
 		func(queries *store.Queries) (err error) {
-			if isFirstPage {
-				activeRows, err = queries.ListVisitsInCare(ctx, store.ListVisitsInCareParams{FacilityID: actor.FacilityID, PatientID: patientID})
+			page.patient, err = queries.GetPatient(ctx, store.GetPatientParams{FacilityID: actor.FacilityID, ID: patientID})
+			return err
+		},
+		func(queries *store.Queries) (err error) {
+			if position == cursor.Latest {
+				page.visits, err = queries.ListVisitsInCare(ctx, store.ListVisitsInCareParams{FacilityID: actor.FacilityID, PatientID: patientID})
 			}
 			return err
 		},
@@ -79,25 +100,13 @@ func addVisitPage(ctx context.Context, queries *store.Queries, actor access.Acto
 		},
 	)
 	if err != nil {
-		return fmt.Errorf("list visits of patient %s: %w", patientID, err)
+		return visitPage{}, fmt.Errorf("load patient %s with visits: %w", patientID, err)
 	}
-	endedRows, chart.NextCursor = cursor.CutPage(endedRows, endedVisitPageSize, func(row store.VisitDetail) cursor.Position {
+	endedRows, page.nextCursor = cursor.CutPage(endedRows, endedVisitPageSize, func(row store.VisitDetail) cursor.Position {
 		return cursor.Position{Time: row.OpenedAt, ID: row.ID}
 	})
-	visitRows := slices.Concat(activeRows, endedRows)
-
-	return parallel.Run(
-		func() (err error) {
-			chart.Items, err = loadVisitRecords(ctx, queries, actor, visitRows)
-			return err
-		},
-		func() (err error) {
-			if isFirstPage && chart.NextCursor != nil {
-				chart.EarlierOrders, err = order.ListEarlierOrders(ctx, queries, actor, patientID, listVisitIDs(visitRows))
-			}
-			return err
-		},
-	)
+	page.visits = append(page.visits, endedRows...)
+	return page, nil
 }
 
 // GetVisitRecord returns a chart whose only item is visitID.

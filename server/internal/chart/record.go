@@ -11,6 +11,7 @@ import (
 	"selasar.id/server/internal/alert"
 	"selasar.id/server/internal/encounter"
 	"selasar.id/server/internal/order"
+	"selasar.id/server/internal/parallel"
 	"selasar.id/server/internal/prescription"
 	"selasar.id/server/internal/store"
 	"selasar.id/server/internal/visit"
@@ -29,31 +30,34 @@ func loadVisitRecords(ctx context.Context, queries *store.Queries, actor access.
 		prescriptions store.Groups[api.Prescription]
 		encounters    store.Groups[api.Encounter]
 	)
-	err := queries.RunBatched(ctx,
-		func(queries *store.Queries) (err error) {
-			readings, err = listReadings(ctx, queries, actor, visitIDs)
-			return err
-		},
-		func(queries *store.Queries) (err error) {
-			orders, err = order.ListForVisits(ctx, queries, actor, visitIDs)
-			return err
-		},
-		func(queries *store.Queries) (err error) {
-			moves, err = visit.ListMoves(ctx, queries, actor, visitIDs)
-			return err
-		},
-		func(queries *store.Queries) (err error) {
-			alerts, err = alert.ListForVisits(ctx, queries, actor, visitIDs)
-			return err
-		},
-		func(queries *store.Queries) (err error) {
-			prescriptions, err = prescription.ListForVisits(ctx, queries, actor, visitIDs)
-			return err
-		},
-		func(queries *store.Queries) (err error) {
-			encounters, err = encounter.ListForVisits(ctx, queries, actor, visitIDs)
-			return err
-		},
+	loadReadings := func(queries *store.Queries) (err error) {
+		readings, err = listReadings(ctx, queries, actor, visitIDs)
+		return err
+	}
+	loadOrders := func(queries *store.Queries) (err error) {
+		orders, err = order.ListForVisits(ctx, queries, actor, visitIDs)
+		return err
+	}
+	loadMoves := func(queries *store.Queries) (err error) {
+		moves, err = visit.ListMoves(ctx, queries, actor, visitIDs)
+		return err
+	}
+	loadAlerts := func(queries *store.Queries) (err error) {
+		alerts, err = alert.ListForVisits(ctx, queries, actor, visitIDs)
+		return err
+	}
+	loadPrescriptions := func(queries *store.Queries) (err error) {
+		prescriptions, err = prescription.ListForVisits(ctx, queries, actor, visitIDs)
+		return err
+	}
+	loadEncounters := func(queries *store.Queries) (err error) {
+		encounters, err = encounter.ListForVisits(ctx, queries, actor, visitIDs)
+		return err
+	}
+	// The two batches take about equally long.
+	err := parallel.Run(
+		func() error { return queries.RunBatched(ctx, loadEncounters, loadReadings, loadAlerts) },
+		func() error { return queries.RunBatched(ctx, loadPrescriptions, loadOrders, loadMoves) },
 	)
 	if err != nil {
 		return nil, err
