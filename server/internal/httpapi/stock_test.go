@@ -12,6 +12,7 @@ import (
 
 	"selasar.id/server/api"
 	"selasar.id/server/internal/apptest"
+	"selasar.id/server/internal/store"
 )
 
 func listStockNames(t *testing.T, f *apptest.Facility, query string) []string {
@@ -241,4 +242,31 @@ func TestUnitOfAPrescribedItemCannotChange(t *testing.T) {
 	input.Unit = "box"
 
 	f.Pharmacist.Send(t, http.MethodPut, "/items/"+input.ID.String(), input).RequireFieldError(t, "unit", "unitInUse")
+}
+
+func searchStockNames(t *testing.T, f *apptest.Facility, search string) []string {
+	levels := apptest.Get[api.StockList](t, f.Pharmacist, "/stock?search="+url.QueryEscape(search)).Items
+	return store.ConvertRows(levels, func(level api.StockLevel) string { return level.Item.Name })
+}
+
+func TestStockSearchMatchesEveryWordInEitherSpelling(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	for _, name := range []string{"Amoxicillin 500 mg", "Amoxicillin 250 mg", "Metformin 500 mg"} {
+		f.CreateItemWithStock(t, apptest.BuildItemInput(name), 10)
+	}
+
+	require.Equal(t, []string{"Amoxicillin 500 mg"}, searchStockNames(t, f, "500 amoksi"))
+}
+
+func TestStockSearchFindsARenamedItem(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	input := apptest.BuildItemInput("Amoxicillin 500 mg")
+	f.CreateItemWithStock(t, input, 10)
+	input.Name = "Amoxsan"
+
+	apptest.Put[api.Item](t, f.Pharmacist, "/items/"+input.ID.String(), input)
+
+	require.Equal(t, []string{"Amoxsan"}, searchStockNames(t, f, "amoxsan"))
 }

@@ -15,7 +15,7 @@ import (
 )
 
 // oneVisitSQL stores a visit with an order, a signed note and a draft, in the schema of migration 13. The facility,
-// the patient and the order have the IDs below.
+// patient, unit and order have the IDs below.
 const oneVisitSQL = `
 CREATE FUNCTION pg_temp.id(number int) RETURNS uuid LANGUAGE sql RETURN lpad(number::text, 32, '0')::uuid;
 INSERT INTO facilities (id, name, type, time_zone, subscribed_modules, enabled_modules, created_at)
@@ -35,7 +35,7 @@ INSERT INTO diagnoses (facility_id, encounter_id, position, icd10, text, is_prim
   (pg_temp.id(1), pg_temp.id(8), 0, 'A91', 'Dengue', true), (pg_temp.id(1), pg_temp.id(9), 0, 'J18.9', 'Pneumonia', true);
 UPDATE encounters SET status = 'signed', signed_at = now() WHERE id = pg_temp.id(8);`
 
-var facilityID, patientID, orderID = uuid.UUID{15: 1}, uuid.UUID{15: 2}, uuid.UUID{15: 5}
+var facilityID, patientID, unitID, orderID = uuid.UUID{15: 1}, uuid.UUID{15: 2}, uuid.UUID{15: 4}, uuid.UUID{15: 5}
 
 // upgradeDatabase runs dataSQL on the schema of version, and then applies the later migrations.
 func upgradeDatabase(t *testing.T, version uint, dataSQL string) *pgxpool.Pool {
@@ -85,4 +85,20 @@ func TestUpgradeGivesThePatientAReportedAllergyButNotADenial(t *testing.T) {
 
 	require.NoError(t, err)
 	require.Equal(t, []string{"Sulfa"}, store.ConvertRows(rows, func(row store.ListAllergiesRow) string { return row.Allergy.Substance }))
+}
+
+func TestUpgradeKeepsStockSearchable(t *testing.T) {
+	t.Parallel()
+	queries := store.New(upgradeDatabase(t, 13, oneVisitSQL+`
+		INSERT INTO items (facility_id, id, name, sort_name, search_words, ingredients, form, unit, min_stock, price)
+		VALUES (pg_temp.id(1), pg_temp.id(10), 'Antasida', 'antasida', ' antasida', '', 'tablet', 'tablet', 0, 500);
+		INSERT INTO stock_levels VALUES (pg_temp.id(1), pg_temp.id(10), pg_temp.id(4), 'antasida', true)`))
+	patterns := []string{"% anta%"}
+
+	rows, err := queries.ListStockLevels(t.Context(), store.ListStockLevelsParams{
+		FacilityID: facilityID, LocationID: unitID, TypedPatterns: patterns, CanonicalPatterns: patterns, RowLimit: 1,
+	})
+
+	require.NoError(t, err)
+	require.Len(t, rows, 1)
 }

@@ -23,15 +23,15 @@ SELECT c.facility_id, @type::text, c.item_id, c.location_id, c.id, @qty::int, sq
 FROM changed c;
 
 -- name: EnsureStockLevels :exec
-INSERT INTO stock_levels (facility_id, item_id, location_id, sort_name, item_active)
-SELECT i.facility_id, i.id, @location_id::uuid, i.sort_name, i.active FROM items i
+INSERT INTO stock_levels (facility_id, item_id, location_id, sort_name, search_words, item_active)
+SELECT i.facility_id, i.id, @location_id::uuid, i.sort_name, i.search_words, i.active FROM items i
 WHERE i.facility_id = @facility_id AND i.id = ANY (@item_ids::uuid[])
 ON CONFLICT DO NOTHING;
 
 -- name: RefreshStockLevels :exec
 -- The unexpired quantity falls below the minimum on the day after the latest expiry that is needed to reach it.
 UPDATE stock_levels l SET
-  sort_name = i.sort_name, item_active = i.active,
+  sort_name = i.sort_name, search_words = i.search_words, item_active = i.active,
   first_expiry = (
     SELECT min(b.expiry) FROM stock_batches b
     WHERE b.facility_id = l.facility_id AND b.item_id = l.item_id AND b.location_id = l.location_id AND b.qty > 0
@@ -62,15 +62,13 @@ ORDER BY qty = 0, expiry, batch;
 -- name: ListStockLevels :many
 -- coalesce hides the filter's selectivity. The planner underestimates it, and would sort every row of the location
 -- instead of reading the name index until the page is full.
+-- LIKE ALL cannot use the trigram index, so the first pattern is also tested alone.
 SELECT l.* FROM stock_levels l
 WHERE l.facility_id = @facility_id AND l.location_id = @location_id
   AND (l.sort_name, l.item_id) > (@after_name::text, @after_id::uuid)
-  AND (cardinality(@typed_patterns::text[]) = 0 OR l.item_id = ANY (ARRAY(
-    SELECT i.id FROM items i
-    WHERE i.facility_id = @facility_id
-      AND (i.search_words LIKE (@typed_patterns::text[])[1] OR i.search_words LIKE (@canonical_patterns::text[])[1])
-      AND (i.search_words LIKE ALL (@typed_patterns::text[]) OR i.search_words LIKE ALL (@canonical_patterns::text[]))
-  )))
+  AND (cardinality(@typed_patterns::text[]) = 0
+    OR l.search_words LIKE (@typed_patterns::text[])[1] OR l.search_words LIKE (@canonical_patterns::text[])[1])
+  AND (l.search_words LIKE ALL (@typed_patterns::text[]) OR l.search_words LIKE ALL (@canonical_patterns::text[]))
   AND coalesce(
     (l.item_active OR l.first_expiry IS NOT NULL)
     AND CASE @filter::text
