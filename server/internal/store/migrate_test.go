@@ -90,8 +90,8 @@ func TestUpgradeGivesThePatientAReportedAllergyButNotADenial(t *testing.T) {
 func TestUpgradeKeepsStockSearchable(t *testing.T) {
 	t.Parallel()
 	queries := store.New(upgradeDatabase(t, 13, oneVisitSQL+`
-		INSERT INTO items (facility_id, id, name, sort_name, search_words, ingredients, form, unit, min_stock, price)
-		VALUES (pg_temp.id(1), pg_temp.id(10), 'Antasida', 'antasida', ' antasida', '', 'tablet', 'tablet', 0, 500);
+		INSERT INTO items (facility_id, id, name, sort_name, search_words, ingredients, form, unit, min_stock, price, active)
+		VALUES (pg_temp.id(1), pg_temp.id(10), 'Antasida', 'antasida', ' antasida', '', 'tablet', 'tablet', 0, 500, true);
 		INSERT INTO stock_levels VALUES (pg_temp.id(1), pg_temp.id(10), pg_temp.id(4), 'antasida', true)`))
 	patterns := []string{"% anta%"}
 
