@@ -41,7 +41,7 @@ func TestAllergyReportedTwiceIsListedOnce(t *testing.T) {
 
 func TestReportedDenialRecordsNoKnownAllergies(t *testing.T) {
 	t.Parallel()
-	for _, answer := range []string{"Tidak ada", "tdk ada alergi", "-", "none."} {
+	for _, answer := range []string{"Tidak ada", "tdk ada alergi", "gak ada", "tidak ada riwayat alergi", "disangkal", "No allergies", "-", "none."} {
 		t.Run(answer, func(t *testing.T) {
 			t.Parallel()
 			f := apptest.NewFacility(t)
@@ -52,6 +52,16 @@ func TestReportedDenialRecordsNoKnownAllergies(t *testing.T) {
 			require.Equal(t, api.AllergyStatusNoneKnown, f.GetChart(t, input.PatientID).Allergies.Status)
 		})
 	}
+}
+
+func TestPatientWhoDoesNotKnowGetsNoAllergyStatus(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	input := buildOutsideInput(t, f, stockParacetamol(t, f, 10))
+
+	recordWithAnswer(t, f, input, "tidak tahu")
+
+	require.Equal(t, api.AllergyStatusNotAsked, f.GetChart(t, input.PatientID).Allergies.Status)
 }
 
 func TestReportedDenialKeepsAListedAllergy(t *testing.T) {

@@ -81,3 +81,21 @@ func TestVisitWhoseOnlyDiagnosisIsWithdrawnNeedsAnother(t *testing.T) {
 
 	require.Equal(t, new(api.SyncFailureReasonDiagnosisMissing), f.GetSyncJob(t, visit.ID, api.SyncResourceTypeEncounterFinish).LastError)
 }
+
+func TestDiagnosisSignedWhileTheModuleWasOffCanBeRetracted(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewConnectedFacility(t)
+	visit := f.CloseDocumentedVisit(t, api.UnitKindOutpatient)
+	f.Server.RunDueJobs(t)
+	f.DisableModules(t, api.ModuleNationalSync)
+	replaceDiagnosis(t, f, visit.ID, "J18.9")
+	f.DisableModules(t)
+	f.Server.RunDueJobs(t)
+	input := apptest.BuildEncounterInput(visit.ID)
+	input.WithdrawnIcd10Codes = []string{"A15.0"}
+
+	f.SignNote(t, input)
+	f.Server.RunDueJobs(t)
+
+	require.Equal(t, []string{"entered-in-error", "entered-in-error", ""}, listTexts(f, "Condition", "verificationStatus.coding.0.code"))
+}

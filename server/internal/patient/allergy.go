@@ -22,7 +22,9 @@ import (
 var (
 	errAllergiesListed = apperr.NewConflict("allergiesListed", "the patient has recorded allergies")
 
-	denialPattern = regexp.MustCompile(`(?i)^(-+|(tidak|tdk)( ada)?( alergi)?|no|none)\.?$`)
+	denialPattern = regexp.MustCompile(
+		`(?i)^(-+|nihil|disangkal|nkda|none|no( known)?( drug)?( allerg(y|ies))?|(tidak|tdk|tak|n?g?gak?)( ada| punya)?( riwayat)?( alergi)?( obat)?)\.?$`)
+	unknownPattern = regexp.MustCompile(`(?i)^(\?+|lupa|unknown|not sure|(tidak|tdk|tak|belum|n?g?gak?) (tahu|tau|ingat|diketahui))\.?$`)
 )
 
 // AddAllergy records an allergy, which ends the status "none known".
@@ -64,7 +66,7 @@ func (s *Service) insertAllergy(ctx context.Context, queries *store.Queries, act
 }
 
 // RecordReportedAllergy stores a patient's answer to "Any allergies?". A substance is added unless it is listed. A denial
-// gives the status "none known" unless any allergy is listed.
+// gives the status "none known" unless any allergy is listed. "I don't know" changes nothing.
 func (s *Service) RecordReportedAllergy(ctx context.Context, queries *store.Queries, actor access.Actor, patientID uuid.UUID, answer string) error {
 	row, err := Lock(ctx, queries, actor, patientID)
 	if err != nil {
@@ -80,7 +82,7 @@ func (s *Service) RecordReportedAllergy(ctx context.Context, queries *store.Quer
 	switch {
 	case isDenial && allergies.Status == api.AllergyStatusNotAsked:
 		return s.setNoKnownAllergies(ctx, queries, actor, patientID)
-	case isDenial || isListed:
+	case isDenial || isListed || unknownPattern.MatchString(answer):
 		return nil
 	default:
 		return s.insertAllergy(ctx, queries, actor, patientID, api.AllergyInput{ID: uuid.New(), Substance: answer, Severity: api.AllergySeverityUnknown})

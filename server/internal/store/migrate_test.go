@@ -102,3 +102,19 @@ func TestUpgradeKeepsStockSearchable(t *testing.T) {
 	require.NoError(t, err)
 	require.Len(t, rows, 1)
 }
+
+func TestUpgradeAddsAReportedAllergyToTheMergeThatMovedItsVisit(t *testing.T) {
+	t.Parallel()
+	queries := store.New(upgradeDatabase(t, 13, oneVisitSQL+`
+		INSERT INTO prescriptions (facility_id, id, visit_id, prescriber_id, reported_allergy, written_at)
+		VALUES (pg_temp.id(1), pg_temp.id(6), pg_temp.id(3), pg_temp.id(7), 'Sulfa', now());
+		INSERT INTO patients (facility_id, id, mrn, name, search_name, birth_date, sex, created_at)
+		VALUES (pg_temp.id(1), pg_temp.id(10), '000002', 'Kartini', 'kartini', '1980-04-21', 'female', now());
+		INSERT INTO patient_merges (facility_id, id, source_id, target_id, visit_ids, allergy_ids, redirected_patient_ids, merged_by, merged_at)
+		VALUES (pg_temp.id(1), pg_temp.id(8), pg_temp.id(10), pg_temp.id(2), ARRAY[pg_temp.id(3)], '{}', '{}', pg_temp.id(7), now())`))
+
+	merge, err := queries.GetPatientMerge(t.Context(), store.GetPatientMergeParams{FacilityID: facilityID, ID: uuid.UUID{15: 8}})
+
+	require.NoError(t, err)
+	require.Equal(t, []uuid.UUID{{15: 6}}, merge.AllergyIds)
+}

@@ -18,7 +18,10 @@ func EnqueueClosedVisit(ctx context.Context, queries *store.Queries, actor acces
 	if visit.Status != string(api.VisitStatusClosed) {
 		return nil
 	}
-	if err := enqueueWithdrawnDiagnoses(ctx, queries, visit, now); err != nil || !isSendable(actor, visit) {
+	if sendable, err := isSendable(ctx, queries, actor, visit); err != nil || !sendable {
+		return err
+	}
+	if err := resetWithdrawnDiagnoses(ctx, queries, visit); err != nil {
 		return err
 	}
 	resources, err := queries.ListSendableResources(ctx, store.ListSendableResourcesParams{FacilityID: visit.FacilityID, VisitID: visit.ID})
@@ -70,30 +73,34 @@ func EnqueueVoidedReading(ctx context.Context, queries *store.Queries, visit sto
 	return scheduleReadyJobs(ctx, queries, visit.FacilityID, visit.ID, now)
 }
 
-// enqueueWithdrawnDiagnoses queues the retraction of each withdrawn diagnosis that has a job, and the final update
-// that no longer ranks it. Like EnqueueVoidedReading, it ignores the facility's modules.
-func enqueueWithdrawnDiagnoses(ctx context.Context, queries *store.Queries, visit store.Visit, now time.Time) error {
+// resetWithdrawnDiagnoses queues the retraction of each withdrawn diagnosis that has a job.
+func resetWithdrawnDiagnoses(ctx context.Context, queries *store.Queries, visit store.Visit) error {
 	diagnosisIDs, err := queries.ListWithdrawnDiagnosisIDs(ctx, store.ListWithdrawnDiagnosisIDsParams{FacilityID: visit.FacilityID, VisitID: visit.ID})
 	if err != nil {
 		return fmt.Errorf("list withdrawn diagnoses of visit %s: %w", visit.ID, err)
-	}
-	if len(diagnosisIDs) == 0 {
-		return nil
 	}
 	for _, diagnosisID := range diagnosisIDs {
 		if err := resetJob(ctx, queries, buildNationalJob(visit, api.SyncResourceTypeCondition, diagnosisID)); err != nil {
 			return err
 		}
 	}
-	if err := resetJob(ctx, queries, buildNationalJob(visit, api.SyncResourceTypeEncounterFinish, visit.ID)); err != nil {
-		return err
-	}
-	return scheduleReadyJobs(ctx, queries, visit.FacilityID, visit.ID, now)
+	return nil
 }
 
-// isSendable excludes an outside prescription, which is a sale without a clinician or a diagnosis.
-func isSendable(actor access.Actor, visit store.Visit) bool {
-	return actor.HasModule(api.ModuleNationalSync) && visit.Channel != string(api.VisitChannelOutsidePrescription)
+// isSendable excludes an outside prescription, which is a sale without a clinician or a diagnosis. While nationalSync is
+// off, a visit that already has jobs still gets more, so that its corrections are sent once the module is on again.
+func isSendable(ctx context.Context, queries *store.Queries, actor access.Actor, visit store.Visit) (bool, error) {
+	switch {
+	case visit.Channel == string(api.VisitChannelOutsidePrescription):
+		return false, nil
+	case actor.HasModule(api.ModuleNationalSync):
+		return true, nil
+	}
+	hasJobs, err := queries.HasNationalSyncJobs(ctx, store.HasNationalSyncJobsParams{FacilityID: visit.FacilityID, VisitID: visit.ID})
+	if err != nil {
+		return false, fmt.Errorf("find national jobs of visit %s: %w", visit.ID, err)
+	}
+	return hasJobs, nil
 }
 
 func buildNationalJob(visit store.Visit, resourceType api.SyncResourceType, resourceID uuid.UUID) Job {

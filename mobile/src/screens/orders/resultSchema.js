@@ -31,7 +31,13 @@ export function refineUniqueNames(rows, context) {
 /** Returns the error of a count that is not in its row's unit, and undefined otherwise. */
 export function describeUnitError(row) {
   const count = convertUnscaledCount(row);
-  return count && i18n.t('results.wrongUnit', { unit: row.unit, value: row.value.trim(), count: formatDecimal(count) });
+  if (!count) return undefined;
+  return i18n.t('results.wrongUnit', {
+    unit: row.unit,
+    value: row.value.trim(),
+    scaledValue: count.comparator + formatDecimal(count.scaledCount),
+    wholeValue: count.comparator + count.typedCount,
+  });
 }
 
 const rowSchema = z

@@ -61,6 +61,9 @@ UPDATE sync_jobs SET failure_count = failure_count + 1, last_error = @last_error
   status = CASE WHEN sqlc.narg(next_attempt_at)::timestamptz IS NULL THEN 'failed' ELSE 'queued' END
 WHERE facility_id = @facility_id AND id = @id AND revision = @revision AND status = 'queued';
 
+-- name: HasNationalSyncJobs :one
+SELECT EXISTS (SELECT FROM sync_jobs WHERE facility_id = $1 AND visit_id = $2 AND target = 'national');
+
 -- name: ListSendableResources :one
 WITH notes AS (
   SELECT e.id, e.plan || e.care_plan ~ '\S' AS has_plan FROM encounters e
