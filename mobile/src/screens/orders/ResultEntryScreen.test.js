@@ -74,7 +74,7 @@ test('the confirmation repeats a critical value', async () => {
 test.each([
   [{}, 'Enter a value, write a report or attach an image'],
   [{ Platelets: '1.250' }, /enter 1.25. If it really is that high, enter 1250.0/],
-  [{ Haemoglobin: '1.250' }, 'Thousands or decimals? Write it like 1250 or 1,25'],
+  [{ Platelets: '>1.250' }, 'Thousands or decimals? Write it like 1250 or 1,25'],
   [{ Haemoglobin: '12 g/dL' }, 'Enter only the value, like 12,5 or <10, without its unit'],
 ])('refuses %j', async (values, expectedMessage) => {
   await renderEntry();
