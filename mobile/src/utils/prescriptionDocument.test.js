@@ -1,3 +1,4 @@
+import { buildPatient } from '../../test/fixtures';
 import { buildPrescriptionDetail } from '../../test/pharmacyFixtures';
 import { buildPrescriptionDocument } from './prescriptionDocument';
 
@@ -10,4 +11,15 @@ test.each([
 ])('prints the allergies %j as "%s"', (allergies, expected) => {
   const detail = { ...buildPrescriptionDetail(), allergies };
   expect(buildPrescriptionDocument(detail, documentOptions).html).toContain(expected);
+});
+
+test('prints a known birth date', () => {
+  const detail = { ...buildPrescriptionDetail(), patient: buildPatient({ birthDate: '1968-09-29' }) };
+  expect(buildPrescriptionDocument(detail, documentOptions).html).toContain('29 Sep 1968');
+});
+
+test('omits an estimated birth date', () => {
+  const patient = buildPatient({ birthDate: '1968-09-29', birthDateEstimated: true });
+  const detail = { ...buildPrescriptionDetail(), patient };
+  expect(buildPrescriptionDocument(detail, documentOptions).html).not.toContain('1968');
 });

@@ -1,6 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildChart, buildPatient, buildReading, buildRecord, buildVisit, getMinutesAgo } from '../../../test/fixtures';
+import {
+  buildChart,
+  buildNote,
+  buildPatient,
+  buildReading,
+  buildRecord,
+  buildVisit,
+  getMinutesAgo,
+} from '../../../test/fixtures';
 import { fill, listRequestBodies, mockServer, press, renderApp } from '../../../test/renderApp';
 
 function openChart(chart, options) {
@@ -39,6 +47,21 @@ test('the shared summary omits an estimated birth date', async () => {
 
   await waitFor(() => expect(sharePdf).toHaveBeenCalled());
   expect(sharePdf.mock.calls[0][0].html).not.toContain('1968');
+});
+
+test('the shared summary names a withdrawn diagnosis as withdrawn', async () => {
+  const note = buildNote({ diagnoses: [{ icd10: 'J18.9', text: 'Pneumonia', primary: true, withdrawn: true }] });
+  const addendum = buildNote({ id: 'note-2', addendumToId: note.id, withdrawnIcd10Codes: ['J18.9'] });
+  const chart = buildChart({ items: [buildRecord({ encounters: [addendum, note] })] });
+  mockServer.onGet('/visits/visit-1/record').reply(200, chart);
+  const { sharePdf } = await openChart(chart, { path: 'patients/patient-1/visits/visit-1' });
+
+  await press('Share summary');
+
+  await waitFor(() => expect(sharePdf).toHaveBeenCalled());
+  const { html } = sharePdf.mock.calls[0][0];
+  expect(html).toContain('Withdrawn: J18.9 Pneumonia');
+  expect(html.match(/J18\.9/g)).toHaveLength(1);
 });
 
 test('an empty allergy list does not read as none', async () => {
