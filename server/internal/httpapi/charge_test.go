@@ -178,6 +178,21 @@ func TestChargeAfterPaymentGoesOnASupplementaryBill(t *testing.T) {
 	f.SendPayment(t, supplementary.ID, apptest.BuildPayment(supplementary, api.PaymentMethodCash)).RequireSuccess(t)
 }
 
+func TestRevisionDispensedAfterPaymentGoesOnASupplementaryBill(t *testing.T) {
+	t.Parallel()
+	f := apptest.NewFacility(t)
+	returned := returnPrescription(t, f, queueStockedPrescription(t, f).ID)
+	f.SettleVisit(t, returned.VisitID, api.PaymentMethodCash)
+	revision := apptest.BuildPrescriptionInput(returned.VisitID, apptest.BuildItemLine(*returned.Items[0].ItemID, 3))
+	revision.ReplacesID = &returned.ID
+
+	sendDispense(t, f, apptest.Post[api.Prescription](t, f.Doctor, "/prescriptions", revision).ID).RequireSuccess(t)
+
+	bill := f.GetBill(t, returned.VisitID)
+	require.True(t, bill.Supplementary)
+	require.Len(t, listBillLinesOfKind(bill, api.BillLineKindMedicine), 1)
+}
+
 func TestSupplementaryBillWithoutLinesIsCancelled(t *testing.T) {
 	t.Parallel()
 	f := apptest.NewFacility(t)
