@@ -33,6 +33,33 @@ test('dispensing', async ({ app, capture, t }) => {
   await capture('pharmacy-08-outside-form');
 });
 
+test('removing a reported allergy', async ({ app, capture, facility, t }) => {
+  const item = await stockItem(facility, { name: 'Amoxicillin 500 mg', ingredients: 'amoxicillin' }, [{ qty: 50 }]);
+  const patient = await facility.pharmacist.post('/pharmacy-patients', {
+    id: randomUUID(),
+    name: 'Budi Santoso',
+    birthDate: '1970-07-01',
+    sex: 'male',
+  });
+  const prescription = await facility.pharmacist.post('/outside-prescriptions', {
+    id: randomUUID(),
+    patientId: patient.id,
+    prescriberName: 'dr. Sari',
+    reportedAllergy: 'Penisilin',
+    items: [{ itemId: item.id, qty: 15, dose: '1 tablet', frequency: '3x1', days: 5 }],
+  });
+
+  await app.signIn(facility.pharmacist.email, `/prescriptions/${prescription.id}`);
+  await app.getButton(t('common.remove')).scrollIntoViewIfNeeded();
+  await capture('pharmacy-10-reported-allergy');
+  await app.press(t('common.remove'));
+  await app.press(t('allergies.enteredInError'));
+  await capture('pharmacy-11-remove-allergy');
+  await app.press(t('allergies.remove'));
+  await app.expectText(t('allergies.notAsked'));
+  await capture('pharmacy-12-allergy-removed');
+});
+
 test('stock', async ({ app, capture, t }) => {
   await app.signInToDemo('pharmacist');
   await app.openTab(t('tabs.stock'));

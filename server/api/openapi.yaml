@@ -304,6 +304,7 @@ paths:
     post:
       operationId: removeAllergy
       summary: Take an allergy off the list; its row is kept
+      description: A pharmacist may remove only an allergy that a non-clinician recorded with an outside prescription.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/ReasonInput' } } }
@@ -2126,13 +2127,14 @@ components:
         severity: { $ref: '#/components/schemas/AllergySeverity' }
     Allergy:
       type: object
-      required: [id, substance, severity, recordedByName, recordedAt]
+      required: [id, substance, severity, recordedByName, recordedByClinician, recordedAt]
       properties:
         id: { type: string, format: uuid }
         substance: { type: string }
         reaction: { type: string }
         severity: { $ref: '#/components/schemas/AllergySeverity' }
         recordedByName: { type: string }
+        recordedByClinician: { type: boolean, description: The member who recorded it is now a doctor or nurse }
         recordedAt: { type: string, format: date-time }
     Allergies:
       type: object

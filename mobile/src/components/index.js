@@ -29,6 +29,7 @@ export { ChartHeader } from './patient/ChartHeader';
 export { InsuranceChip, PatientHeader, VisitStatusChip } from './patient/PatientHeader';
 export { NoMatchesState, PatientResults } from './patient/PatientResults';
 export { PatientRow, useItemsWithQueuedReadings } from './patient/PatientRow';
+export { RemoveAllergyButton } from './patient/RemoveAllergyButton';
 export { ChoicePills, Pill, PillRow, SelectPill } from './Pill';
 export { QueryScreen } from './QueryScreen';
 export { List, QueryList, QueryView, StaleDataNotice } from './QueryView';

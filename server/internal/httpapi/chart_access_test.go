@@ -61,8 +61,8 @@ func init() {
 		"confirmNoKnownAllergies": {roles: clinicianRoles, build: func(t *testing.T, f *apptest.Facility) accessRequest {
 			return accessRequest{method: http.MethodPost, path: "/patients/" + f.CreatePatient(t, "Kartini").ID.String() + "/no-known-allergies"}
 		}},
-		"removeAllergy": {roles: clinicianRoles, build: func(t *testing.T, f *apptest.Facility) accessRequest {
-			allergy := addPenicillinAllergy(t, f, f.CreatePatient(t, "Kartini").ID).Items[0]
+		"removeAllergy": {roles: []api.Role{api.RolePharmacist, api.RoleDoctor, api.RoleNurse}, build: func(t *testing.T, f *apptest.Facility) accessRequest {
+			allergy := reportAllergy(t, f, "Sulfa").Allergies.Items[0]
 			return accessRequest{method: http.MethodPost, path: "/allergies/" + allergy.ID.String() + "/remove", body: api.ReasonInput{Reason: "Wrong patient"}}
 		}},
 

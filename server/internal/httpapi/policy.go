@@ -87,7 +87,7 @@ var policies = map[string]policy{
 	"getVisitRecord":          clinicians,
 	"recordChartOpen":         cliniciansAndClerks,
 	"addAllergy":              clinicians,
-	"removeAllergy":           clinicians,
+	"removeAllergy":           allowRoles(api.RoleDoctor, api.RoleNurse, api.RolePharmacist),
 	"confirmNoKnownAllergies": clinicians,
 
 	// Vitals and alerts

@@ -16,21 +16,15 @@ import {
   FormSheet,
   PatientHeader,
   QueryScreen,
-  ReasonSheet,
+  RemoveAllergyButton,
   Row,
   Screen,
   ScrollContent,
   StaleDataNotice,
   Text,
-  TextButton,
   TextField,
 } from '../../components';
-import {
-  useAddAllergy,
-  useConfirmNoKnownAllergies,
-  useOpenChart,
-  useRemoveAllergy,
-} from '../../hooks/queries/useChart';
+import { useAddAllergy, useConfirmNoKnownAllergies, useOpenChart } from '../../hooks/queries/useChart';
 import { useApiForm } from '../../hooks/useApiForm';
 import { createId } from '../../lib/adapters';
 import { formatDate, joinDetails } from '../../utils/format';
@@ -92,8 +86,6 @@ export function AllergiesScreen({ route }) {
 
 function AllergyCard({ allergy }) {
   const { t } = useTranslation();
-  const [isRemoving, setIsRemoving] = useState(false);
-  const removeAllergy = useRemoveAllergy(allergy.id);
   return (
     <Card gap={4}>
       <Row>
@@ -107,18 +99,8 @@ function AllergyCard({ allergy }) {
         <Text variant="secondary" flex={1}>
           {joinDetails(allergy.recordedByName, formatDate(allergy.recordedAt))}
         </Text>
-        <TextButton label={t('common.remove')} onPress={() => setIsRemoving(true)} />
+        <RemoveAllergyButton allergy={allergy} />
       </Row>
-      {isRemoving && (
-        <ReasonSheet
-          title={t('allergies.removeTitle', { substance: allergy.substance })}
-          suggestions={[t('allergies.enteredInError'), t('allergies.tolerated')]}
-          submitLabel={t('allergies.remove')}
-          submitVariant="accent"
-          onSubmit={removeAllergy.mutateAsync}
-          onClose={() => setIsRemoving(false)}
-        />
-      )}
     </Card>
   );
 }

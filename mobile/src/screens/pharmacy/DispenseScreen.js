@@ -30,6 +30,7 @@ import { vibrateSuccess } from '../../lib/haptics';
 import { formatDate, formatDecimal, formatDuration, formatRecentTime, joinDetails } from '../../utils/format';
 import { listOpenWarnings } from '../../utils/prescription';
 import { DispensingCard } from './DispensingCard';
+import { ReportedAllergiesCard } from './ReportedAllergiesCard';
 
 const RETURN_REASONS = ['outOfStock', 'checkDose', 'allergy', 'notCollected'];
 
@@ -70,6 +71,7 @@ function Dispensing({ prescriptionId }) {
                   locationId={locationId}
                 />
               ))}
+              <ReportedAllergiesCard allergies={detail.allergies} />
               {isWaiting && <ReturnButton prescription={prescription} lines={lines} />}
             </ScrollContent>
             {isWaiting ? (

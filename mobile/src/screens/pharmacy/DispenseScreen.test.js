@@ -74,10 +74,46 @@ test('requires the pharmacist to acknowledge an open allergy warning', async () 
 test('states the severity and reaction of a matching allergy', async () => {
   const prescription = buildPrescription({ items: [buildLine({ allergyWarnings: [penicillinWarning] })] });
   const dispensing = buildDispensing(COVERED_LINE, prescription);
-  const allergy = { id: 'allergy-1', substance: 'Penisilin', severity: 'severe', reaction: 'Bengkak wajah' };
+  const allergy = {
+    id: 'allergy-1',
+    substance: 'Penisilin',
+    severity: 'severe',
+    reaction: 'Bengkak wajah',
+    recordedByClinician: true,
+  };
   dispensing.detail.allergies = { status: 'listed', items: [allergy] };
   await openPrescription(dispensing);
   expect(await screen.findByText(/same class\. Severe · Bengkak wajah\./)).toBeOnTheScreen();
+});
+
+function buildDispensingWithAllergy({ recordedByClinician }) {
+  const dispensing = buildDispensing(COVERED_LINE);
+  const allergy = {
+    id: 'allergy-1',
+    substance: 'Sulfa',
+    severity: 'unknown',
+    recordedAt: '2027-01-08T03:00:00Z',
+    recordedByClinician,
+  };
+  dispensing.detail.allergies = { status: 'listed', items: [allergy] };
+  return dispensing;
+}
+
+test('removes an allergy that was reported at the pharmacy', async () => {
+  mockServer.onGet(DISPENSING_URL).replyOnce(200, buildDispensingWithAllergy({ recordedByClinician: false }));
+  mockServer.onPost('/allergies/allergy-1/remove').reply(200, { status: 'notAsked', items: [] });
+  await openPrescription(buildDispensing(COVERED_LINE));
+  await press('Remove');
+  await press('Entered in error');
+  await press('Remove allergy');
+  await waitFor(() => expect(screen.queryByText('Allergy: Sulfa')).toBeNull());
+  expect(listRequestBodies('post', '/allergies/allergy-1/remove')).toEqual([{ reason: 'Entered in error' }]);
+});
+
+test('offers no removal of an allergy that a clinician recorded', async () => {
+  await openPrescription(buildDispensingWithAllergy({ recordedByClinician: true }));
+  await screen.findByText('Allergy: Sulfa');
+  expect(screen.queryByRole('button', { name: 'Remove' })).toBeNull();
 });
 
 test('offers Retry when the queue cannot be loaded', async () => {
