@@ -169,13 +169,15 @@ func Lock(ctx context.Context, queries *store.Queries, actor access.Actor, patie
 
 // GetIdentities returns the identity of each of patientIDs.
 func GetIdentities(ctx context.Context, queries *store.Queries, facilityID uuid.UUID, patientIDs []uuid.UUID) (map[uuid.UUID]api.PatientIdentity, error) {
-	rows, err := queries.ListPatientsByID(ctx, store.ListPatientsByIDParams{FacilityID: facilityID, Ids: patientIDs})
+	rows, err := queries.ListPatientIdentities(ctx, store.ListPatientIdentitiesParams{FacilityID: facilityID, Ids: patientIDs})
 	if err != nil {
-		return nil, fmt.Errorf("list patients by ID: %w", err)
+		return nil, fmt.Errorf("list patient identities: %w", err)
 	}
 	identities := make(map[uuid.UUID]api.PatientIdentity, len(rows))
 	for _, row := range rows {
-		identities[row.ID] = ConvertIdentity(row)
+		identities[row.ID] = ConvertIdentity(store.Patient{
+			ID: row.ID, Mrn: row.Mrn, Name: row.Name, Sex: row.Sex, BirthDate: row.BirthDate, BirthDateEstimated: row.BirthDateEstimated,
+		})
 	}
 	return identities, nil
 }

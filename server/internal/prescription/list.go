@@ -100,15 +100,23 @@ func GetDetail(ctx context.Context, queries *store.Queries, actor access.Actor, 
 		return api.PrescriptionDetail{}, fmt.Errorf("get visit %s: %w", row.VisitID, err)
 	}
 	detail := api.PrescriptionDetail{Patient: patient.ConvertIdentity(visits[0].Patient), UnitName: visits[0].UnitName}
-	if detail.Prescription, err = Get(ctx, queries, actor, row.VisitID, prescriptionID); err != nil {
-		return api.PrescriptionDetail{}, err
-	}
-	if detail.Allergies, err = patient.GetAllergies(ctx, queries, visits[0].Patient); err != nil {
-		return api.PrescriptionDetail{}, err
-	}
-	weights, err := queries.GetLatestWeight(ctx, store.GetLatestWeightParams{FacilityID: actor.FacilityID, PatientID: detail.Patient.ID})
+	var weights []store.GetLatestWeightRow
+	err = queries.RunBatched(ctx,
+		func(queries *store.Queries) (err error) {
+			detail.Prescription, err = Get(ctx, queries, actor, row.VisitID, prescriptionID)
+			return err
+		},
+		func(queries *store.Queries) (err error) {
+			detail.Allergies, err = patient.GetAllergies(ctx, queries, visits[0].Patient)
+			return err
+		},
+		func(queries *store.Queries) (err error) {
+			weights, err = queries.GetLatestWeight(ctx, store.GetLatestWeightParams{FacilityID: actor.FacilityID, PatientID: detail.Patient.ID})
+			return err
+		},
+	)
 	if err != nil {
-		return api.PrescriptionDetail{}, fmt.Errorf("get weight of patient %s: %w", detail.Patient.ID, err)
+		return api.PrescriptionDetail{}, fmt.Errorf("load details of prescription %s: %w", prescriptionID, err)
 	}
 	if len(weights) > 0 {
 		detail.WeightKg, detail.WeighedAt = weights[0].WeightKg, &weights[0].TakenAt

@@ -28,6 +28,11 @@ SELECT * FROM patients WHERE facility_id = $1 AND id = $2 FOR NO KEY UPDATE;
 -- (SELECT ...) hides a value from the planner, so that PostgreSQL reuses one plan.
 SELECT * FROM patients WHERE facility_id = @facility_id AND id = ANY ((SELECT @ids::uuid[])::uuid[]);
 
+-- name: ListPatientIdentities :many
+-- (SELECT ...) hides a value from the planner, so that PostgreSQL reuses one plan.
+SELECT id, mrn, name, sex, birth_date, birth_date_estimated FROM patients
+WHERE facility_id = @facility_id AND id = ANY ((SELECT @ids::uuid[])::uuid[]);
+
 -- name: ListNewestPatients :many
 SELECT * FROM patients
 WHERE facility_id = @facility_id AND merged_into_id IS NULL AND mrn < @before_mrn
