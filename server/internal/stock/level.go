@@ -83,23 +83,33 @@ func (s *Service) ListStock(ctx context.Context, actor access.Actor, params api.
 
 // GetItemStock returns an item with its stock at every location that holds or has held it.
 func (s *Service) GetItemStock(ctx context.Context, actor access.Actor, itemID uuid.UUID) (api.ItemStock, error) {
-	queries := store.New(s.pool)
-	item, err := getItem(ctx, queries, actor, itemID)
-	if err != nil {
-		return api.ItemStock{}, err
-	}
-	rows, err := queries.ListItemStockLevels(ctx, store.ListItemStockLevelsParams{FacilityID: actor.FacilityID, ItemID: itemID})
-	if err != nil {
-		return api.ItemStock{}, fmt.Errorf("list stock levels of item %s: %w", itemID, err)
-	}
+	var (
+		item     api.Item
+		rows     []store.StockLevel
+		batches  []store.StockBatch
+		transits []store.ListQuantitiesInTransitRow
+	)
 	today := actor.LocalDate(s.now())
-	batches, err := queries.ListItemBatches(ctx, store.ListItemBatchesParams{FacilityID: actor.FacilityID, ItemID: itemID, Today: today})
+	err := store.New(s.pool).RunBatched(ctx,
+		func(queries *store.Queries) (err error) {
+			item, err = getItem(ctx, queries, actor, itemID)
+			return err
+		},
+		func(queries *store.Queries) (err error) {
+			rows, err = queries.ListItemStockLevels(ctx, store.ListItemStockLevelsParams{FacilityID: actor.FacilityID, ItemID: itemID})
+			return err
+		},
+		func(queries *store.Queries) (err error) {
+			batches, err = queries.ListItemBatches(ctx, store.ListItemBatchesParams{FacilityID: actor.FacilityID, ItemID: itemID, Today: today})
+			return err
+		},
+		func(queries *store.Queries) (err error) {
+			transits, err = listQuantitiesInTransit(ctx, queries, actor, []uuid.UUID{itemID})
+			return err
+		},
+	)
 	if err != nil {
-		return api.ItemStock{}, fmt.Errorf("list batches of item %s: %w", itemID, err)
-	}
-	transits, err := listQuantitiesInTransit(ctx, queries, actor, []uuid.UUID{itemID})
-	if err != nil {
-		return api.ItemStock{}, err
+		return api.ItemStock{}, fmt.Errorf("load stock of item %s: %w", itemID, err)
 	}
 	levels := store.ConvertRows(rows, func(row store.StockLevel) api.StockLevel { return buildLevel(item, row, batches, transits, today) })
 	return api.ItemStock{Item: item, Levels: levels}, nil

@@ -28,10 +28,17 @@ func (s *Service) ListMoves(ctx context.Context, actor access.Actor, itemID uuid
 		return api.StockMoveList{}, err
 	}
 	queries := store.New(s.pool)
-	if _, err := getItem(ctx, queries, actor, itemID); err != nil {
-		return api.StockMoveList{}, err
-	}
-	location, err := ResolveLocation(ctx, queries, actor, params.Location)
+	var location store.Unit
+	err = queries.RunBatched(ctx,
+		func(queries *store.Queries) error {
+			_, err := getItem(ctx, queries, actor, itemID)
+			return err
+		},
+		func(queries *store.Queries) (err error) {
+			location, err = ResolveLocation(ctx, queries, actor, params.Location)
+			return err
+		},
+	)
 	if err != nil {
 		return api.StockMoveList{}, err
 	}
