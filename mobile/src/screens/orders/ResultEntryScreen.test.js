@@ -54,7 +54,7 @@ test('refuses platelets typed per µL in a row of thousands, and does not flag t
 
   expect(
     await screen.findByText(
-      'The unit is ×10³/µL. For 45000 per µL, enter 45. If it really is that high, enter 45000.0',
+      'The unit is ×10³/µL. For 45000 per µL, enter 45. Only if it is 45000 ×10³/µL, enter 45000.0',
     ),
   ).toBeOnTheScreen();
   expect(screen.queryByText('↑ High')).toBeNull();
@@ -73,7 +73,7 @@ test('the confirmation repeats a critical value', async () => {
 
 test.each([
   [{}, 'Enter a value, write a report or attach an image'],
-  [{ Platelets: '1.250' }, /enter 1.25. If it really is that high, enter 1250.0/],
+  [{ Platelets: '1.250' }, /enter 1.25. Only if it is 1250 ×10³\/µL, enter 1250.0/],
   [{ Platelets: '>1.250' }, 'Thousands or decimals? Write it like 1250 or 1,25'],
   [{ Haemoglobin: '12 g/dL' }, 'Enter only the value, like 12,5 or <10, without its unit'],
 ])('refuses %j', async (values, expectedMessage) => {
